@@ -1,0 +1,6 @@
+export interface FilePicker {
+  /** Returns a URI that `FileStore.openReader` accepts, or null on cancel. */
+  pickFile(): Promise<{ uri: string; name: string } | null>;
+  /** Asks for a directory and copies `sourceUri` into it under its own name. */
+  exportFile(sourceUri: string): Promise<'exported' | 'cancelled'>;
+}

@@ -1,0 +1,4 @@
+export interface Haptics {
+  playSnap(): void;
+  playSuccess(): void;
+}

@@ -1,0 +1,5 @@
+/** Entries do not move to a new phone. */
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
