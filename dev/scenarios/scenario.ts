@@ -1,0 +1,16 @@
+import type { Services } from '@/services/createServices';
+import type { DeviceAdapters } from '@/services/device/deviceAdapters';
+
+/** A named starting state. Each scenario has its own database and files. */
+export interface Scenario {
+  /** Kebab-case value of the `?scenario=` parameter. */
+  name: string;
+  description: string;
+  /** Returns the adapters that replace those of `device`. Runs on every launch. */
+  overrideAdapters?(device: DeviceAdapters): Partial<DeviceAdapters>;
+  /**
+   * Fills the empty database on the scenario's first launch. `services` uses `device`, which has no
+   * overrides, so a simulated fault or an expired trial cannot block it.
+   */
+  seedData?(services: Services, device: DeviceAdapters): Promise<unknown>;
+}

@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+
+import { App } from '@/app/App';
+import { createServices, type Services } from '@/services/createServices';
+
+import { createTestDevice, type TestDevice } from './createTestDevice';
+import { FAKE_VIEWS } from './fakeViews';
+
+interface RenderAppOptions<Seed> {
+  device?: TestDevice;
+  /** Writes records in an earlier run of the app. Its result is returned as `seed`. */
+  seedData?(services: Services, device: TestDevice): Promise<Seed>;
+}
+
+const runningDevices = new Set<TestDevice>();
+
+afterEach(async () => {
+  runningDevices.forEach((device) => device.killProcess());
+  runningDevices.clear();
+  await AsyncStorage.clear();
+});
+
+/** Mounts the whole app, with its real navigator and a real SQLite file. */
+export async function renderApp<Seed = undefined>({
+  device = createTestDevice(),
+  seedData,
+}: RenderAppOptions<Seed> = {}) {
+  async function launchApp() {
+    runningDevices.add(device);
+    await render(<App device={device.startProcess()} views={FAKE_VIEWS} />);
+  }
+
+  /** Ends the app without warning: no unmount effect or timer can save afterwards. */
+  async function killApp() {
+    device.killProcess();
+    if (runningDevices.delete(device)) await screen.unmount();
+  }
+
+  async function relaunchApp() {
+    await killApp();
+    await launchApp();
+  }
+
+  const seed = (await seedData?.(await createServices(device.startProcess()), device)) as Seed;
+  await launchApp();
+  return { device, seed, killApp, relaunchApp };
+}
