@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '@/components/theme/useColors';
+import { RADII, SHADOWS, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IsOnSurfaceContext } from './contexts';
+
+interface CardProps {
+  title?: string;
+  subtitle?: string;
+  /** Shown beside the title: a compact button or a status chip. */
+  action?: ReactNode;
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ title, subtitle, action, children, style }: CardProps): ReactElement {
+  const colors = useColors();
+
+  return (
+    <IsOnSurfaceContext value>
+      <View style={[styles.card, { backgroundColor: colors.surface }, style]}>
+        {title !== undefined && (
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="bodyStrong">
+                {title}
+              </AppText>
+              {!!subtitle && (
+                <AppText variant="detail" color="textSecondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            {action}
+          </View>
+        )}
+        {children}
+      </View>
+    </IsOnSurfaceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, gap: SPACING.md, borderRadius: RADII.card, boxShadow: SHADOWS.card },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+});

@@ -1,0 +1,28 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+interface ColumnsProps {
+  children: ReactNode;
+  minColumnWidth?: number;
+}
+
+/** Sets fields or buttons side by side at equal widths, and wraps them when the text is large. */
+export function Columns({ children, minColumnWidth = 120 }: ColumnsProps): ReactElement {
+  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  column: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, SIZES, SPACING, type Tone } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+import { usePressHandler } from './usePressHandler';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** Replaces the icon tile. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Shown beneath the subtitle. */
+  children?: ReactNode;
+  /** Defaults to true for a row that has `onPress` and is not a choice. */
+  hasChevron?: boolean;
+  /** Makes the row one of a set of choices, ticked when true. */
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+  onPress?(): unknown;
+  onLongPress?(): void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  children,
+  isSelected,
+  isDisabled,
+  accessibilityLabel,
+  onPress,
+  onLongPress,
+  hasChevron = onPress !== undefined && isSelected === undefined,
+}: ListRowProps): ReactElement {
+  const { handlePress } = usePressHandler(onPress);
+
+  const content = (
+    <>
+      {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing}
+      {isSelected && <Icon name="check" color="accent" />}
+      {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={handlePress}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flex: 1 },
+});

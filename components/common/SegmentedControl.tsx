@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '@/components/theme/useColors';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { FieldFrame } from './FieldFrame';
+import { Touchable } from './Touchable';
+import type { Option, OptionValue } from './types';
+import { useSubmitError } from './useSubmitError';
+
+const TRACK_PADDING = 3;
+const SEGMENT_HIT_SLOP = (SIZES.touchTarget - SIZES.pill) / 2;
+
+interface SegmentedControlProps<Value extends OptionValue> {
+  label: string;
+  isLabelHidden?: boolean;
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  error?: string | null;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends OptionValue>({
+  label,
+  isLabelHidden,
+  options,
+  value,
+  onChange,
+  error,
+  hint,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const colors = useColors();
+  const shownError = useSubmitError(error);
+
+  return (
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      error={shownError}
+      hint={hint}
+      style={style}
+    >
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={String(option.value)}
+              role="radio"
+              aria-label={option.label}
+              aria-checked={isSelected}
+              hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            >
+              <AppText
+                variant={isSelected ? 'label' : 'detail'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: RADII.pill,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: SIZES.pill,
+    minWidth: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.pill - 2,
+  },
+});

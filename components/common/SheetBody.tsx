@@ -1,0 +1,123 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  StyleSheet,
+  TextInput,
+  View,
+  type ViewInstance,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+export interface SheetContentProps {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+  /** Docked beneath the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+interface SheetBodyProps extends SheetContentProps {
+  onRequestClose?(): void;
+  /** Receives the height at which the content would not need to scroll. */
+  onHeightChange(height: number): void;
+}
+
+export function SheetBody({
+  title,
+  subtitle,
+  children,
+  footer,
+  onRequestClose,
+  onHeightChange,
+}: SheetBodyProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<ViewInstance>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const height = headerHeight + contentHeight + footerHeight;
+
+  useEffect(() => onHeightChange(height), [height, onHeightChange]);
+
+  /** The keyboard shortens a tall sheet, which can leave the focused input outside the viewport. */
+  function scrollToFocusedInput(event: LayoutChangeEvent): void {
+    if (!Keyboard.isVisible() || !contentRef.current) return;
+    const viewportHeight = event.nativeEvent.layout.height;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, inputHeight) => {
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, top + inputHeight + SPACING.xl - viewportHeight),
+        });
+      },
+    );
+  }
+
+  return (
+    <>
+      <View
+        style={styles.header}
+        onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {onRequestClose && (
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            accessibilityLabel="Close"
+            onPress={onRequestClose}
+          />
+        )}
+      </View>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedInput}
+      >
+        <View
+          ref={contentRef}
+          style={styles.content}
+          onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      <View
+        style={[styles.footer, { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg) }]}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
+        {footer}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Touchable } from './Touchable';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange(value: boolean): void;
+  isDisabled?: boolean;
+}
+
+/** The whole row is the control, so the switch itself takes no touches or focus. */
+export function SwitchRow({
+  label,
+  description,
+  icon,
+  value,
+  onChange,
+  isDisabled,
+}: SwitchRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+    >
+      <ListRow
+        title={label}
+        subtitle={description}
+        icon={icon}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch value={value} />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});
