@@ -1,0 +1,129 @@
+import { z } from 'zod';
+
+export const documentTypeSchema = z.enum(['dampSurvey', 'dampCert', 'ventCert', 'conditionReport']);
+export type DocumentType = z.infer<typeof documentTypeSchema>;
+
+export type EditorTab =
+  | 'Property'
+  | 'Rooms'
+  | 'Readings'
+  | 'Findings'
+  | 'Treatments'
+  | 'Ventilation'
+  | 'Costs'
+  | 'Photos'
+  | 'Signatures';
+
+export type ReportSection =
+  | 'summary'
+  | 'inspection'
+  | 'exterior'
+  | 'treatments'
+  | 'storeyPlans'
+  | 'rooms'
+  | 'defects'
+  | 'ventilation'
+  | 'recommendations'
+  | 'costs'
+  | 'photos'
+  | 'equipment'
+  | 'declaration'
+  | 'terms';
+
+export interface DocumentTypeDefinition {
+  label: string;
+  /** The heading of the PDF. */
+  reportTitle: string;
+  description: string;
+  prefix: string;
+  tabs: EditorTab[];
+  requiresRoom: boolean;
+  requiresCustomerSignature: boolean;
+  /** In print order. A section with no content is omitted. */
+  reportSections: ReportSection[];
+}
+
+export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
+  dampSurvey: {
+    label: 'Damp survey',
+    reportTitle: 'Damp survey report',
+    description: 'Rooms, plan, readings and advice',
+    prefix: 'DS',
+    tabs: ['Property', 'Rooms', 'Readings', 'Findings', 'Costs', 'Photos', 'Signatures'],
+    requiresRoom: true,
+    requiresCustomerSignature: false,
+    reportSections: [
+      'summary',
+      'inspection',
+      'exterior',
+      'storeyPlans',
+      'rooms',
+      'ventilation',
+      'recommendations',
+      'costs',
+      'photos',
+      'equipment',
+      'declaration',
+      'terms',
+    ],
+  },
+  dampCert: {
+    label: 'Damp certificate',
+    reportTitle: 'Damp proofing certificate',
+    description: 'Treatment done and its guarantee',
+    prefix: 'DC',
+    tabs: ['Property', 'Treatments', 'Rooms', 'Readings', 'Photos', 'Signatures'],
+    requiresRoom: false,
+    requiresCustomerSignature: true,
+    reportSections: [
+      'summary',
+      'treatments',
+      'declaration',
+      'storeyPlans',
+      'rooms',
+      'photos',
+      'equipment',
+      'terms',
+    ],
+  },
+  ventCert: {
+    label: 'Ventilation certificate',
+    reportTitle: 'Ventilation certificate',
+    description: 'Fans and measured airflow',
+    prefix: 'VC',
+    tabs: ['Property', 'Ventilation', 'Findings', 'Photos', 'Signatures'],
+    requiresRoom: false,
+    requiresCustomerSignature: false,
+    reportSections: [
+      'ventilation',
+      'equipment',
+      'summary',
+      'recommendations',
+      'declaration',
+      'photos',
+      'terms',
+    ],
+  },
+  conditionReport: {
+    label: 'Condition report',
+    reportTitle: 'Property condition report',
+    description: 'Defects, photos and estimated costs',
+    prefix: 'CR',
+    tabs: ['Property', 'Rooms', 'Findings', 'Costs', 'Photos', 'Signatures'],
+    requiresRoom: false,
+    requiresCustomerSignature: true,
+    reportSections: [
+      'summary',
+      'inspection',
+      'exterior',
+      'storeyPlans',
+      'defects',
+      'rooms',
+      'recommendations',
+      'costs',
+      'photos',
+      'declaration',
+      'terms',
+    ],
+  },
+};
