@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { DocumentType, EditorTab } from '@/domain/document/documentTypes';
+import type { EquipmentKind } from '@/domain/equipment/schema';
+import type { Plan } from '@/domain/plan/schema';
+import type { RequiredField, SignatureRole } from '@/domain/signatures/schema';
+
+export type MainTabParams = {
+  Documents: undefined;
+  Equipment: undefined;
+  Settings: undefined;
+};
+
+export type EditorTabParams = Record<EditorTab, { focusField?: RequiredField } | undefined>;
+
+export type RootStackParams = {
+  Setup: undefined;
+  Main: NavigatorScreenParams<MainTabParams> | undefined;
+
+  Editor: { documentId: string } & Partial<NavigatorScreenParams<EditorTabParams>>;
+  // These routes are pushed above `Editor` and act on its open document.
+  Room: { roomId: string };
+  PlanEditor: { roomId: string; scannedPlan?: Plan; readingIdToPlace?: string };
+  Arrange: { storey: number };
+  PhotoViewer: { photoId: string };
+  PhotoAnnotation: { photoId: string };
+  Signature: { role: SignatureRole };
+
+  Preview: { documentId: string };
+  Issued: { documentId: string };
+
+  EquipmentForm: { equipmentId?: string; kind?: EquipmentKind };
+  CompanyProfile: undefined;
+  EngineerProfile: undefined;
+  SavedSignature: undefined;
+  Templates: undefined;
+  TemplateEditor: { type: DocumentType };
+  TemplatePreview: { type: DocumentType; wording: string; terms: string };
+  Phrases: undefined;
+  PriceList: undefined;
+  ReferenceNumbers: undefined;
+  Privacy: undefined;
+  Backup: undefined;
+  /** Without `uri`, the screen asks the user to pick a backup file. */
+  Restore: { uri?: string };
+  Sync: undefined;
+  Subscription: undefined;
+};

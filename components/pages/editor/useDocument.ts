@@ -1,0 +1,23 @@
+import { invariant } from 'es-toolkit';
+import { shallowEqual, useSelector } from 'react-redux';
+import { isContentLocked } from '@/domain/document/editPermissions';
+import type { Document } from '@/domain/document/schema';
+import type { RootState } from '@/services/redux/store';
+
+export function selectEditorDocument({ editor }: RootState): Document {
+  invariant(editor.document, 'An editor component rendered before a document was loaded.');
+  return editor.document;
+}
+
+/**
+ * Returns part of the open document, and re-renders when a shallow comparison finds it changed.
+ * `select` runs on every keystroke, so it picks stored values and leaves deriving to `useMemo`.
+ */
+export function useDocument<Selection>(select: (document: Document) => Selection): Selection {
+  return useSelector((state: RootState) => select(selectEditorDocument(state)), shallowEqual);
+}
+
+/** Returns true when the open document is issued, void or signed by the customer. */
+export function useIsReadOnly(): boolean {
+  return useDocument(isContentLocked);
+}

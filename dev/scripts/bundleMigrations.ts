@@ -1,0 +1,12 @@
+// Metro cannot import SQL files, so the app imports drizzle-kit's migrations as one JSON array.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const MIGRATIONS_DIRECTORY = 'services/database/migrations';
+
+const scripts = readdirSync(MIGRATIONS_DIRECTORY)
+  .filter((fileName) => fileName.endsWith('.sql'))
+  .sort()
+  .map((fileName) => readFileSync(join(MIGRATIONS_DIRECTORY, fileName), 'utf8'));
+
+writeFileSync(join(MIGRATIONS_DIRECTORY, 'scripts.json'), `${JSON.stringify(scripts, null, 2)}\n`);

@@ -1,0 +1,69 @@
+import { uniqBy } from 'es-toolkit';
+import type { Document } from '@/domain/document/schema';
+import { normalizeSearchText, parseSearchTerms } from '@/domain/document/search';
+import {
+  deleteAutosave,
+  listRecoveredDrafts,
+  type RecoveredDraft,
+} from '@/services/database/autosaveRepository';
+import {
+  listDocumentSummaries,
+  type DocumentCursor,
+  type DocumentFilter,
+  type DocumentSummary,
+} from '@/services/database/documentListRepository';
+import { deleteRecord } from '@/services/database/recordRepository';
+import type { ServiceContext } from '@/services/serviceContext';
+import { loadDocument } from './documentStorage';
+import type { EditorSession } from './editorSession';
+
+const MAX_CUSTOMER_SUGGESTIONS = 3;
+
+/** Finds and deletes stored documents. */
+export interface DocumentService {
+  /** Returns the saved document, without the unsaved changes of an open editor. */
+  getDocument(documentId: string): Promise<Document>;
+  listDocuments(filter: DocumentFilter, cursor?: DocumentCursor | null): Promise<DocumentSummary[]>;
+  /** Returns the latest document of each customer whose name matches, other than `excludedId`. */
+  findCustomers(name: string, excludedId: string): Promise<DocumentSummary[]>;
+  listRecoveredDrafts(): Promise<RecoveredDraft[]>;
+  dismissRecoveredDraft(documentId: string): Promise<void>;
+  deleteDocument(documentId: string): Promise<void>;
+}
+
+export function createDocumentService(
+  { database, files }: ServiceContext,
+  editorSession: EditorSession,
+): DocumentService {
+  const listDocuments: DocumentService['listDocuments'] = (filter, cursor = null) =>
+    database.runQuery((orm) => listDocumentSummaries(orm, filter, cursor));
+
+  return {
+    getDocument: (documentId) => database.runQuery((orm) => loadDocument(orm, documentId)),
+    listDocuments,
+    async findCustomers(name, excludedId) {
+      const terms = parseSearchTerms(name);
+      if (terms.length === 0) return [];
+      const summaries = await listDocuments({ query: name, type: null, status: null });
+      const matches = summaries.filter(
+        ({ id, customerName }) =>
+          id !== excludedId &&
+          terms.every((term) => normalizeSearchText(customerName).includes(term)),
+      );
+      return uniqBy(matches, ({ customerName }) => normalizeSearchText(customerName)).slice(
+        0,
+        MAX_CUSTOMER_SUGGESTIONS,
+      );
+    },
+    listRecoveredDrafts: () => database.runQuery(listRecoveredDrafts),
+    dismissRecoveredDraft: (documentId) =>
+      database.runTransaction((transaction) => deleteAutosave(transaction, documentId)),
+    async deleteDocument(documentId) {
+      await editorSession.closeDocument(documentId);
+      await database.runTransaction((transaction) =>
+        deleteRecord(transaction, { kind: 'document', id: documentId }),
+      );
+      await files.deleteReleasedFiles();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { pick } from 'es-toolkit';
+import type { Company, Engineer, Profile } from '@/domain/company/schema';
+import { findSignature } from '@/domain/document/issueRequirements';
+import type { Branding, Document } from '@/domain/document/schema';
+import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
+import type { StoredRecord } from '@/domain/records/schema';
+import { listCatalogValues, writeRecord } from '@/services/database/recordRepository';
+import { readSettings, writeSettings } from '@/services/database/settingsRepository';
+import { AppError } from '@/services/errors';
+import type { ServiceContext } from '@/services/serviceContext';
+import type { CatalogService } from './catalogService';
+
+export interface ProfileService {
+  /** Returns null until company setup is complete. */
+  findProfile(): Promise<Profile | null>;
+  /** Rejects until company setup is complete. */
+  getProfile(): Promise<Profile>;
+  /** Stores `profile` and the default phrases, and starts the trial. */
+  completeSetup(profile: Profile): Promise<void>;
+  saveCompany(company: Company): Promise<void>;
+  saveEngineer(engineer: Engineer): Promise<void>;
+  /** Returns what `document` was issued with, or for a draft what it would be issued with now. */
+  getBranding(document: Document): Promise<Branding>;
+}
+
+export function createProfileService(
+  { device, database, files }: ServiceContext,
+  catalog: CatalogService,
+): ProfileService {
+  function findProfile(): Promise<Profile | null> {
+    return database.runQuery(async (orm) => {
+      const [company] = await listCatalogValues(orm, 'company');
+      const [engineer] = await listCatalogValues(orm, 'engineer');
+      return company && engineer ? { company, engineer } : null;
+    });
+  }
+
+  async function getProfile(): Promise<Profile> {
+    const profile = await findProfile();
+    if (profile === null)
+      throw new AppError('No company record exists.', 'Set up your company first.');
+    return profile;
+  }
+
+  async function saveRecord(record: StoredRecord): Promise<void> {
+    await database.runTransaction((transaction) => writeRecord(transaction, record));
+    await files.deleteReleasedFiles();
+  }
+
+  return {
+    findProfile,
+    getProfile,
+    completeSetup: ({ company, engineer }) =>
+      database.runTransaction(async (transaction) => {
+        await writeRecord(transaction, { kind: 'company', value: company });
+        await writeRecord(transaction, { kind: 'engineer', value: engineer });
+        for (const value of DEFAULT_PHRASES)
+          await writeRecord(transaction, { kind: 'phrase', value });
+        const { trialStartedAt } = await readSettings(transaction.orm);
+        await writeSettings(transaction, {
+          trialStartedAt: trialStartedAt ?? device.clock.getCurrentTime().toISOString(),
+        });
+      }),
+    saveCompany: (value) => saveRecord({ kind: 'company', value }),
+    saveEngineer: (value) => saveRecord({ kind: 'engineer', value }),
+    async getBranding(document) {
+      if (document.issuedBranding) return document.issuedBranding;
+      const { company, engineer } = await getProfile();
+      const template =
+        findSignature(document, 'customer')?.signedTemplate ??
+        (await catalog.getTemplate(document.type));
+      return { company, engineer: pick(engineer, ['name', 'qualification']), template };
+    },
+  };
+}
