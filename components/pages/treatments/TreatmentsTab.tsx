@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function TreatmentsTab(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,33 @@
+import { isRateMet } from './airflowUnits';
+import { isContinuousSystem } from './requiredRates';
+import type { AirflowReading, Fan } from './schema';
+
+export const AIRFLOW_RESULT_LABELS = {
+  pass: 'Pass',
+  fail: 'Fail',
+  incomplete: 'Incomplete',
+} as const;
+export type AirflowResult = keyof typeof AIRFLOW_RESULT_LABELS;
+
+/** A measured rate and the rate that it must reach. Null is a blank value. */
+export type AirflowTest = Pick<AirflowReading, 'measuredLps' | 'requiredLps'>;
+
+export function getAirflowResult({ measuredLps, requiredLps }: AirflowTest): AirflowResult {
+  if (measuredLps === null || requiredLps === null) return 'incomplete';
+  return isRateMet(measuredLps, requiredLps) ? 'pass' : 'fail';
+}
+
+/** One failure decides the result whatever is still blank. An empty list never passes. */
+export function combineResults(results: AirflowResult[]): AirflowResult {
+  if (results.includes('fail')) return 'fail';
+  return results.length === 0 || results.includes('incomplete') ? 'incomplete' : 'pass';
+}
+
+/** A continuous fan is incomplete until each terminal also has its background reading. */
+export function getFanResult({ system, airflowReadings }: Fan): AirflowResult {
+  const result = combineResults(airflowReadings.map(getAirflowResult));
+  const lacksBackgroundReading =
+    isContinuousSystem(system) &&
+    airflowReadings.some(({ backgroundLps }) => backgroundLps === null);
+  return result === 'pass' && lacksBackgroundReading ? 'incomplete' : result;
+}

@@ -1,0 +1,43 @@
+import { sum } from 'es-toolkit';
+import { listKeys } from '@/domain/primitives';
+import { isContinuousSystem } from './requiredRates';
+import type { AirflowTest } from './results';
+import {
+  AIRFLOW_DIRECTION_LABELS,
+  type AirflowDirection,
+  type Fan,
+  type Ventilation,
+} from './schema';
+
+/** `measuredLps` is the sum of the background rates, or null while one of them is blank. */
+export interface WholeDwellingTest extends AirflowTest {
+  direction: AirflowDirection;
+}
+
+/**
+ * Returns one test for each direction that has a continuous terminal. Supply and extract are the
+ * same air, so each total must reach the rate and the two are never added together.
+ */
+export function listWholeDwellingTests({
+  fans,
+  ventilation,
+}: {
+  fans: Fan[];
+  ventilation: Pick<Ventilation, 'wholeDwellingRateLps'>;
+}): WholeDwellingTest[] {
+  const readings = fans
+    .filter(({ system }) => isContinuousSystem(system))
+    .flatMap(({ airflowReadings }) => airflowReadings);
+
+  return listKeys(AIRFLOW_DIRECTION_LABELS).flatMap((direction) => {
+    const ratesLps = readings
+      .filter((reading) => reading.direction === direction)
+      .map(({ backgroundLps }) => backgroundLps);
+    if (ratesLps.length === 0) return [];
+    return {
+      direction,
+      measuredLps: ratesLps.every((rateLps) => rateLps !== null) ? sum(ratesLps) : null,
+      requiredLps: ventilation.wholeDwellingRateLps,
+    };
+  });
+}

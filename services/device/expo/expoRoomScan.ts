@@ -1,0 +1,5 @@
+import type { RoomScan } from '@/services/device/roomScan';
+
+export function createExpoRoomScan(): RoomScan | null {
+  return null;
+}
