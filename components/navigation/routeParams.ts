@@ -1,6 +1,5 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { DocumentType, EditorTab } from '@/domain/document/documentTypes';
-import type { EquipmentKind } from '@/domain/equipment/schema';
 import type { Plan } from '@/domain/plan/schema';
 import type { RequiredField, SignatureRole } from '@/domain/signatures/schema';
 
@@ -28,7 +27,7 @@ export type RootStackParams = {
   Preview: { documentId: string };
   Issued: { documentId: string };
 
-  EquipmentForm: { equipmentId?: string; kind?: EquipmentKind };
+  EquipmentForm: { equipmentId?: string };
   CompanyProfile: undefined;
   EngineerProfile: undefined;
   SavedSignature: undefined;
@@ -45,3 +44,7 @@ export type RootStackParams = {
   Sync: undefined;
   Subscription: undefined;
 };
+
+export interface RouteProps<Name extends keyof RootStackParams> {
+  route: RouteProp<RootStackParams, Name>;
+}

@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { showToast } from '@/components/common/showToast';
+import { useServices } from '@/components/hooks/useServices';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { IssueSheet } from './IssueSheet';
+import { useDocument } from './useDocument';
+import { useOpenNewDraft } from './useOpenNewDraft';
+
+export function EditorActionBar(): ReactElement {
+  const navigation = useAppNavigation();
+  const { drafts, editorSession } = useServices();
+  const { id, status } = useDocument(({ id, status }) => ({ id, status }));
+  const revision = useOpenNewDraft(drafts.reviseDocument);
+  const [isIssueSheetOpen, setIsIssueSheetOpen] = useState(false);
+
+  async function saveDraft(): Promise<void> {
+    await editorSession.saveOpenDocument();
+    showToast({ message: 'Draft saved', tone: 'success' });
+  }
+
+  function openPreview(): void {
+    Keyboard.dismiss();
+    navigation.navigate('Preview', { documentId: id });
+  }
+
+  return (
+    <ActionBar isRow>
+      {status === 'draft' ? (
+        <>
+          <Button label="Save" variant="text" onPress={saveDraft} />
+          <Button
+            label="Preview PDF"
+            variant="tonal"
+            onPress={openPreview}
+            style={styles.wideButton}
+          />
+          <Button
+            label="Issue"
+            onPress={() => setIsIssueSheetOpen(true)}
+            style={styles.mainButton}
+          />
+        </>
+      ) : (
+        <>
+          <Button
+            label="Revise"
+            variant="tonal"
+            icon="file-edit-outline"
+            onPress={revision.run}
+            style={styles.wideButton}
+          />
+          <Button
+            label="View PDF"
+            icon="file-pdf-box"
+            onPress={openPreview}
+            style={styles.wideButton}
+          />
+        </>
+      )}
+      {isIssueSheetOpen && <IssueSheet onClose={() => setIsIssueSheetOpen(false)} />}
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({ wideButton: { flexGrow: 1 }, mainButton: { flexGrow: 4 } });

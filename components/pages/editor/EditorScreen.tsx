@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '@/components/common/ErrorState';
+import { LoadingState } from '@/components/common/LoadingState';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { EditorActionBar } from './EditorActionBar';
+import { EditorHeader } from './EditorHeader';
+import { EditorTabs } from './EditorTabs';
+import { LockBanner } from './LockBanner';
+import { SaveErrorBanner } from './SaveErrorBanner';
+import { useOpenDocument } from './useOpenDocument';
+
+export function EditorScreen({ documentId }: { documentId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const { isOpen, errorMessage, retryOpen } = useOpenDocument(documentId);
+
+  if (!isOpen) {
+    return (
+      <Screen header={<Header onBack={navigation.goBack} />}>
+        {errorMessage === null ? (
+          <LoadingState message="Opening document" />
+        ) : (
+          <ErrorState
+            title="This document couldn’t be opened"
+            message={errorMessage}
+            onRetry={retryOpen}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={<EditorHeader />} footer={<EditorActionBar />}>
+      <SaveErrorBanner />
+      <LockBanner />
+      <EditorTabs />
+    </Screen>
+  );
+}
