@@ -1,0 +1,3 @@
+export function FindingsTab(): null {
+  return null;
+}

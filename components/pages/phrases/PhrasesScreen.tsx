@@ -1,0 +1,3 @@
+export function PhrasesScreen(): null {
+  return null;
+}

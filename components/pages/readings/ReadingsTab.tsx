@@ -1,0 +1,3 @@
+export function ReadingsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RoomScreen(_props: { roomId: string }): null {
+  return null;
+}

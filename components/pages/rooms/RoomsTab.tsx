@@ -1,0 +1,3 @@
+export function RoomsTab(): null {
+  return null;
+}
