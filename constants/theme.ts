@@ -47,6 +47,20 @@ export const FIXED_COLORS = {
   transparent: 'transparent',
 } as const;
 
+/** The colours offered for a company's PDFs, by the name that the user sees. */
+export const BRAND_COLORS = {
+  Navy: LIGHT_COLORS.primary,
+  Blue: LIGHT_COLORS.accent,
+  Teal: '#0B6E75',
+  Green: '#17713C',
+  Olive: '#5B6B16',
+  Orange: '#B4500A',
+  Red: '#B3202A',
+  Burgundy: '#7A1F3D',
+  Purple: '#5B3491',
+  Charcoal: '#2B3440',
+} as const;
+
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'error';
 
 export const TONE_COLORS: Record<Tone, { foreground: ColorName; background: ColorName }> = {

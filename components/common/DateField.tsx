@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { useNativeViews } from '@/components/hooks/useNativeViews';
-import { formatShortDate, getCalendarDate } from '@/domain/format/dates';
+import { formatShortDate } from '@/domain/format/dates';
 
 import { PickerField, type PickerFieldBaseProps } from './PickerField';
+import { useToday } from './useToday';
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateFieldProps extends PickerFieldBaseProps {
@@ -21,6 +22,7 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useNativeViews();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -35,7 +37,7 @@ export function DateField({
       {isOpen && (
         <DatePicker
           title={fieldProps.label}
-          value={value ?? maximumDate ?? getCalendarDate(new Date())}
+          value={value ?? maximumDate ?? today}
           maximumDate={maximumDate}
           onDismiss={() => setIsOpen(false)}
           onSelect={(date) => {

@@ -13,7 +13,8 @@ import {
 interface FormField {
   isValid: boolean;
   showError(): void;
-  focusInput?(): void;
+  /** Called on the first invalid field of a failed submit. */
+  requestAttention(): void;
 }
 
 const FormContext = createContext<Set<RefObject<FormField>> | null>(null);
@@ -48,7 +49,7 @@ export function useValidateForm(): () => boolean {
     const fields = Array.from(fieldRefs ?? [], (fieldRef) => fieldRef.current);
     const invalidFields = fields.filter((field) => !field.isValid);
     invalidFields.forEach((field) => field.showError());
-    invalidFields[0]?.focusInput?.();
+    invalidFields[0]?.requestAttention();
     return invalidFields.length === 0;
   };
 }

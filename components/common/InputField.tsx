@@ -80,7 +80,11 @@ export function InputField({
   const multilineHeight = minLineCount * TYPOGRAPHY.body.lineHeight + 2 * SPACING.md;
 
   useImperativeHandle(ref, () => ({ focus: focusInput }));
-  useFormField({ isValid: !error, showError: () => setIsErrorShown(true), focusInput });
+  useFormField({
+    isValid: !error,
+    showError: () => setIsErrorShown(true),
+    requestAttention: focusInput,
+  });
 
   return (
     <FieldFrame

@@ -38,7 +38,7 @@ export function PickerField({
   onClear,
   ...frameProps
 }: PickerFieldProps): ReactElement {
-  const shownError = useSubmitError(error);
+  const shownError = useSubmitError(label, error);
   const boxStyle = useFieldBoxStyle({ hasError: !!shownError });
   const isClearable = onClear !== undefined && valueText !== undefined;
 

@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends OptionValue>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
-  const shownError = useSubmitError(error);
+  const shownError = useSubmitError(label, error);
 
   return (
     <FieldFrame
@@ -58,7 +58,7 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-label={option.label}
               aria-checked={isSelected}
               hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
-              onPress={() => onChange(option.value)}
+              onPress={() => !isSelected && onChange(option.value)}
               style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
             >
               <AppText

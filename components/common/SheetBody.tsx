@@ -18,6 +18,8 @@ import { IconButton } from './IconButton';
 export interface SheetContentProps {
   title: string;
   subtitle?: string;
+  /** Shown between the title and the close button. */
+  headerAction?: ReactNode;
   children?: ReactNode;
   /** Docked beneath the scrolling content, and above the keyboard. */
   footer?: ReactNode;
@@ -32,6 +34,7 @@ interface SheetBodyProps extends SheetContentProps {
 export function SheetBody({
   title,
   subtitle,
+  headerAction,
   children,
   footer,
   onRequestClose,
@@ -77,6 +80,7 @@ export function SheetBody({
             </AppText>
           )}
         </View>
+        {headerAction}
         {onRequestClose && (
           <IconButton
             icon="close"

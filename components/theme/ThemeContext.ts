@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { asyncNoop } from 'es-toolkit';
 import { createContext } from 'react';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -7,11 +7,11 @@ export type AppearanceSetting = (typeof APPEARANCES)[number];
 export interface ThemeState {
   appearance: AppearanceSetting;
   isDark: boolean;
-  setAppearance(appearance: AppearanceSetting): Promise<void> | void;
+  setAppearance(appearance: AppearanceSetting): Promise<void>;
 }
 
 export const ThemeContext = createContext<ThemeState>({
   appearance: 'system',
   isDark: false,
-  setAppearance: noop,
+  setAppearance: asyncNoop,
 });

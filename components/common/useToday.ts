@@ -1,0 +1,7 @@
+import { useServices } from '@/components/hooks/useServices';
+import { getCalendarDate } from '@/domain/format/dates';
+
+/** Returns the injected clock's date as `YYYY-MM-DD`. */
+export function useToday(): string {
+  return getCalendarDate(useServices().device.clock.getCurrentTime());
+}

@@ -1,0 +1,27 @@
+import { capitalize } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { APPEARANCES } from '@/components/theme/ThemeContext';
+import { useAppearance } from '@/components/theme/useAppearance';
+
+const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: capitalize(value) }));
+
+export function AppearanceCard(): ReactElement {
+  const { appearance, setAppearance } = useAppearance();
+  const saveAppearance = useAsyncAction(setAppearance);
+
+  return (
+    <Card title="Appearance">
+      <SegmentedControl
+        label="Appearance"
+        isLabelHidden
+        options={APPEARANCE_OPTIONS}
+        value={appearance}
+        onChange={saveAppearance.run}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { InfoRow } from '@/components/common/InfoRow';
+import { RowList } from '@/components/common/RowList';
+import { useServices } from '@/components/hooks/useServices';
+import { DetailScreen } from '@/components/layout/DetailScreen';
+
+export function PrivacyScreen(): ReactElement {
+  const canSync = useServices().device.syncStore !== null;
+
+  return (
+    <DetailScreen title="Privacy">
+      <Card>
+        <RowList>
+          <InfoRow
+            icon="cellphone-lock"
+            tone="success"
+            title="Your records stay on this device"
+            text="Tidemark has no account and no server. We can’t see your customers, photos or documents."
+          />
+          <InfoRow
+            icon="eye-off-outline"
+            tone="success"
+            title="No advertising or tracking"
+            text="Client and job data are never used for advertising, and the app collects no analytics."
+          />
+        </RowList>
+      </Card>
+      <Card title="What leaves it, and only when you ask">
+        <RowList>
+          <InfoRow
+            icon="export-variant"
+            title="PDFs"
+            text="Go to the people and apps that you choose with Email or Share."
+          />
+          <InfoRow
+            icon="archive-arrow-up-outline"
+            title="Backups"
+            text="Are encrypted, and go where you save them. Another phone needs your recovery code to open one."
+          />
+          {canSync && (
+            <InfoRow
+              icon="cloud-outline"
+              title="iCloud sync"
+              text="Is off until you turn it on. It copies your records through your own iCloud account."
+            />
+          )}
+          <InfoRow
+            icon="crosshairs-gps"
+            title="Your location"
+            text="Is read only when you tap Use my location. Your phone sends it to Apple or Google to look up the address."
+          />
+          <InfoRow
+            icon="credit-card-outline"
+            title="Payment"
+            text="Is handled by your app store. We never see your card details."
+          />
+        </RowList>
+      </Card>
+    </DetailScreen>
+  );
+}

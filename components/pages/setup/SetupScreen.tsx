@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { useFormValues } from '@/components/common/useFormValues';
+import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useServices } from '@/components/hooks/useServices';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollContent } from '@/components/layout/ScrollContent';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { BrandImageField } from '@/components/pages/photos/BrandImageField';
+import { AccreditationsCard } from '@/components/pages/settings/AccreditationsCard';
+import { CompanyDetailsCard } from '@/components/pages/settings/CompanyDetailsCard';
+import { EngineerCard } from '@/components/pages/settings/EngineerCard';
+import { VatCard } from '@/components/pages/settings/VatCard';
+import {
+  BLANK_COMPANY,
+  BLANK_ENGINEER,
+  convertToCompany,
+  normalizeEngineer,
+} from '@/domain/company/profileForm';
+
+import { SetupIntro } from './SetupIntro';
+
+/** The navigator replaces this screen with Home once a profile exists. */
+export function SetupScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { profile } = useServices();
+  const companyForm = useFormValues(BLANK_COMPANY);
+  const engineerForm = useFormValues(BLANK_ENGINEER);
+  const completeSetup = useAsyncAction(() =>
+    profile.completeSetup({
+      company: convertToCompany(companyForm.values),
+      engineer: normalizeEngineer(engineerForm.values),
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <ActionBar>
+          <Button isSubmit label="Save and start" onPress={completeSetup.run} />
+        </ActionBar>
+      }
+    >
+      <ScrollContent>
+        <SetupIntro />
+        <Banner
+          icon="backup-restore"
+          title="New phone?"
+          detail="Start from your backup."
+          action={{ label: 'Restore', onPress: () => navigation.navigate('Restore', {}) }}
+        />
+        <CompanyDetailsCard form={companyForm} />
+        <EngineerCard form={engineerForm} />
+        <VatCard form={companyForm} />
+        <Card title="Letterhead">
+          <BrandImageField
+            label="Logo"
+            kind="logo"
+            value={companyForm.values.logoPath}
+            onChange={(logoPath) => companyForm.updateValues({ logoPath })}
+          />
+        </Card>
+        <AccreditationsCard form={companyForm} />
+        <AppText variant="detail" color="textSecondary" align="center">
+          Your free 14-day trial starts when you save. There’s no account, and your records stay on
+          this device.
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
