@@ -12,4 +12,13 @@ export const LIMITS = {
   photoCount: 50,
   photoEdgePx: 2_000,
   accreditationCount: 12,
+  terminalCount: 50,
+  unitPricePence: 100_000_000,
+  quantity: 10_000,
+  airflowLps: 10_000,
+  floorAreaM2: 10_000,
+  bedroomCount: 50,
+  guaranteeYears: 100,
+  treatmentLengthM: 1_000,
+  replasterHeightM: 10,
 } as const;

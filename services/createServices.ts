@@ -81,7 +81,7 @@ export async function createServices(device: DeviceAdapters): Promise<Services> 
     location: createLocationService(context),
     media: createMediaService(context, editorSession),
     settings: createSettingsService(context),
-    signatures: createSignatureService(context, { catalog, editorSession, profile }),
+    signatures: createSignatureService(context, { editorSession, profile }),
   };
   return services;
 }

@@ -1,0 +1,54 @@
+import {
+  buildCostLine,
+  buildDocument,
+  buildPhoto,
+  buildSignature,
+} from '@/test/builders/documentBuilders';
+import { getEditRefusal } from './editPermissions';
+
+describe('after the customer has signed', () => {
+  const document = buildDocument({
+    signatures: [buildSignature({ role: 'customer', editableFields: ['postcode'] })],
+  });
+
+  test.each([
+    ['a contact detail', { kind: 'updateFields', changes: { customerEmail: 'j@example.com' } }],
+    [
+      'a required field that was blank',
+      { kind: 'updateFields', changes: { postcode: 'YO10 4AB' } },
+    ],
+    ['the signature of the engineer', { kind: 'addSignature', signature: buildSignature() }],
+  ])('accepts %s', (_name, edit) => {
+    expect(getEditRefusal(document, edit)).toBeNull();
+  });
+
+  test.each([
+    ['the findings', { kind: 'updateFields', changes: { findings: 'Changed' } }],
+    [
+      'a required field that was filled in',
+      { kind: 'updateFields', changes: { customerName: 'Changed' } },
+    ],
+    ['a cost line', { kind: 'saveItem', list: 'costLines', item: buildCostLine() }],
+  ])('refuses a change to %s', (_name, edit) => {
+    expect(getEditRefusal(document, edit)).toBe(
+      'The customer has signed this document. Tap Edit to change it.',
+    );
+  });
+});
+
+test('refuses a contact detail on an issued document', () => {
+  const edit = { kind: 'updateFields', changes: { customerEmail: 'j@example.com' } };
+
+  expect(getEditRefusal(buildDocument({ status: 'issued' }), edit)).toBe(
+    'This document has been issued, so it can’t be changed.',
+  );
+});
+
+test('refuses the 51st photo', () => {
+  const photos = Array.from({ length: 50 }, (_, index) => buildPhoto({ id: `photo-${index}` }));
+  const edit = { kind: 'saveItem', list: 'photos', item: buildPhoto({ id: 'extra' }) };
+
+  expect(getEditRefusal(buildDocument({ photos }), edit)).toBe(
+    'A document can hold up to 50 photos.',
+  );
+});
