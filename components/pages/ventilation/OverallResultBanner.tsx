@@ -1,0 +1,21 @@
+import { pick } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/common/Banner';
+import { useDocument } from '@/components/pages/editor/useDocument';
+import { getOverallResult } from '@/domain/ventilation/overallResult';
+import { AIRFLOW_RESULT_LABELS } from '@/domain/ventilation/results';
+import { RESULT_TONES } from './resultDisplay';
+
+export function OverallResultBanner(): ReactElement {
+  const { result, summary } = getOverallResult(
+    useDocument((document) => pick(document, ['fans', 'ventilation'])),
+  );
+
+  return (
+    <Banner
+      tone={RESULT_TONES[result]}
+      title={`Overall result: ${AIRFLOW_RESULT_LABELS[result]}`}
+      detail={summary}
+    />
+  );
+}
