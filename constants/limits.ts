@@ -21,4 +21,7 @@ export const LIMITS = {
   guaranteeYears: 100,
   treatmentLengthM: 1_000,
   replasterHeightM: 10,
+  imageFileBytes: 100_000_000,
+  backupItemCount: 1_000_000,
+  backupEntrySizeBytes: 200_000_000,
 } as const;

@@ -1,0 +1,3 @@
+export function BackupReminderBanner(): null {
+  return null;
+}

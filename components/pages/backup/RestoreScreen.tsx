@@ -1,0 +1,3 @@
+export function RestoreScreen(_props: { uri?: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrialNoticeBanner(): null {
+  return null;
+}
