@@ -1,0 +1,34 @@
+import { maxBy, range, sortBy } from 'es-toolkit';
+import { type Bounds, getCenter, getSegmentBounds, getSize } from '@/domain/plan/geometry/bounds';
+import { isPointInside } from '@/domain/plan/geometry/polygons';
+import { getDistanceToSegment } from '@/domain/plan/geometry/segments';
+import { getDistance } from '@/domain/plan/geometry/vectors';
+import type { Point } from '@/domain/primitives';
+import type { RoomScene } from './scene';
+
+const GRID_DIVISION_COUNT = 16;
+
+/** How much distance from the room's centre counts against a point's distance from the walls. */
+const CENTERING_WEIGHT = 0.1;
+
+function listGridPoints(bounds: Bounds): Point[] {
+  const { width, height } = getSize(bounds);
+  const fractions = range(1, GRID_DIVISION_COUNT).map((index) => index / GRID_DIVISION_COUNT);
+  return fractions.flatMap((row) =>
+    fractions.map((column) => ({ x: bounds.left + column * width, y: bounds.top + row * height })),
+  );
+}
+
+/** Returns at least one point at which to centre the room's name, the most open position first. */
+export function listLabelAnchors({ walls, outlines }: RoomScene): Point[] {
+  const bounds = getSegmentBounds(walls);
+  const center = getCenter(bounds);
+  const points = listGridPoints(bounds).filter(
+    (point) => outlines.length === 0 || isPointInside(outlines, point),
+  );
+  const getScore = (point: Point): number =>
+    Math.min(...walls.map((wall) => getDistanceToSegment(wall, point))) -
+    CENTERING_WEIGHT * getDistance(center, point);
+  const bestPoint = outlines.length > 0 ? maxBy(points, getScore) : center;
+  return bestPoint ? sortBy(points, [(point) => getDistance(bestPoint, point)]) : [center];
+}

@@ -1,0 +1,44 @@
+import { calculateArea, calculatePerimeter } from './measurements';
+import type { Opening, Plan } from './schema';
+
+export const OPENING_LABELS: Record<Opening['type'], string> = {
+  door: 'Door',
+  window: 'Window',
+  opening: 'Opening',
+};
+
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+export function formatLength(lengthM: number): string {
+  'worklet';
+  return `${lengthM.toFixed(2)} m`;
+}
+
+/** Rounds half up, which `toFixed` alone does not do for a value such as 14.35. */
+function formatTenths(value: number): string {
+  return (Math.round(value * 10 + 1e-9) / 10).toFixed(1);
+}
+
+export function formatArea(areaM2: number): string {
+  return `${formatTenths(areaM2)} m²`;
+}
+
+/** Returns A to Z, then AA, AB and so on. */
+export function formatWallLetter(wallIndex: number): string {
+  'worklet';
+  const prefix = LETTERS.charAt(Math.floor(wallIndex / LETTERS.length) - 1);
+  return prefix + LETTERS.charAt(wallIndex % LETTERS.length);
+}
+
+export function formatWallName(wallIndex: number): string {
+  'worklet';
+  return `Wall ${formatWallLetter(wallIndex)}`;
+}
+
+/** Returns, for example, "14.3 m² · perimeter 15.2 m". An open plan has no area. */
+export function describePlan(plan: Plan): string {
+  if (plan.walls.length === 0) return 'No walls yet';
+  const areaM2 = calculateArea(plan);
+  const areaText = areaM2 === null ? 'Not closed' : formatArea(areaM2);
+  return `${areaText} · perimeter ${formatTenths(calculatePerimeter(plan))} m`;
+}
