@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ErrorState } from '@/components/common/ErrorState';
 import { SheetHost } from '@/components/common/SheetHost';
 import { Screen } from '@/components/layout/Screen';
+import { PendingPhotoRecovery } from '@/components/pages/photos/PendingPhotoRecovery';
 import { useNavigationTheme } from '@/components/theme/useNavigationTheme';
 import { useGetProfileQuery } from '@/services/redux/queries';
 import { RootNavigator } from './RootNavigator';
@@ -24,6 +25,7 @@ export function AppNavigation(): ReactElement {
       <SheetHost>
         <RootNavigator isSetupComplete={profile !== null} />
       </SheetHost>
+      <PendingPhotoRecovery />
     </NavigationContainer>
   );
 }

@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '@/components/common/showToast';
 import { useServices } from '@/components/hooks/useServices';
 import type { Services } from '@/services/createServices';
-import { describeError } from '@/services/errors';
 
 function refreshRemoteState({ subscription, sync }: Services): void {
   void subscription.refreshEntitlement();
@@ -14,12 +12,6 @@ function runLaunchTasks(services: Services): void {
   refreshRemoteState(services);
   void services.files.deleteReleasedFiles();
   void services.backup.deleteTemporaryFiles();
-  services.media.recoverPendingPhotos().catch((error: unknown) => {
-    showToast({
-      message: `Your last photo couldn’t be added. ${describeError(error)}`,
-      tone: 'error',
-    });
-  });
 }
 
 /** Starts background work after the first render and on each return, and autosaves on leaving. */

@@ -34,6 +34,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       const rows = await connection.queryRows(sql, parameters);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // The proxy driver reads `casing` only from its third argument. The second is a batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
   const enqueueTask = createTaskQueue();
