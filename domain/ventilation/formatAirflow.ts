@@ -1,6 +1,7 @@
 import { formatDecimal } from '@/domain/format/numbers';
+import { isBlank } from '@/domain/format/text';
 import { AIRFLOW_DECIMAL_PLACES } from './airflowUnits';
-import { isMultiRoomSystem } from './requiredRates';
+import { hasTerminalList } from './requiredRates';
 import { getAirflowResult, type AirflowTest } from './results';
 import { FAN_SYSTEM_LABELS, ROOM_KIND_LABELS, type AirflowReading, type Fan } from './schema';
 
@@ -44,10 +45,16 @@ export function formatTerminalName({
 }
 
 /** Returns the typed location of `fan`, or else the room that it serves or its kind of system. */
-export function formatFanName({ location, system, airflowReadings }: Fan): string {
-  const servesOneRoom = !isMultiRoomSystem(system) && airflowReadings.length === 1;
-  return (
-    location.trim() ||
-    (servesOneRoom ? formatTerminalName(airflowReadings[0]) : FAN_SYSTEM_LABELS[system])
-  );
+export function formatFanName(fan: Fan): string {
+  if (!isBlank(fan.location)) return fan.location.trim();
+  return hasTerminalList(fan)
+    ? FAN_SYSTEM_LABELS[fan.system]
+    : formatTerminalName(fan.airflowReadings[0]);
+}
+
+/** Returns the hint of a required-rate field: where its value came from, or the preset that it replaces. */
+export function describePresetRate(presetLps: number, requiredLps: number | null): string {
+  return presetLps === requiredLps
+    ? 'Approved Document F'
+    : `Approved Document F: ${formatRequiredRate(presetLps)}`;
 }

@@ -1,4 +1,4 @@
-import type { AirflowReading, FanSystem, RoomKind } from './schema';
+import type { AirflowReading, Fan, FanSystem, RoomKind } from './schema';
 
 // The rates of Approved Document F, volume 1 (England, 2021), in l/s.
 
@@ -22,6 +22,11 @@ export function isContinuousSystem(system: FanSystem): boolean {
 /** Returns whether one unit of `system` can serve several rooms, through a terminal in each. */
 export function isMultiRoomSystem(system: FanSystem): boolean {
   return system === 'centralExtract' || system === 'heatRecovery';
+}
+
+/** Returns whether the terminals of `fan` are listed by name, instead of being the fan itself. */
+export function hasTerminalList({ system, airflowReadings }: Fan): boolean {
+  return isMultiRoomSystem(system) || airflowReadings.length !== 1;
 }
 
 /** Returns the intermittent or boost rate, or null for a terminal that has no preset rate. */

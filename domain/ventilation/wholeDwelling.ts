@@ -1,6 +1,6 @@
 import { sum } from 'es-toolkit';
 import { listKeys } from '@/domain/primitives';
-import { isContinuousSystem } from './requiredRates';
+import { calculateWholeDwellingRate, isContinuousSystem } from './requiredRates';
 import type { AirflowTest } from './results';
 import {
   AIRFLOW_DIRECTION_LABELS,
@@ -40,4 +40,30 @@ export function listWholeDwellingTests({
       requiredLps: ventilation.wholeDwellingRateLps,
     };
   });
+}
+
+type DwellingSize = Pick<Ventilation, 'bedroomCount' | 'floorAreaM2'>;
+
+/** Returns null until both values are known, because either one alone can understate the rate. */
+export function getPresetWholeDwellingRate({
+  bedroomCount,
+  floorAreaM2,
+}: DwellingSize): number | null {
+  if (bedroomCount === null || floorAreaM2 === null) return null;
+  return calculateWholeDwellingRate({ bedroomCount, floorAreaM2 });
+}
+
+/** Fills in the preset rate of the new size, unless the user typed a rate. */
+export function changeDwellingSize(
+  ventilation: Ventilation,
+  changes: Partial<DwellingSize>,
+): Ventilation {
+  const changedVentilation = { ...ventilation, ...changes };
+  const rateLps = ventilation.wholeDwellingRateLps;
+  if (rateLps !== null && rateLps !== getPresetWholeDwellingRate(ventilation))
+    return changedVentilation;
+  return {
+    ...changedVentilation,
+    wholeDwellingRateLps: getPresetWholeDwellingRate(changedVentilation),
+  };
 }

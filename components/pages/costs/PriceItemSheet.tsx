@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Sheet } from '@/components/common/Sheet';
+import { showToast } from '@/components/common/showToast';
+import { useFormValues } from '@/components/common/useFormValues';
+import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useServices } from '@/components/hooks/useServices';
+import { SaveOrRemoveButtons } from '@/components/pages/items/SaveOrRemoveButtons';
+import { extractPriceItem } from '@/domain/costs/priceList';
+import type { PriceItem } from '@/domain/costs/schema';
+import { isBlank } from '@/domain/format/text';
+import { PriceFields } from './PriceFields';
+
+interface PriceItemSheetProps {
+  /** A new item has no description. */
+  initialItem: PriceItem;
+  onClose(): void;
+}
+
+export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): ReactElement {
+  const { catalog } = useServices();
+  const { values, updateValues, hasChanges } = useFormValues(initialItem);
+  const isNew = isBlank(initialItem.description);
+
+  const saveItem = useAsyncAction(async () => {
+    await catalog.saveItem({ kind: 'priceItem', value: extractPriceItem(values.id, values) });
+    onClose();
+  });
+  const restoreItem = useAsyncAction(() =>
+    catalog.saveItem({ kind: 'priceItem', value: initialItem }),
+  );
+  const removeItem = useAsyncAction(async () => {
+    await catalog.deleteItem('priceItem', initialItem.id);
+    onClose();
+    showToast({
+      message: 'Price removed',
+      tone: 'neutral',
+      action: { label: 'Undo', onPress: restoreItem.run },
+    });
+  });
+
+  return (
+    <Sheet
+      isOpen
+      title={isNew ? 'New price' : 'Edit price'}
+      hasUnsavedChanges={hasChanges}
+      onClose={onClose}
+      footer={
+        <SaveOrRemoveButtons
+          noun="price"
+          onSave={saveItem.run}
+          onRemove={isNew ? undefined : removeItem.run}
+        />
+      }
+    >
+      <PriceFields item={values} onChange={updateValues} />
+    </Sheet>
+  );
+}

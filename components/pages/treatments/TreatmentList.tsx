@@ -1,0 +1,97 @@
+import { pick } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Icon } from '@/components/common/Icon';
+import { ListRow } from '@/components/common/ListRow';
+import { RowList } from '@/components/common/RowList';
+import type { LabelledAction } from '@/components/common/types';
+import { useServices } from '@/components/hooks/useServices';
+import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { formatLength } from '@/domain/plan/labels';
+import { createTreatment } from '@/domain/treatments/createTreatment';
+import { listUntreatedDampWalls, type DampWall } from '@/domain/treatments/dampWalls';
+import type { Treatment } from '@/domain/treatments/schema';
+import { TreatmentRow } from './TreatmentRow';
+import { TreatmentSheet } from './TreatmentSheet';
+
+/** The treatments of the open document, and the damp segments that can become treatments. */
+export function TreatmentList(): ReactElement {
+  const { createId } = useServices();
+  const { rooms, treatments } = useDocument((document) => pick(document, ['rooms', 'treatments']));
+  const isReadOnly = useIsReadOnly();
+  const [editedTreatment, setEditedTreatment] = useState<Treatment | null>(null);
+  const offeredWalls = isReadOnly ? [] : listUntreatedDampWalls(rooms, treatments);
+
+  function addTreatment(wall?: DampWall): void {
+    setEditedTreatment({ ...createTreatment(createId(), treatments.at(-1)), ...wall });
+  }
+
+  const addAction: LabelledAction = {
+    label: 'Add treatment',
+    icon: 'plus',
+    onPress: () => addTreatment(),
+  };
+
+  function renderEmptyList(): ReactElement {
+    if (isReadOnly) return <AppText color="textSecondary">No treatments were recorded.</AppText>;
+    return (
+      <EmptyState
+        isCompact
+        icon="wall"
+        title="No treatments yet"
+        message="List each area, with what was done there."
+        action={addAction}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Card title="Treatments">
+        {treatments.length === 0 ? (
+          renderEmptyList()
+        ) : (
+          <>
+            <RowList>
+              {treatments.map((treatment) => (
+                <TreatmentRow
+                  key={treatment.id}
+                  treatment={treatment}
+                  onEdit={isReadOnly ? undefined : setEditedTreatment}
+                />
+              ))}
+            </RowList>
+            {!isReadOnly && <Button {...addAction} variant="tonal" isCompact />}
+          </>
+        )}
+      </Card>
+      {offeredWalls.length > 0 && (
+        <Card title="Damp runs on the plan" subtitle="Tap one that you treated.">
+          <RowList>
+            {offeredWalls.map((wall) => (
+              <ListRow
+                key={`${wall.roomId} ${wall.area}`}
+                icon="water-outline"
+                iconTone="error"
+                title={wall.area}
+                subtitle={formatLength(wall.lengthM)}
+                trailing={<Icon name="plus" color="accent" />}
+                hasChevron={false}
+                onPress={() => addTreatment(wall)}
+              />
+            ))}
+          </RowList>
+        </Card>
+      )}
+      {editedTreatment && (
+        <TreatmentSheet
+          initialTreatment={editedTreatment}
+          onClose={() => setEditedTreatment(null)}
+        />
+      )}
+    </>
+  );
+}

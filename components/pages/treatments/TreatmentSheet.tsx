@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { ChoiceChips } from '@/components/common/ChoiceChips';
+import { Columns } from '@/components/common/Columns';
+import { NumberField } from '@/components/common/NumberField';
+import { TextField } from '@/components/common/TextField';
+import { useDocument } from '@/components/pages/editor/useDocument';
+import { ItemSheet } from '@/components/pages/items/ItemSheet';
+import { useItemEditor } from '@/components/pages/items/useItemEditor';
+import { LIMITS } from '@/constants/limits';
+import { isBlank } from '@/domain/format/text';
+import { TREATMENT_METHODS } from '@/domain/treatments/presets';
+import type { Treatment } from '@/domain/treatments/schema';
+
+const METRE_RULES = { suffix: 'm', decimalPlaces: 2, min: 0.01 };
+
+interface TreatmentSheetProps {
+  initialTreatment: Treatment;
+  onClose(): void;
+}
+
+export function TreatmentSheet({ initialTreatment, onClose }: TreatmentSheetProps): ReactElement {
+  const rooms = useDocument((document) => document.rooms);
+  const editor = useItemEditor('treatments', initialTreatment);
+  const { item: treatment, updateItem } = editor;
+
+  /** The room names the area, unless the user has typed a name of their own. */
+  function selectRoom(roomId: string): void {
+    const room = rooms.find(({ id }) => id === roomId);
+    const isAreaTyped =
+      !isBlank(treatment.area) && !rooms.some(({ name }) => name === treatment.area);
+    if (room) updateItem({ roomId, area: isAreaTyped ? treatment.area : room.name });
+  }
+
+  return (
+    <ItemSheet editor={editor} onClose={onClose}>
+      <TextField
+        label="Area treated"
+        placeholder="For example, living room, front wall"
+        value={treatment.area}
+        onChangeText={(area) => updateItem({ area })}
+        error={isBlank(treatment.area) ? 'Say where the work was done' : null}
+      />
+      {rooms.length > 0 && (
+        <ChoiceChips
+          label="Room"
+          isLabelHidden
+          isScrollable
+          options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+          value={treatment.roomId}
+          onChange={selectRoom}
+        />
+      )}
+      <TextField
+        label="Method"
+        value={treatment.method}
+        onChangeText={(method) => updateItem({ method })}
+        error={isBlank(treatment.method) ? 'Choose or type what was done' : null}
+      />
+      <ChoiceChips
+        label="Usual methods"
+        isLabelHidden
+        isScrollable
+        options={TREATMENT_METHODS}
+        value={treatment.method}
+        onChange={(method) => updateItem({ method })}
+      />
+      <TextField
+        label="Product"
+        autoCorrect={false}
+        value={treatment.product}
+        onChangeText={(product) => updateItem({ product })}
+      />
+      <Columns>
+        <NumberField
+          {...METRE_RULES}
+          label="Length"
+          max={LIMITS.treatmentLengthM}
+          value={treatment.lengthM}
+          onChange={(lengthM) => updateItem({ lengthM })}
+        />
+        <NumberField
+          {...METRE_RULES}
+          label="Replaster height"
+          max={LIMITS.replasterHeightM}
+          value={treatment.replasterHeightM}
+          onChange={(replasterHeightM) => updateItem({ replasterHeightM })}
+        />
+      </Columns>
+    </ItemSheet>
+  );
+}
