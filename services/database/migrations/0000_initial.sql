@@ -284,3 +284,31 @@ CREATE TABLE `unreferenced_files` (
 	`path` text PRIMARY KEY NOT NULL,
 	`state` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `sync_conflicts` (
+	`conflict_id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`detail` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_files` (
+	`path` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`device_id` text,
+	`account_token` text,
+	`last_synced_at` text,
+	`is_restored` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_versions` (
+	`kind` text NOT NULL,
+	`id` text NOT NULL,
+	`version_id` text NOT NULL,
+	`vector` text NOT NULL,
+	`edit` text NOT NULL,
+	PRIMARY KEY(`kind`, `id`)
+);

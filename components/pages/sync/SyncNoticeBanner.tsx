@@ -1,0 +1,3 @@
+export function SyncNoticeBanner(): null {
+  return null;
+}

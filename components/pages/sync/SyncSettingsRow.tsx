@@ -1,0 +1,3 @@
+export function SyncSettingsRow(): null {
+  return null;
+}

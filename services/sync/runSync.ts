@@ -1,0 +1,58 @@
+import { isUpToDate, type SyncOutcome, type SyncPause } from '@/domain/sync/status';
+import type { SyncListing } from '@/services/device/syncStore';
+import { claimBlocks } from './claimBlocks';
+import {
+  deleteInvalidVersions,
+  deleteObsoleteAttachments,
+  deleteSupersededVersions,
+} from './deleteObsoleteFiles';
+import { openAccount } from './identity';
+import { createLocalVersions } from './localVersions';
+import { pullVersions, type PulledFile } from './pullVersions';
+import { pushVersions } from './pushVersions';
+import { renumberCollidingDrafts } from './renumberDrafts';
+import { writeSyncState } from './stateRepository';
+import type { SyncRun } from './syncRun';
+
+function getPause({ uploadFault }: SyncListing, pulledFiles: PulledFile[]): SyncPause | null {
+  if (uploadFault) return { reason: uploadFault };
+  if (pulledFiles.some(({ result }) => result === 'newerSchema'))
+    return { reason: 'updateRequired' };
+  return pulledFiles.some(({ result }) => result === 'invalid') ? { reason: 'invalidFile' } : null;
+}
+
+function getOutcome(listing: SyncListing, pulledFiles: PulledFile[]): SyncOutcome {
+  const unmergedFiles = pulledFiles.filter(({ result }) => result !== 'merged');
+  return {
+    pause: getPause(listing, pulledFiles),
+    deferredRecordCount: new Set(unmergedFiles.map(({ recordName }) => recordName)).size,
+    hasPendingUploads: listing.pendingUploadPaths.length > 0,
+  };
+}
+
+/** Compares the database with the store and keeps no cursor, so a run can stop anywhere and be repeated. */
+export async function runSync(run: SyncRun): Promise<SyncOutcome> {
+  await openAccount(run);
+  const initialListing = await run.store.listFiles();
+  await claimBlocks(run, initialListing.paths);
+
+  await createLocalVersions(run);
+  const pulledFiles = await pullVersions(run, initialListing.paths);
+  await renumberCollidingDrafts(run);
+  await run.files.deleteReleasedFiles();
+  const pushedCount = await pushVersions(run, initialListing.paths, pulledFiles);
+
+  const listing = pushedCount > 0 ? await run.store.listFiles() : initialListing;
+  await deleteSupersededVersions(run, listing, pulledFiles);
+  await deleteInvalidVersions(run, pulledFiles);
+
+  const outcome = getOutcome(listing, pulledFiles);
+  if (isUpToDate(outcome)) {
+    await deleteObsoleteAttachments(run);
+    const lastSyncedAt = run.device.clock.getCurrentTime().toISOString();
+    await run.database.runTransaction((transaction) =>
+      writeSyncState(transaction, { lastSyncedAt }),
+    );
+  }
+  return outcome;
+}
