@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import type { Tone } from '@/constants/theme';
 import {
   calculateDewPoint,
   calculateSurfaceHumidityPercent,
@@ -17,6 +18,12 @@ export const CONDENSATION_RESULT_LABELS = {
   condensing: 'Condensing',
 } as const;
 export type CondensationResult = keyof typeof CONDENSATION_RESULT_LABELS;
+
+export const CONDENSATION_TONES: Record<CondensationResult, Tone> = {
+  lowRisk: 'success',
+  mouldRisk: 'warning',
+  condensing: 'error',
+};
 
 /** The highest whole surface humidity that agrees with each result. */
 const MAX_HUMIDITY_PERCENT: Record<CondensationResult, number> = {

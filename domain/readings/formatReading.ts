@@ -1,7 +1,12 @@
-import { formatThousands } from '@/domain/format/text';
+import { formatThousands, joinParts } from '@/domain/format/text';
 import { formatReadingValue } from '@/domain/moisture/bands';
 import type { ReadingLocation } from '@/domain/moisture/locations';
-import type { MoistureScale, Reading } from '@/domain/moisture/schema';
+import {
+  BAND_LABELS,
+  type MoistureBand,
+  type MoistureScale,
+  type Reading,
+} from '@/domain/moisture/schema';
 
 export const SCALE_UNITS: Record<MoistureScale, string> = { percentWME: '%WME', relative: 'REL' };
 
@@ -17,4 +22,22 @@ export function formatHeight(heightMm: number | null): string {
 
 export function formatLocationName({ name, number }: ReadingLocation): string {
   return name || `Location ${number}`;
+}
+
+/** Returns, for example, "Front wall, 150 mm, Plaster, 24.0 %WME, Wet". */
+export function describeReading(
+  reading: Reading,
+  location: ReadingLocation,
+  band: MoistureBand | null,
+): string {
+  return joinParts(
+    [
+      formatLocationName(location),
+      formatHeight(reading.heightMm),
+      reading.material,
+      formatReading(reading),
+      band && BAND_LABELS[band],
+    ],
+    ', ',
+  );
 }

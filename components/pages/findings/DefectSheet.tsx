@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/components/common/IconButton';
+import { Sheet } from '@/components/common/Sheet';
+import { useDocument } from '@/components/pages/editor/useDocument';
+import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
+import { SheetButtonRow } from '@/components/pages/readings/SheetButtonRow';
+import { getDefectTerms } from '@/domain/findings/defectTerms';
+import { DefectForm } from './DefectForm';
+
+interface DefectSheetProps {
+  defectId: string;
+  onClose(): void;
+}
+
+export function DefectSheet({ defectId, onClose }: DefectSheetProps): ReactElement {
+  // Sheets draw above the navigator, so this one hides while one of its photos is being viewed.
+  const isFocused = useIsFocused();
+  const { noun } = useDocument(({ type }) => getDefectTerms(type));
+  const { removeItem } = useDocumentActions();
+
+  function removeDefect(): void {
+    if (removeItem('defects', defectId, `${upperFirst(noun)} removed`)) onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isFocused}
+      title={upperFirst(noun)}
+      onClose={onClose}
+      footer={
+        <SheetButtonRow submitLabel="Done" onSubmit={onClose}>
+          <IconButton
+            icon="trash-can-outline"
+            variant="danger"
+            accessibilityLabel={`Remove ${noun}`}
+            onPress={removeDefect}
+          />
+        </SheetButtonRow>
+      }
+    >
+      <DefectForm defectId={defectId} />
+    </Sheet>
+  );
+}

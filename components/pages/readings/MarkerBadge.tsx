@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { useColors } from '@/components/theme/useColors';
+import { SPACING } from '@/constants/theme';
+import type { ReadingLocation } from '@/domain/moisture/locations';
+import { getBandColor } from './bandTones';
+
+const BADGE_SIZE = 24;
+
+/** The number of a location in the colour of its band, as its marker shows it on the plan. */
+export function MarkerBadge({ location }: { location: ReadingLocation }): ReactElement {
+  const colors = useColors();
+
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[getBandColor(location.band)] }]}>
+      <AppText variant="captionStrong" color="surface">
+        {location.number}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: BADGE_SIZE,
+  },
+});

@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/common/Button';
+import { Sheet } from '@/components/common/Sheet';
+import { TextField } from '@/components/common/TextField';
+import { isBlank } from '@/domain/format/text';
+
+interface TextPromptSheetProps {
+  title: string;
+  label: string;
+  initialText: string;
+  /** The error for blank text. */
+  requiredMessage: string;
+  onSave(trimmedText: string): void;
+  onClose(): void;
+}
+
+export function TextPromptSheet({
+  title,
+  label,
+  initialText,
+  requiredMessage,
+  onSave,
+  onClose,
+}: TextPromptSheetProps): ReactElement {
+  const [text, setText] = useState(initialText);
+
+  function saveText(): void {
+    onSave(text.trim());
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title={title}
+      hasUnsavedChanges={text !== initialText}
+      onClose={onClose}
+      footer={<Button isSubmit label="Save" onPress={saveText} />}
+    >
+      <TextField
+        label={label}
+        value={text}
+        onChangeText={setText}
+        error={isBlank(text) ? requiredMessage : null}
+      />
+    </Sheet>
+  );
+}

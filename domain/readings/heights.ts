@@ -1,0 +1,19 @@
+import type { Reading } from '@/domain/moisture/schema';
+
+export const STANDARD_HEIGHTS_MM = [150, 500, 1000, 1500];
+export const MAX_HEIGHT_MM = 20_000;
+
+/**
+ * Returns the height for the reading at `location` that follows `previousReading`: the next standard
+ * height at the same location, or the lowest at another. Returns null above the highest standard
+ * height, and when `previousReading` has no height.
+ */
+export function suggestHeightMm(
+  previousReading: Reading | undefined,
+  location: string,
+): number | null {
+  const previousHeightMm = previousReading?.heightMm ?? null;
+  if (previousHeightMm === null) return null;
+  if (location.trim() !== previousReading?.location) return STANDARD_HEIGHTS_MM[0];
+  return STANDARD_HEIGHTS_MM.find((heightMm) => heightMm > previousHeightMm) ?? null;
+}

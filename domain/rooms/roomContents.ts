@@ -1,0 +1,70 @@
+import { compact, initial, last } from 'es-toolkit';
+import { hasAirMeasurement } from '@/domain/condensation/assessRoomAir';
+import { DOCUMENT_TYPES, type DocumentType, type EditorTab } from '@/domain/document/documentTypes';
+import type { Document, Room } from '@/domain/document/schema';
+import { getDefectTerms } from '@/domain/findings/defectTerms';
+import { formatCount, joinParts } from '@/domain/format/text';
+
+export type RoomContents = Pick<Document, 'type' | 'readings' | 'defects' | 'photos'>;
+
+export function hasTab(type: DocumentType, tab: EditorTab): boolean {
+  return DOCUMENT_TYPES[type].tabs.includes(tab);
+}
+
+export function selectRoomContents(
+  { type, readings, defects, photos }: RoomContents,
+  roomId: string,
+): RoomContents {
+  const isInRoom = (item: { roomId: string | null }): boolean => item.roomId === roomId;
+  return {
+    type,
+    readings: readings.filter(isInRoom),
+    defects: defects.filter(isInRoom),
+    photos: photos.filter(isInRoom),
+  };
+}
+
+function formatItemCount(items: unknown[], noun: string): string | null {
+  return items.length === 0 ? null : formatCount(items.length, noun);
+}
+
+/** Returns, for example, "3 readings · 4 photos". */
+export function describeRoomContents({ type, readings, defects, photos }: RoomContents): string {
+  const { noun } = getDefectTerms(type);
+  const counts = [
+    formatItemCount(readings, 'reading'),
+    formatItemCount(defects, noun),
+    formatItemCount(photos, 'photo'),
+  ];
+  return joinParts(counts, ' · ') || `No ${hasTab(type, 'Readings') ? 'reading' : noun}s`;
+}
+
+/** Joins the present `parts` as "a, b and c". */
+function formatList(parts: (string | null | false)[]): string {
+  const items = compact(parts);
+  return joinParts([initial(items).join(', '), last(items)], ' and ');
+}
+
+/** Says what deleting `room` removes, and what it only unlinks. */
+export function describeRoomDeletion(
+  room: Room,
+  { type, readings, defects, photos }: RoomContents,
+): string {
+  const deletedItems = formatList([
+    room.plan !== null && 'plan',
+    formatItemCount(readings, 'reading'),
+    hasAirMeasurement(room.air) && 'air conditions',
+  ]);
+  const keptItems = formatList([
+    formatItemCount(defects, getDefectTerms(type).noun),
+    formatItemCount(photos, 'photo'),
+  ]);
+  return joinParts(
+    [
+      deletedItems && `Its ${deletedItems} will be deleted too.`,
+      keptItems && `Its ${keptItems} will stay in the document, with no room.`,
+      'This can’t be undone.',
+    ],
+    ' ',
+  );
+}
