@@ -8,6 +8,8 @@ const MIN_HEIGHT_COUNT = 2;
 const AXIS_STEP = 10;
 /** The axis runs to at least this multiple of the wet threshold, so that the wet zone is visible. */
 const MIN_AXIS_TO_WET_RATIO = 1.5;
+/** Keeps the dot of the highest value inside the plot. */
+const MIN_AXIS_TO_VALUE_RATIO = 1.1;
 
 export interface ProfilePoint extends Point {
   reading: Reading;
@@ -79,7 +81,10 @@ export function buildProfileChart(
   const meter = equipment.find(({ id }) => id === equipmentId);
   const thresholds = getThresholds(scale, meter);
   const minAxisValue = thresholds ? thresholds.wetFrom * MIN_AXIS_TO_WET_RATIO : AXIS_STEP;
-  const highestValue = Math.max(minAxisValue, ...series.map(({ value }) => value));
+  const highestValue = Math.max(
+    minAxisValue,
+    ...series.map(({ value }) => value * MIN_AXIS_TO_VALUE_RATIO),
+  );
   const maxValue = Math.ceil(highestValue / AXIS_STEP) * AXIS_STEP;
 
   return {
