@@ -1,3 +1,4 @@
+import type { Tone } from '@/constants/theme';
 import { isRateMet } from './airflowUnits';
 import { isContinuousSystem } from './requiredRates';
 import type { AirflowReading, Fan } from './schema';
@@ -8,6 +9,12 @@ export const AIRFLOW_RESULT_LABELS = {
   incomplete: 'Incomplete',
 } as const;
 export type AirflowResult = keyof typeof AIRFLOW_RESULT_LABELS;
+
+export const RESULT_TONES: Record<AirflowResult, Tone> = {
+  pass: 'success',
+  fail: 'error',
+  incomplete: 'warning',
+};
 
 /** A measured rate and the rate that it must reach. Null is a blank value. */
 export type AirflowTest = Pick<AirflowReading, 'measuredLps' | 'requiredLps'>;

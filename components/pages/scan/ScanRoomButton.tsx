@@ -1,10 +1,80 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Columns } from '@/components/common/Columns';
+import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useServices } from '@/components/hooks/useServices';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import type { Plan } from '@/domain/plan/schema';
+import type { RoomScan, RoomScanResult } from '@/services/device/roomScan';
+import { ScanFailureSheet } from './ScanFailureSheet';
+import { ScannedRoomSheet } from './ScannedRoomSheet';
 
-export function ScanRoomButton({
-  children,
-}: {
+interface ScanRoomButtonProps {
+  /** Without it, the user chooses or adds the room after the scan. */
   roomId?: string;
-  children?: ReactNode;
-}): ReactElement {
-  return <>{children}</>;
+  /** The button for drawing a plan, which is shown whether or not the device can scan. */
+  children: ReactNode;
+}
+
+function ScanControls({
+  roomScan,
+  roomId,
+  children,
+}: ScanRoomButtonProps & { roomScan: RoomScan }): ReactElement {
+  const navigation = useAppNavigation();
+  const [result, setResult] = useState<RoomScanResult | null>(null);
+  const clearResult = (): void => setResult(null);
+
+  function reviewPlan(targetRoomId: string, scannedPlan: Plan): void {
+    clearResult();
+    navigation.navigate('PlanEditor', { roomId: targetRoomId, scannedPlan });
+  }
+
+  const scanRoom = useAsyncAction(async () => {
+    clearResult();
+    const scanResult = await roomScan.scanRoom();
+    if (scanResult.status === 'scanned' && roomId !== undefined)
+      reviewPlan(roomId, scanResult.plan);
+    else setResult(scanResult);
+  });
+
+  return (
+    <>
+      <Columns minColumnWidth={145}>
+        <Button
+          isCompact
+          variant="tonal"
+          icon="cube-scan"
+          label="Scan room"
+          onPress={scanRoom.run}
+        />
+        {children}
+      </Columns>
+      {result?.status === 'scanned' && (
+        <ScannedRoomSheet
+          plan={result.plan}
+          onRoomChosen={(chosenRoomId) => reviewPlan(chosenRoomId, result.plan)}
+          onDiscard={clearResult}
+        />
+      )}
+      {result?.status === 'failed' && (
+        <ScanFailureSheet failure={result.reason} onRetry={scanRoom.run} onClose={clearResult} />
+      )}
+    </>
+  );
+}
+
+export function ScanRoomButton(props: ScanRoomButtonProps): ReactElement {
+  const { roomScan } = useServices().device;
+  if (roomScan) return <ScanControls {...props} roomScan={roomScan} />;
+
+  return (
+    <>
+      {props.children}
+      <AppText variant="detail" color="textSecondary" align="center">
+        Scanning not available – draw plan
+      </AppText>
+    </>
+  );
 }

@@ -4,8 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { SPACING, TONE_COLORS } from '@/constants/theme';
 import { formatMeasuredRate, formatRequiredRate } from '@/domain/ventilation/formatAirflow';
-import { getAirflowResult, type AirflowTest } from '@/domain/ventilation/results';
-import { RESULT_TONES } from './resultDisplay';
+import { getAirflowResult, RESULT_TONES, type AirflowTest } from '@/domain/ventilation/results';
 
 /** The position of the required rate along the track. */
 const TICK_PERCENT = 75;

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { getOverallResult } from '@/domain/ventilation/overallResult';
-import { AIRFLOW_RESULT_LABELS } from '@/domain/ventilation/results';
-import { RESULT_TONES } from './resultDisplay';
+import { AIRFLOW_RESULT_LABELS, RESULT_TONES } from '@/domain/ventilation/results';
 
 export function OverallResultBanner(): ReactElement {
   const { result, summary } = getOverallResult(

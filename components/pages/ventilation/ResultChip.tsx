@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
+import type { IconName } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
-import { AIRFLOW_RESULT_LABELS, type AirflowResult } from '@/domain/ventilation/results';
-import { RESULT_ICONS, RESULT_TONES } from './resultDisplay';
+import {
+  AIRFLOW_RESULT_LABELS,
+  RESULT_TONES,
+  type AirflowResult,
+} from '@/domain/ventilation/results';
+
+const RESULT_ICONS: Partial<Record<AirflowResult, IconName>> = { pass: 'check', fail: 'close' };
 
 export function ResultChip({ result }: { result: AirflowResult }): ReactElement {
   return (
