@@ -9,6 +9,8 @@ export interface FakeStoreState {
   /** An `unreachable` store rejects each call, and an `unresponsive` one never settles it. */
   connection: 'reachable' | 'unreachable' | 'unresponsive';
   purchaseOutcome: PurchaseOutcome;
+  /** The account has a subscription that reaches this device only through `restore`. */
+  hasRestorablePurchase: boolean;
 }
 
 export interface FakeEntitlements extends Entitlements, FakeStoreState {
@@ -24,15 +26,11 @@ export function createFakeEntitlements(state: Partial<FakeStoreState> = {}): Fak
     if (store.connection === 'unresponsive') await createPendingPromise();
   }
 
-  async function getStatus(): Promise<EntitlementStatus> {
-    await connectToStore();
-    return store.status;
-  }
-
   const store: FakeEntitlements = {
     status: 'trial',
     connection: 'reachable',
     purchaseOutcome: 'purchased',
+    hasRestorablePurchase: false,
     ...state,
     storeDetails: {
       name: 'the App Store',
@@ -40,8 +38,15 @@ export function createFakeEntitlements(state: Partial<FakeStoreState> = {}): Fak
       termsUrl: 'https://example.com/terms',
       privacyUrl: 'https://example.com/privacy',
     },
-    getStatus,
-    restore: getStatus,
+    async getStatus() {
+      await connectToStore();
+      return store.status;
+    },
+    async restore() {
+      await connectToStore();
+      if (store.hasRestorablePurchase) store.status = 'active';
+      return store.status;
+    },
     async getProduct() {
       await connectToStore();
       return { title: 'Tidemark Monthly', displayPrice: '£14.99', billingPeriod: 'P1M' };

@@ -1,19 +1,11 @@
-import { range } from 'es-toolkit';
 import { createRecoveryCode, parseRecoveryCode, SECRET_LENGTH } from '@/domain/backup/recoveryCode';
 import { readSettings, writeSettings } from '@/services/database/settingsRepository';
-import type { Cipher } from '@/services/device/cryptoProvider';
 import { AppError } from '@/services/errors';
 import type { ServiceContext } from '@/services/serviceContext';
 import { BackupRefusedError } from './backupErrors';
-import { FINGERPRINT_LENGTH } from './backupFormat';
+import { deriveKey, type BackupKey } from './backupKey';
 
 const GENERATED_CODE_ENTRY_NAME = 'backup.generatedCode';
-
-export interface BackupKey {
-  recoveryCode: string;
-  fingerprint: string;
-  cipher: Cipher;
-}
 
 export interface RecoveryCodeStatus {
   recoveryCode: string;
@@ -37,30 +29,13 @@ function getEntryName(fingerprint: string): string {
   return `backup.code.${fingerprint}`;
 }
 
-function decodeHex(text: string): Uint8Array {
-  return Uint8Array.from(range(0, text.length, 2), (index) =>
-    Number.parseInt(text.slice(index, index + 2), 16),
-  );
-}
-
 export function createKeyring({
   device: { cryptoProvider, secureStore },
   database,
 }: ServiceContext): Keyring {
-  /** A code holds 150 random bits, so one hash derives a key that needs no stretching. */
-  async function deriveKey(recoveryCode: string): Promise<BackupKey> {
-    const keyDigest = await cryptoProvider.hashText(`tidemark-key:${recoveryCode}`);
-    const fingerprintDigest = await cryptoProvider.hashText(`tidemark-fingerprint:${recoveryCode}`);
-    return {
-      recoveryCode,
-      fingerprint: fingerprintDigest.slice(0, FINGERPRINT_LENGTH),
-      cipher: await cryptoProvider.createCipher(decodeHex(keyDigest)),
-    };
-  }
-
   async function findKey(fingerprint: string): Promise<BackupKey | null> {
     const recoveryCode = await secureStore.getItem(getEntryName(fingerprint));
-    return recoveryCode === null ? null : deriveKey(recoveryCode);
+    return recoveryCode === null ? null : deriveKey(cryptoProvider, recoveryCode);
   }
 
   function storeKey({ fingerprint, recoveryCode }: BackupKey): Promise<void> {
@@ -91,7 +66,7 @@ export function createKeyring({
       return { recoveryCode: await getGeneratedCode(), state };
     },
     async confirmRecoveryCode(recoveryCode) {
-      const key = await deriveKey(recoveryCode);
+      const key = await deriveKey(cryptoProvider, recoveryCode);
       await storeKey(key);
       await database.runTransaction((transaction) =>
         writeSettings(transaction, { confirmedKeyFingerprint: key.fingerprint }),
@@ -105,7 +80,7 @@ export function createKeyring({
       }
       const { code, error } = parseRecoveryCode(enteredCode);
       if (code === null) throw new AppError('enteredCode is not a valid recovery code.', error);
-      const key = await deriveKey(code);
+      const key = await deriveKey(cryptoProvider, code);
       if (key.fingerprint === fingerprint) return key;
       throw new BackupRefusedError(
         'wrongRecoveryCode',

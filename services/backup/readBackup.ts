@@ -12,9 +12,10 @@ import { RECORD_SCHEMA_VERSION } from '@/domain/records/schema';
 import type { ByteReader, FileStore } from '@/services/device/fileStore';
 import { BackupRefusedError } from './backupErrors';
 import { HEADER_SIZE_BYTES, parseHeader } from './backupFormat';
+import type { BackupKey } from './backupKey';
 import { createEntryReader, type EntryReader } from './entryReader';
 import { sumFileSizes } from './freeSpace';
-import type { BackupKey, Keyring } from './keyring';
+import type { Keyring } from './keyring';
 
 export interface BackupSource {
   uri: string;

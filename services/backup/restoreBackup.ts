@@ -3,10 +3,10 @@ import type { ServiceContext } from '@/services/serviceContext';
 import type { SyncService } from '@/services/sync/syncService';
 import { storeAutomaticBackup } from './automaticBackups';
 import { STAGING_DIRECTORY } from './backupDirectories';
+import type { BackupKey } from './backupKey';
 import { createProgressReporter } from './backupProgress';
 import { readDataSummary } from './backupRepository';
 import { assertFreeSpace, sumFileSizes } from './freeSpace';
-import type { BackupKey } from './keyring';
 import type { OpenBackup } from './readBackup';
 import {
   deleteAddedFiles,

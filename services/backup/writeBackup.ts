@@ -15,11 +15,11 @@ import type { FileStore } from '@/services/device/fileStore';
 import { AppError } from '@/services/errors';
 import type { ServiceContext } from '@/services/serviceContext';
 import { BACKUP_ID_SIZE_BYTES, encodeHeader } from './backupFormat';
+import type { BackupKey } from './backupKey';
 import { createProgressReporter, type ProgressOptions } from './backupProgress';
 import { listRecordKeys, readDataSummary } from './backupRepository';
 import { createEntryWriter, type EntryWriter } from './entryWriter';
 import { assertFreeSpace, sumFileSizes } from './freeSpace';
-import type { BackupKey } from './keyring';
 import { runWithStream } from './runWithStream';
 
 const ESTIMATED_RECORD_SIZE_BYTES = 20_000;

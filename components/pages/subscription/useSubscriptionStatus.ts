@@ -1,0 +1,15 @@
+import type { QueryState } from '@/components/common/QueryFallback';
+import {
+  getSubscriptionStatus,
+  type SubscriptionStatus,
+} from '@/domain/subscription/subscriptionStatus';
+import { useGetSettingsQuery } from '@/services/redux/queries';
+
+import { useCurrentTime } from './useCurrentTime';
+
+export function useSubscriptionStatus(): QueryState<SubscriptionStatus> {
+  const { data: settings, error, refetch } = useGetSettingsQuery();
+  const currentTime = useCurrentTime();
+
+  return { data: settings && getSubscriptionStatus(settings, currentTime), error, refetch };
+}
