@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** The theme's light `primary` colour, which the images in assets/ are drawn on. */
+const NAVY = '#134686';
+
+// A release sets these four. docs/releasing.md describes them.
+const {
+  TIDEMARK_APP_ID = 'uk.tidemark.app',
+  TIDEMARK_PRODUCT_ID = 'tidemark_subscription',
+  TIDEMARK_TERMS_URL = 'https://example.com/tidemark/terms',
+  TIDEMARK_PRIVACY_URL = 'https://example.com/tidemark/privacy',
+} = process.env;
+
+const config: ExpoConfig = {
+  name: 'Tidemark',
+  slug: 'tidemark',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: NAVY,
+  ios: {
+    bundleIdentifier: TIDEMARK_APP_ID,
+    supportsTablet: true,
+    // The expo-document-picker plugin turns this into the iCloud Documents entitlements.
+    usesIcloudStorage: true,
+    infoPlist: { CFBundleDevelopmentRegion: 'en-GB' },
+  },
+  android: {
+    package: TIDEMARK_APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+    // Expo's template and libraries add these. The system pickers need neither.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-document-picker', { iCloudContainerEnvironment: 'Production' }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Tidemark uses the camera to take photos and scan rooms for your reports.',
+        photosPermission: 'Tidemark adds the photos and logos that you choose to your reports.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tidemark uses your location to fill in the property’s address.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
+    ],
+    './plugins/withAndroidBackupRules',
+    './plugins/withLegacyStorageLimit',
+  ],
+  extra: {
+    subscription: {
+      productId: TIDEMARK_PRODUCT_ID,
+      termsUrl: TIDEMARK_TERMS_URL,
+      privacyUrl: TIDEMARK_PRIVACY_URL,
+    },
+  },
+};
+
+export default config;

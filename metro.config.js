@@ -1,0 +1,6 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { buildPdfViewerPage } = require('./components/native/pdfViewerPage/buildPage');
+
+buildPdfViewerPage();
+
+module.exports = getDefaultConfig(__dirname);
