@@ -4,7 +4,7 @@ import type { Printer, PrintJob } from '@/services/device/printer';
 import { createPendingPromise } from './pendingPromise';
 
 /** Android's WebView drops a longer page without reporting an error. */
-const MAX_HTML_LENGTH = 14.8 * 1024 * 1024;
+export const MAX_HTML_LENGTH = 14.8 * 1024 * 1024;
 
 /** Records each job and writes a PDF of blank A4 pages. */
 export interface FakePrinter extends Printer {

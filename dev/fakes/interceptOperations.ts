@@ -26,7 +26,7 @@ export function interceptOperations<Adapter extends object>(
     return async (...parameters: unknown[]): Promise<unknown> => {
       const target = parameters.filter((parameter) => typeof parameter === 'string').join(' ');
       await interceptor({ name, target });
-      const result = await method(...parameters);
+      const result = await Reflect.apply(method, adapter, parameters);
       if (!STREAM_METHOD_NAMES.includes(name)) return result;
       return interceptOperations(result, (operation) => interceptor({ ...operation, target }));
     };

@@ -1,7 +1,7 @@
 import type { Services } from '@/services/createServices';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 
-/** A named starting state. Each scenario has its own database and files. */
+/** A named starting state. It runs on a separate database and directory. */
 export interface Scenario {
   /** Kebab-case value of the `?scenario=` parameter. */
   name: string;

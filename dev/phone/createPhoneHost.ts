@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
+import { registerDevMenuItems } from 'expo-dev-client';
+import { DevSettings } from 'react-native';
+import { NATIVE_VIEWS } from '@/components/native/nativeViews';
+import { createExpoGoDevice, type DevHost } from '@/dev/devHost';
+
+const SCENARIO_NAME_KEY = 'dev.scenarioName';
+
+export function createPhoneHost(): DevHost {
+  return {
+    views: NATIVE_VIEWS,
+    createDevice: async () => createExpoGoDevice(),
+    getScenarioName: async () => (await AsyncStorage.getItem(SCENARIO_NAME_KEY)) || null,
+    async restartApp(scenarioName) {
+      await AsyncStorage.setItem(SCENARIO_NAME_KEY, scenarioName ?? '');
+      await reloadAppAsync();
+    },
+    addMenuItem(title, onPress) {
+      // The call rejects in a client that lacks the expo-dev-menu module.
+      registerDevMenuItems([{ name: title, callback: onPress, shouldCollapse: true }]).catch(() =>
+        DevSettings.addMenuItem(title, onPress),
+      );
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { BACKUP_SCENARIOS } from './backupScenarios';
+import { DEVICE_SCENARIOS } from './deviceScenarios';
+import { SCAN_SCENARIOS } from './scanScenarios';
+import type { Scenario } from './scenario';
+import { SUBSCRIPTION_SCENARIOS } from './subscriptionScenarios';
+import { SYNC_SCENARIOS } from './syncScenarios';
+
+export const SCENARIOS: Scenario[] = [
+  ...DEVICE_SCENARIOS,
+  ...SCAN_SCENARIOS,
+  ...BACKUP_SCENARIOS,
+  ...SUBSCRIPTION_SCENARIOS,
+  ...SYNC_SCENARIOS,
+];
+
+export function findScenario(scenarioName: string): Scenario {
+  const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
+  if (!scenario) throw new Error(`No scenario has the name "${scenarioName}".`);
+  return scenario;
+}

@@ -1,0 +1,80 @@
+import { readFile } from 'node:fs/promises';
+
+import type { FileChooser, Locator, Page } from '@playwright/test';
+
+import type { Point } from '@/domain/primitives';
+
+const LAUNCH_TIMEOUT_MS = 180_000;
+const TOUCH_MOVE_COUNT = 6;
+
+/** Loads the app, empty or on a scenario. A second call is a kill and a relaunch on the same data. */
+export async function openApp(page: Page, scenarioName?: string) {
+  // Metro's sockets stay unanswered, so that an edit to the source cannot reload a running test.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  await page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/', {
+    timeout: LAUNCH_TIMEOUT_MS,
+  });
+  await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Drags one finger through `points`, which are in page coordinates. */
+export async function dragFinger(page: Page, points: Point[]) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [points[0]] });
+  for (const [index, end] of points.slice(1).entries()) {
+    const start = points[index];
+    for (let step = 1; step <= TOUCH_MOVE_COUNT; step += 1) {
+      const x = start.x + ((end.x - start.x) * step) / TOUCH_MOVE_COUNT;
+      const y = start.y + ((end.y - start.y) * step) / TOUCH_MOVE_COUNT;
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: [{ x, y }],
+      });
+    }
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+/** Drags one finger through `points`, which are fractions of the size of `element`. */
+export async function dragAcross(element: Locator, points: Point[]) {
+  await element.scrollIntoViewIfNeeded();
+  const box = (await element.boundingBox())!;
+  await dragFinger(
+    element.page(),
+    points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height })),
+  );
+}
+
+export function drawSignature(page: Page) {
+  return dragAcross(page.getByTestId('signature-pad'), [
+    { x: 0.15, y: 0.65 },
+    { x: 0.3, y: 0.3 },
+    { x: 0.35, y: 0.65 },
+    { x: 0.5, y: 0.45 },
+    { x: 0.55, y: 0.6 },
+    { x: 0.85, y: 0.45 },
+  ]);
+}
+
+/** Presses `button` and answers the camera, library or file picker that it opens. */
+export async function chooseFiles(button: Locator, files: Parameters<FileChooser['setFiles']>[0]) {
+  const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
+  await chooser.setFiles(files);
+}
+
+/** Presses `button` and returns the file that it shares, emails or exports. */
+export async function downloadFile(button: Locator) {
+  const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
+  const path = await download.path();
+  return { name: download.suggestedFilename(), path, bytes: await readFile(path) };
+}
+
+/** Waits until the PDF preview has drawn its first page. */
+export function waitForPdfPreview(page: Page) {
+  return page
+    .frameLocator('iframe:visible')
+    .locator('canvas:not(:empty)')
+    .first()
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
