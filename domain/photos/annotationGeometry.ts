@@ -18,15 +18,11 @@ const ARROW_HEAD_RATIO = 0.05;
 
 const ARROW_HEAD_ANGLE_RAD = Math.PI / 6;
 
-// The path functions are worklets because a drag redraws its shape on the UI thread.
-
 function formatPoint(x: number, y: number): string {
-  'worklet';
   return `${Math.round(x)} ${Math.round(y)}`;
 }
 
 function buildArrowPath(tail: Point, tip: Point, maxHeadLengthPx: number): string {
-  'worklet';
   const angleRad = Math.atan2(tail.y - tip.y, tail.x - tip.x);
   const headLengthPx = Math.min(maxHeadLengthPx, Math.hypot(tail.x - tip.x, tail.y - tip.y) / 2);
   const [headStart, headEnd] = [
@@ -41,7 +37,6 @@ function buildArrowPath(tail: Point, tip: Point, maxHeadLengthPx: number): strin
 
 /** The circle's diameter runs from `start` to `end`. */
 function buildCirclePath(start: Point, end: Point): string {
-  'worklet';
   const radiusPx = Math.round(Math.hypot(end.x - start.x, end.y - start.y) / 2);
   const leftPoint = formatPoint((start.x + end.x) / 2 - radiusPx, (start.y + end.y) / 2);
   const arc = `a${radiusPx} ${radiusPx} 0 1 0`;
@@ -49,30 +44,20 @@ function buildCirclePath(start: Point, end: Point): string {
 }
 
 /** Returns SVG path data in the photo's pixels. An arrow points at `end`. */
-export function buildAnnotationPath(
+function buildAnnotationPath(
   { shape, start, end }: Annotation,
   { widthPx, heightPx }: PhotoSize,
 ): string {
-  'worklet';
   const [startPx, endPx] = [start, end].map(({ x, y }) => ({ x: x * widthPx, y: y * heightPx }));
   return shape === 'arrow'
     ? buildArrowPath(startPx, endPx, Math.max(widthPx, heightPx) * ARROW_HEAD_RATIO)
     : buildCirclePath(startPx, endPx);
 }
 
-/** Returns the strokes in drawing order. The outline keeps an annotation visible on red brick. */
-export function listAnnotationStrokes({
-  widthPx,
-  heightPx,
-}: PhotoSize): Omit<AnnotationLayer, 'pathData'>[] {
-  const longEdgePx = Math.max(widthPx, heightPx);
-  return [
-    { color: PHOTO_COLORS.annotationOutline, strokeWidth: longEdgePx * OUTLINE_WIDTH_RATIO },
-    { color: PHOTO_COLORS.annotation, strokeWidth: longEdgePx * STROKE_WIDTH_RATIO },
-  ];
-}
-
-/** Returns what the screen and the PDF draw over `photo`, or an empty list with no annotations. */
+/**
+ * Returns what the screen and the PDF draw over `photo`, in drawing order. The outline keeps an
+ * annotation visible on red brick.
+ */
 export function buildAnnotationLayers(
   photo: PhotoSize & Pick<Photo, 'annotations'>,
 ): AnnotationLayer[] {
@@ -80,5 +65,13 @@ export function buildAnnotationLayers(
   const pathData = photo.annotations
     .map((annotation) => buildAnnotationPath(annotation, photo))
     .join('');
-  return listAnnotationStrokes(photo).map((stroke) => ({ ...stroke, pathData }));
+  const longEdgePx = Math.max(photo.widthPx, photo.heightPx);
+  return [
+    {
+      pathData,
+      color: PHOTO_COLORS.annotationOutline,
+      strokeWidth: longEdgePx * OUTLINE_WIDTH_RATIO,
+    },
+    { pathData, color: PHOTO_COLORS.annotation, strokeWidth: longEdgePx * STROKE_WIDTH_RATIO },
+  ];
 }

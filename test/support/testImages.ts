@@ -38,10 +38,14 @@ export async function queuePhoto(
 
 /** Adds a file that is not an image to what the next pick returns. */
 export function queueUnreadablePhoto(device: NodeDevice) {
-  return queueFile(device, Buffer.from('not an image'), null);
+  return queueFile(device, Buffer.from('not an image'));
 }
 
-async function queueFile(device: NodeDevice, bytes: Uint8Array, takenAt: string | null) {
+export async function queueFile(
+  device: NodeDevice,
+  bytes: Uint8Array,
+  takenAt: string | null = null,
+) {
   const uri = device.fileStore.getCacheUri(`ImagePicker/${randomUUID()}.jpg`);
   await device.fileStore.writeBytes(uri, bytes);
   const image: PickedImage = { uri, takenAt };

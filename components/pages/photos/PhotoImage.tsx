@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useServices } from '@/components/hooks/useServices';
+import { useColors } from '@/components/theme/useColors';
+import { buildAnnotationLayers } from '@/domain/photos/annotationGeometry';
+import type { Photo } from '@/domain/photos/schema';
+
+interface PhotoImageProps {
+  photo: Photo;
+  isFullSize?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Fills the box that `style` gives it with the photo and its annotations, cropped alike. */
+export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): ReactElement {
+  const { files } = useServices();
+  const colors = useColors();
+  const layers = buildAnnotationLayers(photo);
+  const thumbnailSource = { uri: files.getUri(photo.thumbnailPath) };
+
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
+      <Image
+        source={isFullSize ? { uri: files.getUri(photo.filePath) } : thumbnailSource}
+        placeholder={isFullSize ? thumbnailSource : undefined}
+        placeholderContentFit="cover"
+        // The disk cache would keep a copy of a photo after its document is deleted.
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
+      {layers.length > 0 && (
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${photo.widthPx} ${photo.heightPx}`}
+          preserveAspectRatio="xMidYMid slice"
+          style={StyleSheet.absoluteFill}
+        >
+          {layers.map(({ pathData, color, strokeWidth }) => (
+            <Path
+              key={color}
+              d={pathData}
+              fill="none"
+              stroke={color}
+              strokeWidth={strokeWidth}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+});
