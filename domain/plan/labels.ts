@@ -36,8 +36,8 @@ export function formatWallName(wallIndex: number): string {
 }
 
 /** Returns, for example, "14.3 m² · perimeter 15.2 m". An open plan has no area. */
-export function describePlan(plan: Plan): string {
-  if (plan.walls.length === 0) return 'No walls yet';
+export function describePlan(plan: Plan | null): string {
+  if (plan === null) return 'No walls yet';
   const areaM2 = calculateArea(plan);
   const areaText = areaM2 === null ? 'Not closed' : formatArea(areaM2);
   return `${areaText} · perimeter ${formatTenths(calculatePerimeter(plan))} m`;

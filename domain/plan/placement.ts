@@ -91,20 +91,14 @@ export function findSeparation(footprint: Footprint, obstacles: Footprint[]): Po
   return separation ?? ORIGIN;
 }
 
-/** Returns the translation that sets `footprint` wall to wall and keeps the storey most compact. */
-function findAutomaticTranslation(footprint: Footprint, obstacles: Footprint[]): Point {
-  const storeyCorners = listCorners(
-    getBounds(obstacles.flatMap(({ bounds }) => listCorners(bounds))),
-  );
-  const translations = sortByCost(listCornerAlignments(footprint, obstacles), (translation) => {
-    const corners = listCorners(footprint.bounds).map((corner) =>
-      translatePoint(corner, translation),
-    );
-    const { width, height } = getSize(getBounds([...storeyCorners, ...corners]));
-    return Math.hypot(width, height * PREFERRED_ASPECT_RATIO);
-  });
+/** Returns the cheapest translation that sets `footprint` wall to wall with an obstacle. */
+function findCheapestContact(
+  footprint: Footprint,
+  obstacles: Footprint[],
+  getCost: (translation: Point) => number,
+): Point {
   let firstFreeTranslation: Point | undefined;
-  for (const translation of translations) {
+  for (const translation of sortByCost(listCornerAlignments(footprint, obstacles), getCost)) {
     const candidate = translateFootprint(footprint, translation);
     if (!isFree(candidate, obstacles)) continue;
     if (obstacles.some((obstacle) => calculateSharedWallLength(candidate, obstacle) > 0))
@@ -112,6 +106,27 @@ function findAutomaticTranslation(footprint: Footprint, obstacles: Footprint[]):
     firstFreeTranslation ??= translation;
   }
   return firstFreeTranslation ?? ORIGIN;
+}
+
+/** Returns the shortest translation that sets `footprint` corner to corner along a shared wall. */
+export function findContact(footprint: Footprint, obstacles: Footprint[]): Point {
+  return findCheapestContact(footprint, obstacles, (translation) =>
+    getDistance(ORIGIN, translation),
+  );
+}
+
+/** Returns the translation that sets `footprint` wall to wall and keeps the storey most compact. */
+function findAutomaticTranslation(footprint: Footprint, obstacles: Footprint[]): Point {
+  const storeyCorners = listCorners(
+    getBounds(obstacles.flatMap(({ bounds }) => listCorners(bounds))),
+  );
+  return findCheapestContact(footprint, obstacles, (translation) => {
+    const corners = listCorners(footprint.bounds).map((corner) =>
+      translatePoint(corner, translation),
+    );
+    const { width, height } = getSize(getBounds([...storeyCorners, ...corners]));
+    return Math.hypot(width, height * PREFERRED_ASPECT_RATIO);
+  });
 }
 
 /**

@@ -1,6 +1,41 @@
+import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/common/EmptyState';
+import { DetailScreen } from '@/components/layout/DetailScreen';
+import { Screen } from '@/components/layout/Screen';
 import type { RootStackParams } from '@/components/navigation/routeParams';
+import { formatStorey } from '@/domain/format/storey';
+import { formatCount, joinParts } from '@/domain/format/text';
+import { formatArea } from '@/domain/plan/labels';
+import { calculateArea } from '@/domain/plan/measurements';
+import { ArrangeWorkspace } from './arrange/ArrangeWorkspace';
+import { useArrangement } from './arrange/useArrangement';
+import { CanvasHeader } from './canvas/CanvasHeader';
 
-export function ArrangeScreen(_props: RootStackParams['Arrange']): ReactElement | null {
-  return null;
+export function ArrangeScreen({ storey }: RootStackParams['Arrange']): ReactElement {
+  const arrangement = useArrangement(storey);
+  const { rooms } = arrangement;
+
+  if (rooms.length === 0) {
+    return (
+      <DetailScreen title={formatStorey(storey)}>
+        <EmptyState
+          icon="floor-plan"
+          title="Nothing to arrange yet"
+          message="Draw a plan for a room on this floor first."
+        />
+      </DetailScreen>
+    );
+  }
+
+  const areaM2 = sumBy(rooms, ({ plan }) => calculateArea(plan) ?? 0);
+  const subtitle = joinParts(
+    [formatCount(rooms.length, 'room'), areaM2 > 0 && formatArea(areaM2)],
+    ' · ',
+  );
+  return (
+    <Screen header={<CanvasHeader title={formatStorey(storey)} subtitle={subtitle} />}>
+      <ArrangeWorkspace arrangement={arrangement} />
+    </Screen>
+  );
 }

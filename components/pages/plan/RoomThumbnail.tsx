@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES } from '@/constants/theme';
-import { traceSegment } from '@/domain/plan/drawing/pathData';
-import { fitViewport, projectSegment } from '@/domain/plan/drawing/viewport';
+import { traceProjectedSegments } from '@/domain/plan/drawing/pathData';
+import { fitViewport } from '@/domain/plan/drawing/viewport';
 import { getSegmentBounds } from '@/domain/plan/geometry/bounds';
-import { getSubsegment, type Segment } from '@/domain/plan/geometry/segments';
+import { getSubsegment } from '@/domain/plan/geometry/segments';
 import type { Plan } from '@/domain/plan/schema';
 
 interface RoomThumbnailProps {
@@ -27,8 +27,6 @@ export function RoomThumbnail({
     right: size - margin,
     bottom: size - margin,
   });
-  const traceSegments = (segments: Segment[]): string =>
-    segments.map((segment) => traceSegment(projectSegment(segment, viewport))).join('');
   const dampLines = dampSegments.map(({ wallIndex, offset, length }) =>
     getSubsegment(walls[wallIndex], offset, length),
   );
@@ -37,13 +35,13 @@ export function RoomThumbnail({
     <View aria-hidden style={[styles.tile, { backgroundColor: colors.accentContainer }]}>
       <Svg width={size} height={size}>
         <Path
-          d={traceSegments(walls)}
+          d={traceProjectedSegments(walls, viewport)}
           stroke={colors.accent}
           strokeWidth={2}
           strokeLinecap="round"
         />
         <Path
-          d={traceSegments(dampLines)}
+          d={traceProjectedSegments(dampLines, viewport)}
           stroke={colors.error}
           strokeWidth={3}
           strokeLinecap="round"

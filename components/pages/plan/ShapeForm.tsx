@@ -27,6 +27,7 @@ interface ShapeFormProps {
   onChange(plan: Plan | null, hasInput: boolean): void;
   /** Without it, a form whose lengths are all blank is valid. */
   isRequired?: boolean;
+  initialShape?: ShapeKind;
 }
 
 /** A blank field is undefined in `lengths`, and one with invalid text is null. */
@@ -34,8 +35,12 @@ function hasAnyInput(shape: ShapeKind, lengths: ShapeLengths): boolean {
   return SHAPE_FIELDS[shape].some((field) => lengths[field] !== undefined);
 }
 
-export function ShapeForm({ onChange, isRequired }: ShapeFormProps): ReactElement {
-  const [shape, setShape] = useState<ShapeKind>('rectangle');
+export function ShapeForm({
+  onChange,
+  isRequired,
+  initialShape = 'rectangle',
+}: ShapeFormProps): ReactElement {
+  const [shape, setShape] = useState(initialShape);
   const [lengths, setLengths] = useState<ShapeLengths>({});
   const fieldHandles = useRef<Partial<Record<ShapeField, FieldHandle | null>>>({});
   const fields = SHAPE_FIELDS[shape];

@@ -18,7 +18,7 @@ import type { Point } from '@/domain/primitives';
 import type { RoomScene } from './scene';
 import { projectSegment, type Viewport } from './viewport';
 
-export interface DimensionLabel {
+export interface DimensionLayout {
   center: Point;
   bounds: Bounds;
   isVertical: boolean;
@@ -40,7 +40,7 @@ function listCandidates(
   wall: Segment,
   inwardNormal: Point,
   { labelSize, gapPx }: DimensionOptions,
-): DimensionLabel[] {
+): DimensionLayout[] {
   const isVertical = Math.abs(inwardNormal.x) > 0.9;
   const size = isVertical ? { width: labelSize.height, height: labelSize.width } : labelSize;
   const distance =
@@ -60,14 +60,14 @@ export function layOutDimensions(
   scene: RoomScene,
   viewport: Viewport,
   options: DimensionOptions,
-): (DimensionLabel | null)[] {
+): (DimensionLayout | null)[] {
   const walls = scene.walls.map((wall) => projectSegment(wall, viewport));
   const getPriority = (index: number): number =>
     index === options.priorityWallIndex ? Number.MAX_VALUE : getLength(scene.walls[index]);
   const wallIndices = walls
     .map((_wall, index) => index)
     .sort((first, second) => getPriority(second) - getPriority(first));
-  const labels: (DimensionLabel | null)[] = walls.map(() => null);
+  const labels: (DimensionLayout | null)[] = walls.map(() => null);
   const obstacles = [...options.obstacles];
   for (const index of wallIndices) {
     const label = listCandidates(walls[index], scene.inwardNormals[index], options).find(

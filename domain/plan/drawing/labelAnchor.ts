@@ -1,5 +1,11 @@
 import { maxBy, range, sortBy } from 'es-toolkit';
-import { type Bounds, getCenter, getSegmentBounds, getSize } from '@/domain/plan/geometry/bounds';
+import {
+  type Bounds,
+  getCenter,
+  getSegmentBounds,
+  getSize,
+  type Size,
+} from '@/domain/plan/geometry/bounds';
 import { isPointInside } from '@/domain/plan/geometry/polygons';
 import { getDistanceToSegment } from '@/domain/plan/geometry/segments';
 import { getDistance } from '@/domain/plan/geometry/vectors';
@@ -31,4 +37,16 @@ export function listLabelAnchors({ walls, outlines }: RoomScene): Point[] {
     CENTERING_WEIGHT * getDistance(center, point);
   const bestPoint = outlines.length > 0 ? maxBy(points, getScore) : center;
   return bestPoint ? sortBy(points, [(point) => getDistance(bestPoint, point)]) : [center];
+}
+
+/** Returns an anchor that is clear of the markers if there is one, and the size of the room. */
+export function findLabelArea(scene: RoomScene): { center: Point; size: Size } {
+  const size = getSize(getSegmentBounds(scene.walls));
+  const anchors = listLabelAnchors(scene);
+  const isClear = ({ x, y }: Point): boolean =>
+    scene.markers.every(
+      (marker) =>
+        Math.abs(marker.x - x) > size.width / 4 || Math.abs(marker.y - y) > size.height / 7,
+    );
+  return { center: anchors.slice(0, anchors.length / 4).find(isClear) ?? anchors[0], size };
 }

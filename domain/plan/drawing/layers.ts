@@ -40,7 +40,7 @@ export function getWallWidthPx(scale: number): number {
   return clampNumber(0.12 * scale, 2.5, 7);
 }
 
-function getDampDepthPx(scale: number): number {
+export function getDampDepthPx(scale: number): number {
   return getWallWidthPx(scale) / 2 + clampNumber(0.25 * scale, 6, 20);
 }
 

@@ -4,6 +4,7 @@ import type { Bounds } from '@/domain/plan/geometry/bounds';
 import { listEdges, type Polygon } from '@/domain/plan/geometry/polygons';
 import { listEndpoints, type Segment } from '@/domain/plan/geometry/segments';
 import type { Point } from '@/domain/primitives';
+import { projectSegment, type Viewport } from './viewport';
 
 const HATCH_SPACING_PX = 7;
 
@@ -21,6 +22,10 @@ export function tracePolygon(polygon: Polygon): string {
 
 export function traceSegment(segment: Segment): string {
   return tracePolyline(listEndpoints([segment]));
+}
+
+export function traceProjectedSegments(segments: Segment[], viewport: Viewport): string {
+  return segments.map((segment) => traceSegment(projectSegment(segment, viewport))).join('');
 }
 
 export function traceCircle({ x, y }: Point, radius: number): string {

@@ -80,7 +80,8 @@ export function placeRoomScene(room: RoomScene, placement: Placement): RoomScene
   };
 }
 
-function cutOpenings(walls: Wall[], openings: SceneOpening[]): Segment[] {
+/** Returns the solid pieces of `walls`. */
+export function cutOpenings(walls: Wall[], openings: SceneOpening[]): Segment[] {
   const openingBounds = openings.map(({ segment }) => getSegmentBounds([segment]));
   return walls.flatMap((wall) => {
     const wallBounds = getSegmentBounds([wall]);

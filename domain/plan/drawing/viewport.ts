@@ -1,14 +1,12 @@
 'worklet';
 
 import { type Bounds, getCenter, getSize } from '@/domain/plan/geometry/bounds';
-import { createSegment, getEnd, getStart, type Segment } from '@/domain/plan/geometry/segments';
+import { mapEndpoints, type Segment } from '@/domain/plan/geometry/segments';
 import { clampNumber, translatePoint } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
 
 /** Maps metres to pixels. `x` and `y` locate the plan's origin, and `scale` is in pixels per metre. */
-export interface Viewport extends Point {
-  scale: number;
-}
+export type Viewport = { x: number; y: number; scale: number };
 
 const MIN_ZOOM_SCALE = 1;
 const MAX_ZOOM_SCALE = 500;
@@ -23,10 +21,7 @@ export function unprojectPoint(pointPx: Point, { x, y, scale }: Viewport): Point
 }
 
 export function projectSegment(segment: Segment, viewport: Viewport): Segment {
-  return createSegment(
-    projectPoint(getStart(segment), viewport),
-    projectPoint(getEnd(segment), viewport),
-  );
+  return mapEndpoints(segment, (point) => projectPoint(point, viewport));
 }
 
 /** Returns the viewport of `scale` that shows `point` at `pointPx`. */
@@ -50,4 +45,24 @@ export function fitViewport(bounds: Bounds, framePx: Bounds): Viewport {
 export function zoomViewport(viewport: Viewport, focusPx: Point, factor: number): Viewport {
   const scale = clampNumber(viewport.scale * factor, MIN_ZOOM_SCALE, MAX_ZOOM_SCALE);
   return alignViewport(unprojectPoint(focusPx, viewport), focusPx, scale);
+}
+
+/** Returns the viewport nearest to `viewport` that shows all of `bounds` inside `framePx`. */
+export function revealBounds(viewport: Viewport, bounds: Bounds, framePx: Bounds): Viewport {
+  const fittedViewport = fitViewport(bounds, framePx);
+  const { scale } = viewport;
+  if (fittedViewport.scale < scale) return fittedViewport;
+  return {
+    scale,
+    x: clampNumber(
+      viewport.x,
+      framePx.left - bounds.left * scale,
+      framePx.right - bounds.right * scale,
+    ),
+    y: clampNumber(
+      viewport.y,
+      framePx.top - bounds.top * scale,
+      framePx.bottom - bounds.bottom * scale,
+    ),
+  };
 }

@@ -31,6 +31,10 @@ export function getEnd(segment: Segment): Point {
   return { x: segment.x2, y: segment.y2 };
 }
 
+export function mapEndpoints(segment: Segment, mapPoint: (point: Point) => Point): Segment {
+  return createSegment(mapPoint(getStart(segment)), mapPoint(getEnd(segment)));
+}
+
 export function getMidpoint({ x1, y1, x2, y2 }: Segment): Point {
   return { x: (x1 + x2) / 2, y: (y1 + y2) / 2 };
 }

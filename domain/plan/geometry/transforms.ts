@@ -2,7 +2,7 @@
 
 import type { Placement } from '@/domain/plan/schema';
 import type { Point } from '@/domain/primitives';
-import { createSegment, getEnd, getStart, type Segment } from './segments';
+import { mapEndpoints, type Segment } from './segments';
 import { rotatePoint, roundPoint, translatePoint } from './vectors';
 
 /** Converts `point` from a room's coordinates to its storey's. */
@@ -11,10 +11,7 @@ export function placePoint(point: Point, placement: Placement): Point {
 }
 
 export function placeSegment(segment: Segment, placement: Placement): Segment {
-  return createSegment(
-    placePoint(getStart(segment), placement),
-    placePoint(getEnd(segment), placement),
-  );
+  return mapEndpoints(segment, (point) => placePoint(point, placement));
 }
 
 export function translatePlacement(placement: Placement, translation: Point): Placement {

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  type DerivedValue,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { AppText } from '@/components/common/AppText';
+import { useMoistureData } from '@/components/pages/plan/useMoistureData';
+import { useColors } from '@/components/theme/useColors';
+import type { ColorName } from '@/constants/theme';
+import { getMarkerColor } from '@/domain/plan/drawing/drawMarkers';
+import type { Scene } from '@/domain/plan/drawing/scene';
+import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
+import { clampNumber, ORIGIN } from '@/domain/plan/geometry/vectors';
+import type { Marker } from '@/domain/plan/schema';
+
+const DIAMETER = 26;
+/** Below this many pixels per metre a marker shrinks with the plan. */
+const FULL_SIZE_SCALE = 56;
+
+interface LiveSceneProps {
+  scene: DerivedValue<Scene>;
+  viewport: SharedValue<Viewport>;
+}
+
+function MarkerLabel({
+  scene,
+  viewport,
+  index,
+  label,
+  color,
+}: LiveSceneProps & { index: number; label: string; color: ColorName }): ReactElement {
+  const colors = useColors();
+  const positionStyle = useAnimatedStyle(() => {
+    const marker: Marker | undefined = scene.get().markers[index];
+    const { x, y } = projectPoint(marker ?? ORIGIN, viewport.get());
+    const scale = clampNumber(viewport.get().scale / FULL_SIZE_SCALE, 0.75, 1);
+    return {
+      opacity: marker ? 1 : 0,
+      transform: [{ translateX: x }, { translateY: y }, { scale }],
+    };
+  });
+
+  return (
+    <Animated.View
+      aria-hidden
+      style={[
+        styles.marker,
+        { backgroundColor: colors[color], borderColor: colors.surface },
+        positionStyle,
+      ]}
+    >
+      <AppText
+        variant="captionStrong"
+        color="surface"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+/** Shows the reading markers among `markers`, which are in the same order as those of `scene`. */
+export function MarkerLabels({
+  markers,
+  ...sceneProps
+}: LiveSceneProps & { markers: Marker[] }): ReactElement {
+  const moistureData = useMoistureData();
+
+  return (
+    <>
+      {markers.map(
+        (marker, index) =>
+          marker.kind === 'reading' && (
+            <MarkerLabel
+              key={index}
+              {...sceneProps}
+              index={index}
+              label={marker.label}
+              color={getMarkerColor(marker, moistureData)}
+            />
+          ),
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    position: 'absolute',
+    left: -DIAMETER / 2,
+    top: -DIAMETER / 2,
+    width: DIAMETER,
+    height: DIAMETER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: DIAMETER / 2,
+    borderWidth: 1.5,
+    pointerEvents: 'none',
+  },
+});
