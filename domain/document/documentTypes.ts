@@ -16,13 +16,19 @@ export type EditorTab =
 
 export type ReportSection =
   | 'summary'
+  | 'roomResults'
   | 'inspection'
   | 'exterior'
   | 'treatments'
+  | 'aftercare'
   | 'storeyPlans'
   | 'rooms'
   | 'defects'
   | 'ventilation'
+  | 'airflow'
+  | 'wholeDwelling'
+  | 'installationChecklist'
+  | 'observations'
   | 'recommendations'
   | 'costs'
   | 'photos'
@@ -54,10 +60,12 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
     requiresCustomerSignature: false,
     reportSections: [
       'summary',
+      'roomResults',
       'inspection',
       'exterior',
       'storeyPlans',
       'rooms',
+      'defects',
       'ventilation',
       'recommendations',
       'costs',
@@ -76,12 +84,13 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
     requiresRoom: false,
     requiresCustomerSignature: true,
     reportSections: [
-      'summary',
       'treatments',
+      'aftercare',
       'declaration',
       'storeyPlans',
       'rooms',
       'photos',
+      'inspection',
       'equipment',
       'terms',
     ],
@@ -95,9 +104,11 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
     requiresRoom: false,
     requiresCustomerSignature: false,
     reportSections: [
-      'ventilation',
+      'airflow',
+      'wholeDwelling',
+      'installationChecklist',
       'equipment',
-      'summary',
+      'observations',
       'recommendations',
       'declaration',
       'photos',
@@ -116,8 +127,8 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
       'summary',
       'inspection',
       'exterior',
-      'storeyPlans',
       'defects',
+      'storeyPlans',
       'rooms',
       'recommendations',
       'costs',

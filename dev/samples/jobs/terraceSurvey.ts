@@ -3,7 +3,7 @@ import type { SampleJob } from '../sampleJob';
 import { buildCostLine, buildDefect } from './jobParts';
 import { TERRACE_READINGS, TERRACE_ROOMS } from './terraceRooms';
 
-const FINDINGS = [
+export const TERRACE_FINDINGS = [
   buildDefect({
     id: 'bridged-course',
     roomId: 'living-room',
@@ -115,7 +115,7 @@ export const TERRACE_SURVEY: SampleJob = {
     },
     rooms: TERRACE_ROOMS,
     readings: TERRACE_READINGS,
-    defects: FINDINGS,
+    defects: TERRACE_FINDINGS,
     costLines: [
       buildCostLine(PRICE_ITEMS.lowerPath, 4.5),
       buildCostLine(PRICE_ITEMS.replaster, 6.4),

@@ -1,0 +1,22 @@
+import type { Document } from '@/domain/document/schema';
+import type { Services } from '@/services/createServices';
+import { buildLargeSurvey, LARGEST_SURVEY, type SurveyParameters } from './jobs/largeSurvey';
+import { generateCameraImage } from './pictures/generateCameraImage';
+import { storeSampleDraft } from './storeSampleJob';
+
+/** Stores a generated draft survey with distinct 2000 px photos. Node only. */
+export function storeLargeSurvey(
+  services: Services,
+  overrides: Partial<SurveyParameters> = {},
+): Promise<Document> {
+  const parameters = { ...LARGEST_SURVEY, ...overrides };
+  const { fileStore } = services.device;
+  let imageSeed = parameters.seed * parameters.photoCount;
+
+  return storeSampleDraft(services, buildLargeSurvey(parameters), async (picture) => {
+    const uri = fileStore.getCacheUri(`samples/${picture}.jpg`);
+    await fileStore.writeBytes(uri, await generateCameraImage(imageSeed));
+    imageSeed += 1;
+    return services.media.storePhoto({ uri, takenAt: null });
+  });
+}

@@ -1,0 +1,31 @@
+import { isBlank } from '@/domain/format/text';
+import { html, type Html } from './html';
+import { keepTogether } from './section';
+import { renderTypedText } from './text';
+
+export interface Fact {
+  label: string;
+  value: string;
+  detail?: string;
+}
+
+/** Returns a panel of the facts that have a value or a detail, or null when none has. */
+export function renderFacts(facts: Fact[], columnCount: number): Html | null {
+  const cells = facts
+    .filter(({ value, detail = '' }) => !isBlank(value + detail))
+    .map(
+      ({ label, value, detail }) =>
+        html`<div class="fact">
+          <small>${label}</small>
+          <strong>${renderTypedText(value.trim())}</strong>
+          ${!!detail && html`<small>${renderTypedText(detail)}</small>`}
+        </div>`,
+    );
+  return cells.length === 0
+    ? null
+    : keepTogether(
+        html`<div class="facts" style="grid-template-columns: repeat(${columnCount}, auto)">
+          ${cells}
+        </div>`,
+      );
+}

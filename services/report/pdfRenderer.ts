@@ -1,0 +1,68 @@
+import { attemptAsync } from 'es-toolkit';
+import type { Branding, Document } from '@/domain/document/schema';
+import type { ServiceContext } from '@/services/serviceContext';
+import { buildReportHtml } from './buildReportHtml';
+import { inlineImages } from './inlineImages';
+import { createPrintQueue } from './printQueue';
+import type { ProgressListener } from './progress';
+import type { ReportCache } from './reportCache';
+
+const PRINT_START_FRACTION = 0.4;
+const STAMP_START_FRACTION = 0.9;
+
+export interface RenderedPdf {
+  uri: string;
+  pageCount: number;
+  sizeBytes: number;
+}
+
+/** Each method writes a new cache file, which the caller may move. */
+export interface PdfRenderer {
+  renderPdf(
+    document: Document,
+    branding: Branding,
+    onProgress?: ProgressListener,
+  ): Promise<RenderedPdf>;
+  renderVoidCopy(issuedUri: string, voidedAt: string): Promise<string>;
+}
+
+// `stampPdf` is imported on first use, so that launch does not evaluate pdf-lib.
+export function createPdfRenderer(context: ServiceContext, cache: ReportCache): PdfRenderer {
+  const { fileStore, printer } = context.device;
+  const printHtml = createPrintQueue(printer);
+
+  async function writePdf(bytes: Uint8Array): Promise<string> {
+    const uri = await cache.prepareUri(`${context.createId()}.pdf`);
+    await fileStore.writeBytes(uri, bytes);
+    return uri;
+  }
+
+  return {
+    async renderPdf(document, branding, onProgress) {
+      const html = await inlineImages(
+        context,
+        buildReportHtml(document, branding),
+        (index, imageCount) =>
+          onProgress?.({
+            label: `Picture ${index + 1} of ${imageCount}`,
+            fraction: (PRINT_START_FRACTION * index) / imageCount,
+          }),
+      );
+
+      onProgress?.({ label: 'Laying out the pages', fraction: PRINT_START_FRACTION });
+      const printedUri = await printHtml(html);
+      const printedBytes = await fileStore.readBytes(printedUri);
+      // The printer's file is in the cache directory, which the system purges if this fails.
+      await attemptAsync(() => fileStore.deleteFile(printedUri));
+
+      onProgress?.({ label: 'Numbering the pages', fraction: STAMP_START_FRACTION });
+      const { stampReport } = await import('./stampPdf');
+      const { bytes, pageCount } = await stampReport(printedBytes, document, branding.company.name);
+      return { uri: await writePdf(bytes), pageCount, sizeBytes: bytes.length };
+    },
+    async renderVoidCopy(issuedUri, voidedAt) {
+      const { stampVoid } = await import('./stampPdf');
+      return writePdf(await stampVoid(await fileStore.readBytes(issuedUri), voidedAt));
+    },
+  };
+}

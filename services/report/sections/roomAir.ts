@@ -1,0 +1,29 @@
+import { assessRoomAir } from '@/domain/condensation/assessRoomAir';
+import {
+  describeAirAssessment,
+  listCalculatedFigures,
+  listMeasuredFigures,
+} from '@/domain/condensation/describeAir';
+import type { OutsideAir, RoomAir } from '@/domain/condensation/schema';
+import { renderFacts } from '../html/facts';
+import { html, type Html } from '../html/html';
+import { keepTogether } from '../html/section';
+import { renderCondensationChip } from '../html/status';
+
+export function renderRoomAir(
+  air: RoomAir,
+  outsideAir: OutsideAir,
+  columnCount: number,
+): Html | null {
+  const assessment = assessRoomAir(air, outsideAir);
+  const figures = renderFacts(
+    [...listMeasuredFigures(air), ...(assessment ? listCalculatedFigures(assessment) : [])],
+    columnCount,
+  );
+  if (figures === null) return null;
+  return keepTogether(
+    figures,
+    assessment &&
+      html`<p>${renderCondensationChip(assessment)} ${describeAirAssessment(assessment)}</p>`,
+  );
+}

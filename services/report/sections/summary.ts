@@ -1,0 +1,73 @@
+import truncate from 'es-toolkit/compat/truncate';
+import { calculateCostTotals } from '@/domain/costs/totals';
+import type { Document } from '@/domain/document/schema';
+import { formatDefectLocation } from '@/domain/findings/defectLocation';
+import { getDefectTerms } from '@/domain/findings/defectTerms';
+import { CAUSE_LABELS, DAMP_TYPE_LABELS, type Defect } from '@/domain/findings/schema';
+import { groupDefectsBySeverity } from '@/domain/findings/severity';
+import { SEVERITY_TONES } from '@/domain/findings/tones';
+import { formatPence } from '@/domain/format/numbers';
+import { html, type Html } from '../html/html';
+import { keepTogether, renderSection, type Blocks } from '../html/section';
+import { renderTable } from '../html/table';
+import { isShortText, renderText } from '../html/text';
+import { listNumberedDefects, renderSeverityChip } from './defects';
+
+const MAX_EXCERPT_LENGTH = 120;
+
+function renderSeverityTiles({ type, defects }: Document): Html[] {
+  if (defects.length === 0) return [];
+  const { severityLabels, severityName } = getDefectTerms(type);
+  return groupDefectsBySeverity(defects).map((group) => {
+    const tone = group.defects.length > 0 ? SEVERITY_TONES[group.severity] : 'neutral';
+    return html`<div class="tile ${tone}">
+      <strong>${group.defects.length}</strong
+      >${`${severityName}: ${severityLabels[group.severity]}`}
+    </div>`;
+  });
+}
+
+function renderCostTile(document: Document): Html[] {
+  if (document.costLines.length === 0) return [];
+  const { totalPence, vatPence } = calculateCostTotals(document);
+  const label = vatPence === 0 ? 'Estimated cost' : 'Estimated cost, including VAT';
+  return [html`<div class="tile cost"><strong>${formatPence(totalPence)}</strong>${label}</div>`];
+}
+
+/** The full text prints with the defect itself. */
+function summarizeDefect({ cause, description, action }: Defect): string {
+  if (cause !== null && cause !== 'other') return CAUSE_LABELS[cause];
+  const text = (description.trim() || action).replace(/\s+/g, ' ');
+  return truncate(text, { length: MAX_EXCERPT_LENGTH, separator: ' ', omission: '…' });
+}
+
+function renderDefectTable(document: Document): Html[] {
+  const { type, rooms } = document;
+  return renderTable(listNumberedDefects(document), [
+    { title: 'No.', weight: 6, renderCell: ({ number }) => String(number) },
+    { title: 'Where', weight: 24, renderCell: (defect) => formatDefectLocation(defect, rooms) },
+    { title: 'What was found', weight: 58, renderCell: summarizeDefect },
+    {
+      title: getDefectTerms(type).severityName,
+      weight: 12,
+      renderCell: (defect) => renderSeverityChip(defect, type),
+    },
+  ]);
+}
+
+export function renderSummary(document: Document): Blocks {
+  const { dampTypes, findings } = document;
+  const tiles = [...renderSeverityTiles(document), ...renderCostTile(document)];
+  const text = renderText(findings);
+  const table = renderDefectTable(document);
+  return renderSection('Summary', [
+    tiles.length > 0 && keepTogether(html`<div class="tiles">${tiles}</div>`),
+    dampTypes.length > 0 &&
+      html`<p>
+        <strong>Found:</strong>
+        ${dampTypes.map((dampType) => DAMP_TYPE_LABELS[dampType]).join(' · ')}
+      </p>`,
+    // Long text would push the table off the first page.
+    isShortText(findings, 0.5) ? [text, table] : [table, text],
+  ]);
+}
