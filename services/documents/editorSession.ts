@@ -21,6 +21,8 @@ const AUTOSAVE_MAX_DELAY_MS = 10_000;
 export interface EditorSession {
   /** Returns the id of the document that is open or being opened. */
   getOpenDocumentId(): string | null;
+  /** Returns the open document with its unsaved changes. */
+  getOpenDocument(): Document | null;
   /** Saves and closes any other open document first. */
   openDocument(documentId: string): Promise<void>;
   /** Saves and closes `documentId` if it is open. After a failed save it stays open. */
@@ -133,6 +135,7 @@ export function createEditorSession(
 
   return {
     getOpenDocumentId,
+    getOpenDocument,
     flushAutosave,
     openDocument: (documentId) =>
       enqueueTask(async () => {
