@@ -45,7 +45,7 @@ export function createReportService(
   const { renderPdf, renderVoidCopy } = createPdfRenderer(context, cache);
 
   async function getCurrentDocument(documentId: string): Promise<Document> {
-    const openDocument = editorSession.getOpenDocument?.();
+    const openDocument = editorSession.getOpenDocument();
     if (openDocument?.id === documentId) return openDocument;
     return database.runQuery((orm) => loadDocument(orm, documentId));
   }

@@ -13,7 +13,9 @@ export async function generateCameraImage(seed: number): Promise<Uint8Array> {
   const pictures = Object.values(images.pictures);
   const edgesPx = [LIMITS.photoEdgePx, (LIMITS.photoEdgePx * 3) / 4];
   const [width, height] = seed % 3 === 2 ? edgesPx.reverse() : edgesPx;
-  const { data, info } = await sharp(Buffer.from(pictures[seed % pictures.length], 'base64'))
+  const { data, info } = await sharp(
+    Buffer.from(pictures[Math.floor(getRandom() * pictures.length)], 'base64'),
+  )
     .resize(width, height)
     .flop(getRandom() < 0.5)
     .linear(

@@ -1,4 +1,3 @@
-import { isBlank } from '@/domain/format/text';
 import { html, type Html } from './html';
 import { keepTogether } from './section';
 import { renderTypedText } from './text';
@@ -9,18 +8,15 @@ export interface Fact {
   detail?: string;
 }
 
-/** Returns a panel of the facts that have a value or a detail, or null when none has. */
 export function renderFacts(facts: Fact[], columnCount: number): Html | null {
-  const cells = facts
-    .filter(({ value, detail = '' }) => !isBlank(value + detail))
-    .map(
-      ({ label, value, detail }) =>
-        html`<div class="fact">
-          <small>${label}</small>
-          <strong>${renderTypedText(value.trim())}</strong>
-          ${!!detail && html`<small>${renderTypedText(detail)}</small>`}
-        </div>`,
-    );
+  const cells = facts.map(
+    ({ label, value, detail }) =>
+      html`<div class="fact">
+        <small>${label}</small>
+        <strong>${renderTypedText(value.trim())}</strong>
+        ${!!detail && html`<small>${renderTypedText(detail)}</small>`}
+      </div>`,
+  );
   return cells.length === 0
     ? null
     : keepTogether(

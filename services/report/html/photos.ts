@@ -8,7 +8,7 @@ import { renderTypedText } from './text';
 
 // The photos of a row share one height, so a row's aspect ratio is the sum of theirs.
 /** Two landscape photos. A row with less in it does not fill the width. */
-const MIN_ROW_ASPECT_RATIO = 8 / 3;
+const MIN_ROW_ASPECT_RATIO = 2.6;
 /** Two landscape photos and a portrait one. */
 const MAX_ROW_ASPECT_RATIO = 3.6;
 
@@ -62,13 +62,10 @@ export function groupPhotosIntoRows(photos: Photo[]): Photo[][] {
 }
 
 export function renderPhotoGrid(photos: Photo[], coverPhotoId: string | null): Html[] {
-  return groupPhotosIntoRows(photos).map((row) =>
-    keepTogether(
-      renderPhotoRow(
-        row,
-        coverPhotoId,
-        Math.min(1, sumBy(row, getAspectRatio) / MIN_ROW_ASPECT_RATIO),
-      ),
-    ),
-  );
+  return groupPhotosIntoRows(photos).map((row) => {
+    const aspectRatio = sumBy(row, getAspectRatio);
+    const widthFraction =
+      aspectRatio >= MIN_ROW_ASPECT_RATIO ? 1 : aspectRatio / MAX_ROW_ASPECT_RATIO;
+    return keepTogether(renderPhotoRow(row, coverPhotoId, widthFraction));
+  });
 }

@@ -33,7 +33,9 @@ svg, img { display: block; }
 .columns > .figure { flex: 0 0 39%; }
 .figure { margin-top: 10px; }
 .cards { display: grid; grid-template-columns: repeat(3, 1fr); gap: 20px; }
-.text-label { margin: 8px 0 -8px; }
+.text-label { margin: 8px 0 -8px; font-weight: 500; color: var(--brand); }
+.defect { margin-top: 12px; padding: 0 12px 10px; gap: 16px; border: 1px solid ${COLORS.border}; border-radius: 8px; }
+.defect .subheading { margin-top: 10px; }
 .entry { padding-left: 104px; }
 .entry-label { display: inline-block; width: 104px; margin-left: -104px; color: ${COLORS.textSecondary}; }`;
 
@@ -67,8 +69,8 @@ td { border-bottom: 1px solid ${COLORS.border}; }
 .banner strong { flex-shrink: 0; font-size: 18px; }
 .tiles { display: flex; gap: 8px; margin-top: 10px; }
 .tile { flex: 1; padding: 7px 12px 8px; border-radius: 8px; font-size: 10.5px; }
-.tile strong { display: block; font-size: 19px; line-height: 1.3; }
-.tile.cost { flex: 1.9; color: var(--brand); border: 1px solid; }
+.tile strong { display: block; font-size: 17px; line-height: 1.3; }
+.tile.cost { flex: 1.9; color: var(--brand); background: ${COLORS.background}; }
 .checklist { display: grid; grid-template-columns: 1fr 1fr; column-gap: 28px; margin-top: 4px; }
 .checklist > div { display: flex; justify-content: space-between; align-items: baseline; gap: 8px; padding: 5px 0; border-bottom: 1px solid ${COLORS.border}; }
 .totals { width: 46%; margin: 6px 0 0 auto; font-variant-numeric: tabular-nums; }
@@ -83,7 +85,7 @@ const PHOTO_RULES = `
 .photo { position: relative; border-radius: 6px; overflow: hidden; background: ${COLORS.background}; }
 .photo > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain; }
 .photo path { fill: none; stroke-linecap: round; stroke-linejoin: round; }
-.photo-row { display: flex; gap: 10px; margin-top: 14px; }
+.photo-row { display: flex; gap: 10px; margin-top: 12px; }
 .photo-row figure { flex-basis: 0; counter-increment: photo; }
 .photo-row figcaption { margin-top: 4px; }
 .photo-row figcaption::before { content: 'Photo ' counter(photo); }

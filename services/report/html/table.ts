@@ -5,6 +5,8 @@ import { keepTogether } from './section';
 import { renderTypedText } from './text';
 
 const MAX_ROW_COUNT = 10;
+/** The height of a footer, in rows. */
+const FOOTER_ROW_COUNT = 3;
 
 export interface Column<Row> {
   title: string;
@@ -46,7 +48,7 @@ export function renderTable<Row>(
         ${title}
       </th>`,
   );
-  const tableCount = Math.ceil(rows.length / MAX_ROW_COUNT);
+  const tableCount = Math.ceil((rows.length + (footer ? FOOTER_ROW_COUNT : 0)) / MAX_ROW_COUNT);
   const rowGroups = chunk(rows, Math.ceil(rows.length / tableCount));
   return rowGroups.map((rowGroup, index) =>
     keepTogether(

@@ -5,7 +5,7 @@ import { keepTogether } from './section';
 
 const CHARACTERS_PER_LINE = 120;
 /** A taller unbreakable block would leave a conspicuous gap when it moves to the next page. */
-const MAX_UNBROKEN_LINE_COUNT = 12;
+const MAX_UNBROKEN_LINE_COUNT = 14;
 
 /** Precedes text that flows across pages, and keeps room for its first lines under a heading. */
 export const RESERVED_SPACE = html`<div class="reserved-space"></div>`;

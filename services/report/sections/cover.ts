@@ -14,7 +14,7 @@ import { renderNote } from '../html/text';
 import { listCoverFacts } from './coverFacts';
 
 // Percentages of the page's width. The height leaves room for the summary on the first page.
-const PHOTO_HEIGHT_PERCENT = 37;
+const PHOTO_HEIGHT_PERCENT = 35;
 const MAX_PHOTO_WIDTH_PERCENT = 54;
 
 function renderOutcome(document: Document): Html | null {
@@ -49,13 +49,14 @@ function renderCoverPhoto(photo: Photo): Html {
 
 export function renderCover(document: Document, branding: Branding): Blocks {
   const photo = document.photos.find(({ id }) => id === document.coverPhotoId);
-  const facts = renderFacts(listCoverFacts(document, branding), photo ? 2 : 3);
+  const facts = listCoverFacts(document, branding);
+  const panel = renderFacts(facts, photo ? 2 : Math.ceil(facts.length / 2));
   return [
     html`<h1>${DOCUMENT_TYPES[document.type].reportTitle}</h1>`,
     html`<p class="address">${formatAddress(document)}</p>`,
     renderOutcome(document),
     keepTogether(
-      html`<div class="cover">${photo && renderCoverPhoto(photo)}${facts}</div>`,
+      html`<div class="cover">${photo && renderCoverPhoto(photo)}${panel}</div>`,
       photo && renderNote(photo.caption),
     ),
   ];

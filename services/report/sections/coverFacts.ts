@@ -1,88 +1,69 @@
 import { uniq } from 'es-toolkit';
 import { PROPERTY_TYPE_LABELS, type Branding, type Document } from '@/domain/document/schema';
 import { formatLongDate } from '@/domain/format/dates';
-import { joinParts } from '@/domain/format/text';
+import { isBlank, joinParts } from '@/domain/format/text';
 import { FAN_SYSTEM_LABELS, VENTILATION_PURPOSE_LABELS } from '@/domain/ventilation/schema';
 import type { Fact } from '../html/facts';
 
-function listVisitFacts({
-  type,
-  inspectionDate,
-  certificate,
-  ventilation,
-  fans,
-}: Document): Fact[] {
-  const visitDate = formatLongDate(inspectionDate);
-  switch (type) {
+function listVisitFacts(document: Document): Fact[] {
+  const { certificate, fans, inspection, ventilation } = document;
+  const visitDate = formatLongDate(document.inspectionDate);
+  switch (document.type) {
     case 'dampCert':
       return [
         {
           label: 'Work completed',
           value: certificate.completionDate ? formatLongDate(certificate.completionDate) : '',
         },
-        {
-          label: 'Inspected',
-          value: visitDate,
-          detail: certificate.surveyReference.trim() && `Survey ${certificate.surveyReference}`,
-        },
+        { label: 'Inspected', value: visitDate },
+        { label: 'Survey reference', value: certificate.surveyReference },
       ];
     case 'ventCert':
       return [
-        {
-          label: 'Tested',
-          value: visitDate,
-          detail: VENTILATION_PURPOSE_LABELS[ventilation.purpose],
-        },
+        { label: 'Tested', value: visitDate },
+        { label: 'Purpose', value: VENTILATION_PURPOSE_LABELS[ventilation.purpose] },
         {
           label: 'System',
-          value: uniq(fans.map(({ system }) => FAN_SYSTEM_LABELS[system])).join(', '),
+          value: uniq(fans.map(({ system }) => FAN_SYSTEM_LABELS[system])).join('\n'),
         },
       ];
     default:
-      return [{ label: 'Inspected', value: visitDate }];
+      return [
+        { label: 'Inspected', value: visitDate },
+        { label: 'Weather', value: inspection.weather },
+      ];
   }
 }
 
+function describeIssue({ issuedAt, revision }: Document): string {
+  const issueText = issuedAt ? `Issued ${formatLongDate(issuedAt)}` : 'Not yet issued';
+  return joinParts([issueText, revision > 0 && issuedAt && 'Replaces earlier versions'], '\n');
+}
+
+function describePosition({ lat, lng }: Document): string {
+  return lat === null || lng === null ? '' : `GPS ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
 export function listCoverFacts(document: Document, { engineer }: Branding): Fact[] {
-  const {
-    type,
-    customerName,
-    customerPhone,
-    customerEmail,
-    reference,
-    revision,
-    issuedAt,
-    propertyType,
-    lat,
-    lng,
-  } = document;
+  const { type, customerName, customerPhone, customerEmail, reference, propertyType } = document;
+  const isCertificate = type === 'dampCert' || type === 'ventCert';
   return [
     {
       label: 'Prepared for',
       value: customerName,
       detail: joinParts([customerPhone, customerEmail], '\n'),
     },
+    { label: 'Reference', value: reference, detail: describeIssue(document) },
     {
-      label: 'Reference',
-      value: reference,
-      detail: joinParts(
-        [
-          issuedAt ? `Issued ${formatLongDate(issuedAt)}` : 'Not yet issued',
-          revision > 0 && 'Replaces earlier versions',
-        ],
-        '\n',
-      ),
-    },
-    {
-      label: type === 'dampSurvey' || type === 'conditionReport' ? 'Surveyor' : 'Engineer',
+      label: isCertificate ? 'Engineer' : 'Surveyor',
       value: engineer.name,
       detail: engineer.qualification,
     },
-    ...listVisitFacts(document),
     {
       label: 'Property',
       value: PROPERTY_TYPE_LABELS[propertyType],
-      detail: lat === null || lng === null ? '' : `GPS ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+      detail: describePosition(document),
     },
-  ];
+    ...listVisitFacts(document),
+  ].filter(({ value, detail = '' }) => !isBlank(value + detail));
 }

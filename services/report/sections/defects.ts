@@ -21,8 +21,8 @@ import { isShortText, renderText } from '../html/text';
 
 const MAX_ADJACENT_PHOTO_COUNT = 2;
 // Fractions of the page's width.
-const PHOTO_HEIGHT_FRACTION = 0.27;
-const MAX_PHOTOS_WIDTH_FRACTION = 0.56;
+const PHOTO_HEIGHT_FRACTION = 0.25;
+const MAX_PHOTOS_WIDTH_FRACTION = 0.55;
 
 type DefectSection = 'exterior' | 'rooms' | 'defects';
 
@@ -81,7 +81,7 @@ export function renderDefect(defect: NumberedDefect, document: Document): Blocks
   }
   return [
     keepTogether(
-      html`<div class="columns">
+      html`<div class="columns defect">
         <div>${heading}${text}</div>
         ${photos.length > 0 && renderPhotoRow(adjacentPhotos, coverPhotoId, photosWidthFraction)}
       </div>`,

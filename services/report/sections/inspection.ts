@@ -21,7 +21,7 @@ export function renderInspection({ inspection, outsideAir }: Document): Blocks {
     renderEntry('Purpose', inspection.purpose),
     renderEntry('Construction', inspection.construction),
     renderEntry('Occupancy', inspection.occupancy),
-    renderEntry('Weather', inspection.weather),
+
     renderEntry('Outside', outsideFigures.join(' · ')),
     renderEntry('Limitations', inspection.limitations),
   ]);

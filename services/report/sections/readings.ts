@@ -86,7 +86,11 @@ export function renderReadingTable(locations: ReadingLocation[], equipment: Equi
   );
 }
 
-export function renderProfile(location: ReadingLocation, equipment: Equipment[]): Html | null {
+export function renderProfile(
+  location: ReadingLocation,
+  roomName: string,
+  equipment: Equipment[],
+): Html | null {
   const chart = layOutProfile(location, equipment);
   if (chart === null) return null;
   const table = renderTable(chart.points, [
@@ -97,7 +101,7 @@ export function renderProfile(location: ReadingLocation, equipment: Equipment[])
   return keepTogether(
     renderSubheading(
       html`${renderMarker(location)} ${formatLocationName(location)}`,
-      html`<small>Moisture profile</small>`,
+      html`<small>${roomName} · moisture profile</small>`,
     ),
     html`<div class="columns">
       <div class="figure">${renderProfileChart(chart)}</div>

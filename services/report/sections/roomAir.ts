@@ -10,15 +10,17 @@ import { html, type Html } from '../html/html';
 import { keepTogether } from '../html/section';
 import { renderCondensationChip } from '../html/status';
 
+const COLUMN_COUNTS = { narrow: 4, wide: 7 };
+
 export function renderRoomAir(
   air: RoomAir,
   outsideAir: OutsideAir,
-  columnCount: number,
+  width: keyof typeof COLUMN_COUNTS,
 ): Html | null {
   const assessment = assessRoomAir(air, outsideAir);
   const figures = renderFacts(
     [...listMeasuredFigures(air), ...(assessment ? listCalculatedFigures(assessment) : [])],
-    columnCount,
+    COLUMN_COUNTS[width],
   );
   if (figures === null) return null;
   return keepTogether(

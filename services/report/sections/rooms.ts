@@ -18,6 +18,9 @@ const CARDS_PER_ROW = 3;
 const CARD_PLAN_SIZE_PX = { width: 212, height: 180 };
 const PLAN_SIZE_PX = { width: 264, height: 220 };
 
+/** Under a longer table, the air figures no longer fit beside the plan. */
+const MAX_LOCATION_COUNT_ABOVE_AIR = 3;
+
 interface RoomEvidence {
   room: Room;
   locations: ReadingLocation[];
@@ -39,9 +42,9 @@ function renderRoom(
 ): Blocks {
   const plan = renderRoomPlan(room, document, PLAN_SIZE_PX);
   const [firstTable = null, ...otherTables] = renderReadingTable(locations, document.equipment);
-  // Beside the plan there is room for the air figures only under a short table.
-  const isAirBesidePlan = plan !== null && locations.length <= 2;
-  const air = renderRoomAir(room.air, document.outsideAir, isAirBesidePlan ? 4 : 7);
+
+  const isAirBesidePlan = plan !== null && locations.length <= MAX_LOCATION_COUNT_ABOVE_AIR;
+  const air = renderRoomAir(room.air, document.outsideAir, isAirBesidePlan ? 'narrow' : 'wide');
 
   return renderSection(
     room.name,
@@ -53,9 +56,9 @@ function renderRoom(
           </div>`
         : firstTable,
       otherTables,
-      locations.map((location) => renderProfile(location, document.equipment)),
       !isAirBesidePlan && air,
       defects.map((defect) => renderDefect(defect, document)),
+      locations.map((location) => renderProfile(location, room.name, document.equipment)),
       renderPhotoGrid(photos, document.coverPhotoId),
     ],
     describeRoom(room),

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
 import { formatStorey } from '@/domain/format/storey';
 import { drawStorey } from '@/domain/plan/drawing/drawStorey';
@@ -6,11 +7,17 @@ import { listPlannedStoreys } from '@/domain/plan/placement';
 import { html, trustMarkup } from '../html/html';
 import { renderSection, type Blocks } from '../html/section';
 
-const PLAN_SIZE_PX = { width: 660, height: 330 };
+const WIDTH_PX = 660;
+// The plan's height limit grows with its rooms, each of which needs space for a label.
+const HEIGHT_PER_ROOM_PX = 60;
+const MIN_HEIGHT_PX = 290;
+const MAX_HEIGHT_PX = 420;
 
 export function renderStoreyPlans(document: Document): Blocks {
   return listPlannedStoreys(document.rooms).map((storey) => {
-    const svg = trustMarkup(renderSvg(drawStorey(document, storey, PLAN_SIZE_PX)));
+    const roomCount = document.rooms.filter((room) => room.storey === storey).length;
+    const height = clamp(roomCount * HEIGHT_PER_ROOM_PX, MIN_HEIGHT_PX, MAX_HEIGHT_PX);
+    const svg = trustMarkup(renderSvg(drawStorey(document, storey, { width: WIDTH_PX, height })));
     return renderSection(`${formatStorey(storey)} plan`, [html`<div class="figure">${svg}</div>`]);
   });
 }

@@ -7,6 +7,7 @@ import { CAUSE_LABELS, DAMP_TYPE_LABELS, type Defect } from '@/domain/findings/s
 import { groupDefectsBySeverity } from '@/domain/findings/severity';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { formatPence } from '@/domain/format/numbers';
+import { formatCount } from '@/domain/format/text';
 import { html, type Html } from '../html/html';
 import { keepTogether, renderSection, type Blocks } from '../html/section';
 import { renderTable } from '../html/table';
@@ -17,12 +18,12 @@ const MAX_EXCERPT_LENGTH = 120;
 
 function renderSeverityTiles({ type, defects }: Document): Html[] {
   if (defects.length === 0) return [];
-  const { severityLabels, severityName } = getDefectTerms(type);
+  const { severityLabels, noun } = getDefectTerms(type);
   return groupDefectsBySeverity(defects).map((group) => {
     const tone = group.defects.length > 0 ? SEVERITY_TONES[group.severity] : 'neutral';
     return html`<div class="tile ${tone}">
-      <strong>${group.defects.length}</strong
-      >${`${severityName}: ${severityLabels[group.severity]}`}
+      <div>${severityLabels[group.severity]}</div>
+      <strong>${formatCount(group.defects.length, noun)}</strong>
     </div>`;
   });
 }
@@ -31,7 +32,12 @@ function renderCostTile(document: Document): Html[] {
   if (document.costLines.length === 0) return [];
   const { totalPence, vatPence } = calculateCostTotals(document);
   const label = vatPence === 0 ? 'Estimated cost' : 'Estimated cost, including VAT';
-  return [html`<div class="tile cost"><strong>${formatPence(totalPence)}</strong>${label}</div>`];
+  return [
+    html`<div class="tile cost">
+      <div>${label}</div>
+      <strong>${formatPence(totalPence)}</strong>
+    </div>`,
+  ];
 }
 
 /** The full text prints with the defect itself. */
@@ -64,7 +70,7 @@ export function renderSummary(document: Document): Blocks {
     tiles.length > 0 && keepTogether(html`<div class="tiles">${tiles}</div>`),
     dampTypes.length > 0 &&
       html`<p>
-        <strong>Found:</strong>
+        <strong>Damp found:</strong>
         ${dampTypes.map((dampType) => DAMP_TYPE_LABELS[dampType]).join(' · ')}
       </p>`,
     // Long text would push the table off the first page.
