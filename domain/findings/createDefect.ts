@@ -1,13 +1,12 @@
 import { isBlank } from '@/domain/format/text';
 import type { Photo } from '@/domain/photos/schema';
-import type { DefectLocation } from './defectLocation';
+import { GENERAL_LOCATION, type DefectLocation } from './defectLocation';
 import type { Defect } from './schema';
 
 export function createDefect(id: string, location: Partial<DefectLocation>): Defect {
   return {
     id,
-    roomId: null,
-    exteriorElement: null,
+    ...GENERAL_LOCATION,
     ...location,
     cause: null,
     description: '',

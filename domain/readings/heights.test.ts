@@ -31,3 +31,7 @@ test('suggests no height after a reading without one', () => {
 test('suggests no height for the first reading', () => {
   expect(suggestHeightMm(undefined, 'Front wall')).toBeNull();
 });
+
+test.each(['Floor', 'ceiling, by the flue'])('suggests no height for "%s"', (location) => {
+  expect(suggestHeightMm(buildReading({ heightMm: 500 }), location)).toBeNull();
+});

@@ -1,7 +1,9 @@
 import { buildReading } from '@/test/builders/documentBuilders';
 import {
+  applyDraftKey,
   changeDraftLocation,
   completeDraft,
+  createDraftFromReading,
   createNextDraft,
   hasDraftChanged,
   validateDraftValue,
@@ -49,6 +51,22 @@ test('keeps a picked height when the location changes', () => {
   const draft = buildDraft({ heightMm: 1500, isHeightPicked: true });
 
   expect(changeDraftLocation(draft, 'Party wall', [PREVIOUS_READING]).heightMm).toBe(1500);
+});
+
+test('clears a carried-over material when the location changes', () => {
+  expect(changeDraftLocation(buildDraft(), 'Skirting', [PREVIOUS_READING]).material).toBe('');
+});
+
+test('keeps a picked material when the location changes', () => {
+  const draft = buildDraft({ material: 'Timber', isMaterialPicked: true });
+
+  expect(changeDraftLocation(draft, 'Skirting', [PREVIOUS_READING]).material).toBe('Timber');
+});
+
+test('replaces a stored value with the first digit', () => {
+  const draft = createDraftFromReading(buildReading({ value: 26.5 }));
+
+  expect(applyDraftKey(draft, '3').valueText).toBe('3');
 });
 
 test('does not count a change of meter as unsaved', () => {

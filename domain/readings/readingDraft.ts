@@ -6,19 +6,30 @@ import { formatReadingValue, MAX_READING_VALUES } from '@/domain/moisture/bands'
 import type { Reading } from '@/domain/moisture/schema';
 import { createUniqueName } from '@/domain/rooms/createUniqueName';
 import { suggestHeightMm } from './heights';
+import { applyKey, type KeypadKey } from './keypad';
 
 /** A reading as it stands in the keypad sheet. */
 export interface ReadingDraft extends Omit<Reading, 'value' | 'takenAt'> {
   valueText: string;
+  /** True while `valueText` is a stored value, which the next digit replaces. */
+  isValueSelected: boolean;
   /** True once the user has set this reading's height. A change of location then leaves it alone. */
   isHeightPicked: boolean;
+  /** As `isHeightPicked`, for the material. */
+  isMaterialPicked: boolean;
 }
+
+const INPUT_FLAGS = ['isValueSelected', 'isHeightPicked', 'isMaterialPicked'] as const;
 
 function listRoomReadings(readings: Reading[], roomId: string): Reading[] {
   return readings.filter((reading) => reading.roomId === roomId);
 }
 
-/** The meter and the scale carry over within `document`, and the rest within the room. */
+function suggestMaterial(previousReading: Reading | undefined, location: string): string {
+  return previousReading?.location === location.trim() ? previousReading.material : '';
+}
+
+/** The meter and the scale carry over within the document, and the location within the room. */
 export function createNextDraft(
   { readings, meterId }: Pick<Document, 'readings' | 'meterId'>,
   fields: { id: string; roomId: string; location?: string },
@@ -30,10 +41,12 @@ export function createNextDraft(
     location,
     equipmentId: meterId,
     scale: readings.at(-1)?.scale ?? 'percentWME',
-    material: previousReading?.material ?? '',
+    material: suggestMaterial(previousReading, location),
     heightMm: suggestHeightMm(previousReading, location),
-    isHeightPicked: false,
     valueText: '',
+    isValueSelected: false,
+    isHeightPicked: false,
+    isMaterialPicked: false,
   };
 }
 
@@ -41,7 +54,9 @@ export function createDraftFromReading(reading: Reading): ReadingDraft {
   return {
     ...omit(reading, ['value', 'takenAt']),
     valueText: formatReadingValue(reading),
+    isValueSelected: true,
     isHeightPicked: true,
+    isMaterialPicked: true,
   };
 }
 
@@ -50,14 +65,23 @@ export function changeDraftLocation(
   location: string,
   readings: Reading[],
 ): ReadingDraft {
-  if (draft.isHeightPicked) return { ...draft, location };
   const previousReading = listRoomReadings(readings, draft.roomId).at(-1);
-  return { ...draft, location, heightMm: suggestHeightMm(previousReading, location) };
+  return {
+    ...draft,
+    location,
+    heightMm: draft.isHeightPicked ? draft.heightMm : suggestHeightMm(previousReading, location),
+    material: draft.isMaterialPicked ? draft.material : suggestMaterial(previousReading, location),
+  };
+}
+
+export function applyDraftKey(draft: ReadingDraft, key: KeypadKey): ReadingDraft {
+  const text = draft.isValueSelected && key !== 'backspace' ? '' : draft.valueText;
+  return { ...draft, valueText: applyKey(text, key), isValueSelected: false };
 }
 
 /** Ignores the meter, because picking one stores it in the document at once. */
 export function hasDraftChanged(draft: ReadingDraft, initialDraft: ReadingDraft): boolean {
-  const ignoredFields = ['equipmentId', 'isHeightPicked'] as const;
+  const ignoredFields = ['equipmentId', ...INPUT_FLAGS] as const;
   return !isEqual(omit(draft, ignoredFields), omit(initialDraft, ignoredFields));
 }
 
@@ -81,7 +105,7 @@ export function completeDraft(
   const usedNames = listRoomReadings(readings, draft.roomId).map(({ location }) => location);
   const needsName = draft.heightMm !== null && isBlank(draft.location);
   return {
-    ...omit(draft, ['valueText', 'isHeightPicked']),
+    ...omit(draft, ['valueText', ...INPUT_FLAGS]),
     ...measurement,
     location: needsName ? createUniqueName('Wall profile', usedNames) : draft.location.trim(),
   };

@@ -22,14 +22,16 @@ const CONTENTS = selectRoomContents(
 );
 
 test('counts only what belongs to the room', () => {
-  expect(describeRoomContents(CONTENTS)).toBe('2 readings · 1 finding · 1 photo');
+  expect(describeRoomContents(buildRoom(), CONTENTS)).toBe(
+    '2\u00A0readings · 1\u00A0finding · 1\u00A0photo',
+  );
 });
 
 test.each([
   ['dampSurvey', 'No readings'],
   ['conditionReport', 'No defects'],
 ])('describes an empty room of a %s as "%s"', (type, expected) => {
-  expect(describeRoomContents(buildDocument({ type }))).toBe(expected);
+  expect(describeRoomContents(buildRoom(), buildDocument({ type }))).toBe(expected);
 });
 
 test('says what a deletion removes and what it keeps', () => {

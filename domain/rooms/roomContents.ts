@@ -28,15 +28,20 @@ function formatItemCount(items: unknown[], noun: string): string | null {
   return items.length === 0 ? null : formatCount(items.length, noun);
 }
 
-/** Returns, for example, "3 readings · 4 photos". */
-export function describeRoomContents({ type, readings, defects, photos }: RoomContents): string {
+/** Returns, for example, "3 readings · 4 photos", with a no-break space inside each count. */
+export function describeRoomContents(
+  room: Room,
+  { type, readings, defects, photos }: RoomContents,
+): string {
   const { noun } = getDefectTerms(type);
-  const counts = [
+  const counts = compact([
     formatItemCount(readings, 'reading'),
     formatItemCount(defects, noun),
     formatItemCount(photos, 'photo'),
-  ];
-  return joinParts(counts, ' · ') || `No ${hasTab(type, 'Readings') ? 'reading' : noun}s`;
+  ]);
+  if (counts.length > 0) return counts.map((count) => count.replace(' ', '\u00A0')).join(' · ');
+  if (hasAirMeasurement(room.air)) return 'Air conditions only';
+  return hasTab(type, 'Readings') ? 'No readings' : `No ${noun}s`;
 }
 
 /** Joins the present `parts` as "a, b and c". */

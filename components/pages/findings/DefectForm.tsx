@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { FieldFrame } from '@/components/common/FieldFrame';
 import { Columns } from '@/components/common/Columns';
+import { FieldFrame } from '@/components/common/FieldFrame';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SelectField } from '@/components/common/SelectField';
 import { useDocument } from '@/components/pages/editor/useDocument';
@@ -9,6 +9,7 @@ import { PhotoTiles } from '@/components/pages/photos/PhotoTiles';
 import { PhraseField } from '@/components/pages/phrases/PhraseField';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import { CAUSE_LABELS, type Defect } from '@/domain/findings/schema';
+import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { listOptions } from '@/domain/primitives';
 import { DefectLocationField } from './DefectLocationField';
 
@@ -55,6 +56,7 @@ export function DefectForm({ defectId }: { defectId: string }): ReactElement | n
         label={severityName}
         options={listOptions(severityLabels)}
         value={defect.severity}
+        tone={SEVERITY_TONES[defect.severity]}
         onChange={(severity) => updateDefect({ severity })}
       />
       <FieldFrame label="Photos">

@@ -1,28 +1,25 @@
-import type { ReactElement } from 'react';
-import { SelectField } from '@/components/common/SelectField';
+import { useState, type ReactElement } from 'react';
+import { ChoiceChips } from '@/components/common/ChoiceChips';
+import { PickerField } from '@/components/common/PickerField';
+import { Sheet } from '@/components/common/Sheet';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import type { Room } from '@/domain/document/schema';
 import {
   formatDefectLocation,
-  listDefectLocations,
+  GENERAL_LOCATION,
   type DefectLocation,
 } from '@/domain/findings/defectLocation';
-import type { Defect } from '@/domain/findings/schema';
-import { formatStorey } from '@/domain/format/storey';
-
-function describeLocation({ roomId, exteriorElement }: DefectLocation, rooms: Room[]): string {
-  if (exteriorElement !== null) return 'Outside';
-  const room = rooms.find(({ id }) => id === roomId);
-  return room ? formatStorey(room.storey) : 'No particular room';
-}
+import { EXTERIOR_ELEMENT_LABELS, type Defect } from '@/domain/findings/schema';
+import { listOptions } from '@/domain/primitives';
 
 export function DefectLocationField({ defect }: { defect: Defect }): ReactElement {
   const rooms = useDocument((document) => document.rooms);
   const { getDocument, updateItem } = useDocumentActions();
-  const locations = listDefectLocations(rooms);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
+  /** The photos of `defect` follow it, so that no room shows the evidence of another. */
   function moveDefect(location: DefectLocation): void {
+    setIsPickerOpen(false);
     updateItem('defects', defect.id, location);
     for (const { id, defectId } of getDocument().photos) {
       if (defectId === defect.id) updateItem('photos', id, { roomId: location.roomId });
@@ -30,18 +27,35 @@ export function DefectLocationField({ defect }: { defect: Defect }): ReactElemen
   }
 
   return (
-    <SelectField
-      label="Where"
-      options={locations.map((location, index) => ({
-        value: index,
-        label: formatDefectLocation(location, rooms),
-        description: describeLocation(location, rooms),
-      }))}
-      value={locations.findIndex(
-        ({ roomId, exteriorElement }) =>
-          roomId === defect.roomId && exteriorElement === defect.exteriorElement,
-      )}
-      onChange={(index) => moveDefect(locations[index])}
-    />
+    <>
+      <PickerField
+        label="Where"
+        icon="chevron-down"
+        valueText={formatDefectLocation(defect, rooms)}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <Sheet isOpen={isPickerOpen} title="Where is it?" onClose={() => setIsPickerOpen(false)}>
+        {rooms.length > 0 && (
+          <ChoiceChips
+            label="In a room"
+            options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+            value={defect.roomId}
+            onChange={(roomId) => moveDefect({ roomId, exteriorElement: null })}
+          />
+        )}
+        <ChoiceChips
+          label="Outside"
+          options={listOptions(EXTERIOR_ELEMENT_LABELS)}
+          value={defect.exteriorElement}
+          onChange={(exteriorElement) => moveDefect({ roomId: null, exteriorElement })}
+        />
+        <ChoiceChips
+          label="No particular place"
+          options={[{ value: true, label: formatDefectLocation(GENERAL_LOCATION, rooms) }]}
+          value={defect.roomId === null && defect.exteriorElement === null}
+          onChange={() => moveDefect(GENERAL_LOCATION)}
+        />
+      </Sheet>
+    </>
   );
 }

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { EditableRow } from '@/components/common/EditableRow';
 import { Icon } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
-import { PhotoTiles } from '@/components/pages/photos/PhotoTiles';
-import { EditableRow } from '@/components/pages/readings/EditableRow';
+import { DefectThumbnails } from '@/components/pages/photos/DefectThumbnails';
 import { SIZES, SPACING } from '@/constants/theme';
 import { CAUSE_LABELS, type Defect } from '@/domain/findings/schema';
-import { isBlank, joinParts } from '@/domain/format/text';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
+import { isBlank, joinParts } from '@/domain/format/text';
 
-const PREVIEW_LINE_COUNT = 3;
+const PREVIEW_LINE_COUNT = 2;
 
 interface DefectRowProps {
   defect: Defect;
@@ -72,7 +72,7 @@ export const DefectRow = memo(function DefectRow({
       </EditableRow>
       {hasPhotos && (
         <View style={styles.photos}>
-          <PhotoTiles defectId={id} roomId={defect.roomId} />
+          <DefectThumbnails defectId={id} />
         </View>
       )}
     </>

@@ -3,9 +3,9 @@ import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import { SheetButtonRow } from '@/components/pages/readings/SheetButtonRow';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import { DefectForm } from './DefectForm';
 

@@ -2,17 +2,13 @@ import { omit } from 'es-toolkit';
 import { Fragment, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { LinkRow } from '@/components/common/LinkRow';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import { LinkRow } from '@/components/pages/readings/LinkRow';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
-import {
-  EXTERIOR_ELEMENT_LABELS,
-  EXTERIOR_RESULT_LABELS,
-  type ExteriorElement,
-  type ExteriorResult,
-} from '@/domain/findings/schema';
+import { EXTERIOR_ELEMENT_LABELS, EXTERIOR_RESULT_LABELS } from '@/domain/findings/schema';
+import { EXTERIOR_RESULT_TONES } from '@/domain/findings/tones';
 import { listOptions } from '@/domain/primitives';
 import { DefectSheet } from './DefectSheet';
 import { useDefectEditor } from './useDefectEditor';
@@ -26,13 +22,6 @@ export function ExteriorCard(): ReactElement {
   const { updateFields, updateGroup } = useDocumentActions();
   const { openDefectId, addDefect, closeDefect } = useDefectEditor();
 
-  /** Each item is optional, so choosing its current result clears it. */
-  function toggleResult(element: ExteriorElement, result: ExteriorResult): void {
-    if (checklist[element] === result)
-      updateFields({ exteriorChecklist: omit(checklist, [element]) });
-    else updateGroup('exteriorChecklist', { [element]: result });
-  }
-
   return (
     <Card title="Outside checklist" subtitle="Only the items that you mark are printed">
       {listOptions(EXTERIOR_ELEMENT_LABELS).map(({ value: element, label }) => (
@@ -41,7 +30,9 @@ export function ExteriorCard(): ReactElement {
             label={label}
             options={listOptions(EXTERIOR_RESULT_LABELS)}
             value={checklist[element] ?? null}
-            onChange={(result) => toggleResult(element, result)}
+            tone={checklist[element] && EXTERIOR_RESULT_TONES[checklist[element]]}
+            onChange={(result) => updateGroup('exteriorChecklist', { [element]: result })}
+            onClear={() => updateFields({ exteriorChecklist: omit(checklist, [element]) })}
           />
           {checklist[element] === 'defective' && !describedElements.includes(element) && (
             <LinkRow>

@@ -6,8 +6,8 @@ import { StatusChip } from '@/components/common/StatusChip';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { SPACING } from '@/constants/theme';
 import { EXTERIOR_ELEMENT_LABELS, EXTERIOR_RESULT_LABELS } from '@/domain/findings/schema';
-import { listOptions } from '@/domain/primitives';
 import { EXTERIOR_RESULT_TONES } from '@/domain/findings/tones';
+import { listOptions } from '@/domain/primitives';
 
 /** The outside checklist of a read-only document. */
 export function ExteriorResultsCard(): ReactElement | null {

@@ -66,7 +66,14 @@ function InspectionField({
 
   return (
     <>
-      <TextField label={label} placeholder={placeholder} value={value} onChangeText={setValue} />
+      <TextField
+        multiline
+        minLineCount={1}
+        label={label}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={setValue}
+      />
       <PillRow isScrollable>
         {terms.map((term) => (
           <Pill

@@ -17,30 +17,33 @@ export function SeveritySummary({ defects, labels }: SeveritySummaryProps): Reac
   const colors = useColors();
 
   return (
-    <Columns minColumnWidth={72}>
-      {groupDefectsBySeverity(defects).map(({ severity, defects: { length: defectCount } }) => {
-        const { foreground, background } =
-          TONE_COLORS[defectCount > 0 ? SEVERITY_TONES[severity] : 'neutral'];
-        return (
-          <View
-            key={severity}
-            accessible
-            aria-label={`${labels[severity]}: ${defectCount}`}
-            style={[styles.tile, { backgroundColor: colors[background] }]}
-          >
-            <AppText variant="headline" color={foreground}>
-              {defectCount}
-            </AppText>
-            <AppText variant="captionStrong" color={foreground}>
-              {labels[severity]}
-            </AppText>
-          </View>
-        );
-      })}
-    </Columns>
+    <View style={styles.summary}>
+      <Columns minColumnWidth={72}>
+        {groupDefectsBySeverity(defects).map(({ severity, defects: { length: defectCount } }) => {
+          const { foreground, background } =
+            TONE_COLORS[defectCount > 0 ? SEVERITY_TONES[severity] : 'neutral'];
+          return (
+            <View
+              key={severity}
+              accessible
+              aria-label={`${labels[severity]}: ${defectCount}`}
+              style={[styles.tile, { backgroundColor: colors[background] }]}
+            >
+              <AppText variant="headline" color={foreground}>
+                {defectCount}
+              </AppText>
+              <AppText variant="captionStrong" color={foreground}>
+                {labels[severity]}
+              </AppText>
+            </View>
+          );
+        })}
+      </Columns>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingBottom: SPACING.xs },
   tile: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm, borderRadius: RADII.tile },
 });

@@ -7,7 +7,7 @@ import type { Equipment } from '@/domain/equipment/schema';
 import { getReadingBand } from '@/domain/moisture/bands';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { Reading } from '@/domain/moisture/schema';
-import { formatLocationName } from '@/domain/readings/formatReading';
+import { formatLocationName, SCALE_UNITS } from '@/domain/readings/formatReading';
 import { buildProfileChart } from '@/domain/readings/profileChart';
 import { MarkerBadge } from './MarkerBadge';
 import { PERCENT_PLOT_SIZE } from './ProfilePlot';
@@ -45,7 +45,7 @@ export function LocationReadings({
             <View style={styles.titles}>
               <AppText numberOfLines={3}>{name}</AppText>
               <AppText variant="caption" color="textSecondary">
-                Moisture profile
+                {`Profile, scale 0–${chart.maxValue} ${SCALE_UNITS[chart.scale]}`}
               </AppText>
             </View>
             {!isReadOnly && (

@@ -5,6 +5,7 @@ import { PillRow } from '@/components/common/PillRow';
 import { TextPromptSheet } from './TextPromptSheet';
 
 const COMMON_MATERIALS = ['Plaster', 'Timber', 'Brick', 'Plasterboard', 'Stone', 'Concrete'];
+const VISIBLE_CHIP_COUNT = 3;
 
 interface MaterialChipsProps {
   value: string;
@@ -14,8 +15,9 @@ interface MaterialChipsProps {
 /** A material is optional, so pressing the selected one clears it. */
 export function MaterialChips({ value, onChange }: MaterialChipsProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // The carried-over or typed material comes first, so that the selection is in view.
-  const [firstMaterial, setFirstMaterial] = useState(value || COMMON_MATERIALS[0]);
+  // A carried-over or typed material that would be scrolled out of view moves to the front.
+  const isInView = value === '' || COMMON_MATERIALS.slice(0, VISIBLE_CHIP_COUNT).includes(value);
+  const [firstMaterial, setFirstMaterial] = useState(isInView ? COMMON_MATERIALS[0] : value);
 
   function saveTypedMaterial(material: string): void {
     setFirstMaterial(material);

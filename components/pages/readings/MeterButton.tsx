@@ -42,7 +42,7 @@ export function MeterButton({ meterId, onChange }: MeterButtonProps): ReactEleme
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
-          {label}
+          {meter?.model || label}
         </AppText>
       </Touchable>
       <EquipmentPickerSheet

@@ -2,13 +2,13 @@ import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { EditableRow } from '@/components/common/EditableRow';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import { BAND_LABELS, type Reading } from '@/domain/moisture/schema';
 import { describeReading, formatHeight } from '@/domain/readings/formatReading';
 import type { ProfileChart } from '@/domain/readings/profileChart';
 import { getBandColor } from './bandTones';
-import { EditableRow } from './EditableRow';
 import { ProfilePlot } from './ProfilePlot';
 import { ReadingValue } from './ReadingValue';
 
@@ -29,15 +29,17 @@ export function ProfileRows({
   isReadOnly,
   onReadingPress,
 }: ProfileRowsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   // Larger text wraps onto a second line instead of taking all the width from the chart.
-  const columnScale = clamp(useWindowDimensions().fontScale, 1, 1.25);
+  const columnScale = clamp(fontScale, 1, 1.25);
   const heightColumnWidth = HEIGHT_COLUMN_WIDTH * columnScale;
   const valueColumnWidth = VALUE_COLUMN_WIDTH * columnScale;
 
   return (
     <View style={styles.rows}>
       <View aria-hidden style={[styles.plot, { left: heightColumnWidth, right: valueColumnWidth }]}>
-        <ProfilePlot chart={chart} />
+        {/* On Android, react-native-svg keeps percentage shapes cached when it is resized. */}
+        <ProfilePlot key={`${chart.points.length}:${width}:${fontScale}`} chart={chart} />
       </View>
       {chart.points.map(({ reading, band }) => (
         <EditableRow

@@ -1,9 +1,13 @@
 import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { applyKey, type KeypadKey } from '@/domain/readings/keypad';
 import type { Reading } from '@/domain/moisture/schema';
-import { changeDraftLocation, type ReadingDraft } from '@/domain/readings/readingDraft';
+import type { KeypadKey } from '@/domain/readings/keypad';
+import {
+  applyDraftKey,
+  changeDraftLocation,
+  type ReadingDraft,
+} from '@/domain/readings/readingDraft';
 import { HeightChips } from './HeightChips';
 import { Keypad } from './Keypad';
 import { LocationField } from './LocationField';
@@ -30,7 +34,7 @@ export function ReadingForm({ draft, roomReadings, onChange }: ReadingFormProps)
 
   function pressKey(key: KeypadKey): void {
     Keyboard.dismiss();
-    onChange((current) => ({ ...current, valueText: applyKey(current.valueText, key) }));
+    onChange((current) => applyDraftKey(current, key));
   }
 
   return (
@@ -47,7 +51,10 @@ export function ReadingForm({ draft, roomReadings, onChange }: ReadingFormProps)
         value={draft.heightMm}
         onChange={(heightMm) => updateDraft({ heightMm, isHeightPicked: true })}
       />
-      <MaterialChips value={draft.material} onChange={(material) => updateDraft({ material })} />
+      <MaterialChips
+        value={draft.material}
+        onChange={(material) => updateDraft({ material, isMaterialPicked: true })}
+      />
       {/* The key clears the error of a failed submit once the next reading starts. */}
       <ValueDisplay
         key={draft.id}

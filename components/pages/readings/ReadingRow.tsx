@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { EditableRow } from '@/components/common/EditableRow';
 import { SIZES, SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { MoistureBand, Reading } from '@/domain/moisture/schema';
 import { describeReading, formatHeight, formatLocationName } from '@/domain/readings/formatReading';
 import { BandChip } from './BandChip';
-import { EditableRow } from './EditableRow';
 import { MarkerBadge } from './MarkerBadge';
 import { ReadingValue } from './ReadingValue';
 

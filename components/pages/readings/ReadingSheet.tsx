@@ -4,13 +4,13 @@ import { Button } from '@/components/common/Button';
 import { DiscardChangesSheet } from '@/components/common/DiscardChangesSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import type { Reading } from '@/domain/moisture/schema';
 import { formatReading } from '@/domain/readings/formatReading';
 import { MeterButton } from './MeterButton';
 import { ReadingForm } from './ReadingForm';
-import { SheetButtonRow } from './SheetButtonRow';
 import { useReadingDraft, type ReadingDraftOptions } from './useReadingDraft';
 
 interface ReadingSheetProps extends ReadingDraftOptions {

@@ -1,10 +1,10 @@
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { CardList } from '@/components/layout/CardList';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { DocumentEquipmentCard } from '@/components/pages/equipment/DocumentEquipmentCard';
 import { FanList } from '@/components/pages/ventilation/FanList';
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
-import { CardList } from './CardList';
 import { NoRoomsCard } from './NoRoomsCard';
 import { OutsideAirCard } from './OutsideAirCard';
 import { RoomMeasurements } from './RoomMeasurements';

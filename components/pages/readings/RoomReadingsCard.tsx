@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { LinkRow } from '@/components/common/LinkRow';
 import { RowList } from '@/components/common/RowList';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { hasAirMeasurement } from '@/domain/condensation/assessRoomAir';
 import type { Room } from '@/domain/document/schema';
 import type { ReadingLocation } from '@/domain/moisture/locations';
-import { LinkRow } from './LinkRow';
 import { LocationReadings } from './LocationReadings';
 import type { MeasurementSheet } from './MeasurementSheets';
 

@@ -1,20 +1,24 @@
 import { pick } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { RowList } from '@/components/common/RowList';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { SPACING } from '@/constants/theme';
+import { assessRoomAir } from '@/domain/condensation/assessRoomAir';
+import { formatStorey } from '@/domain/format/storey';
 import { getWorstBand } from '@/domain/moisture/bands';
 import { describeRoomContents, selectRoomContents } from '@/domain/rooms/roomContents';
 import { RoomRow } from './RoomRow';
 
 export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const source = useDocument((document) =>
-    pick(document, ['type', 'rooms', 'readings', 'defects', 'photos', 'equipment']),
+  const { rooms, equipment, outsideAir, ...allContents } = useDocument((document) =>
+    pick(document, ['rooms', 'equipment', 'outsideAir', 'type', 'readings', 'defects', 'photos']),
   );
+  const hasSeveralStoreys = rooms.some(({ storey }) => storey !== rooms[0].storey);
 
   return (
     <Card
@@ -33,16 +37,23 @@ export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement
       }
     >
       <RowList>
-        {source.rooms.map((room) => {
-          const contents = selectRoomContents(source, room.id);
+        {rooms.map((room, index) => {
+          const contents = selectRoomContents(allContents, room.id);
           return (
-            <RoomRow
-              key={room.id}
-              room={room}
-              subtitle={describeRoomContents(contents)}
-              band={getWorstBand(contents.readings, source.equipment)}
-              isReadOnly={isReadOnly}
-            />
+            <Fragment key={room.id}>
+              {hasSeveralStoreys && room.storey !== rooms[index - 1]?.storey && (
+                <AppText variant="captionStrong" color="textSecondary" style={styles.storeyName}>
+                  {formatStorey(room.storey)}
+                </AppText>
+              )}
+              <RoomRow
+                room={room}
+                subtitle={describeRoomContents(room, contents)}
+                band={getWorstBand(contents.readings, equipment)}
+                airResult={assessRoomAir(room.air, outsideAir)?.surface?.result}
+                isReadOnly={isReadOnly}
+              />
+            </Fragment>
           );
         })}
       </RowList>
@@ -50,4 +61,7 @@ export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ addButton: { margin: -SPACING.sm } });
+const styles = StyleSheet.create({
+  addButton: { margin: -SPACING.sm },
+  storeyName: { paddingTop: SPACING.md, marginBottom: -SPACING.xs },
+});

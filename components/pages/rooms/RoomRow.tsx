@@ -2,6 +2,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { BandChip } from '@/components/pages/readings/BandChip';
+import { CondensationChip } from '@/components/pages/readings/CondensationChip';
+import type { CondensationResult } from '@/domain/condensation/assessRoomAir';
 import type { Room } from '@/domain/document/schema';
 import type { MoistureBand } from '@/domain/moisture/schema';
 import { RoomMenu } from './RoomMenu';
@@ -11,6 +13,7 @@ interface RoomRowProps {
   room: Room;
   subtitle: string;
   band: MoistureBand | null;
+  airResult: CondensationResult | undefined;
   isReadOnly: boolean;
 }
 
@@ -18,10 +21,13 @@ export const RoomRow = memo(function RoomRow({
   room,
   subtitle,
   band,
+  airResult,
   isReadOnly,
 }: RoomRowProps): ReactElement {
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // A room with dry walls can still be at risk from its air, and "Dry" would hide that.
+  const showsAirResult = airResult && airResult !== 'lowRisk' && (band === null || band === 'dry');
 
   return (
     <>
@@ -29,7 +35,9 @@ export const RoomRow = memo(function RoomRow({
         title={room.name}
         subtitle={subtitle}
         leading={<RoomTile room={room} />}
-        trailing={<BandChip band={band} />}
+        trailing={
+          showsAirResult ? <CondensationChip result={airResult} /> : <BandChip band={band} />
+        }
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
         onLongPress={isReadOnly ? undefined : () => setIsMenuOpen(true)}
       />

@@ -1,9 +1,9 @@
 import { useContext, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { layoutStyles } from '@/components/layout/layoutStyles';
-import { FooterHeightContext } from '@/components/layout/Screen';
 import { SIZES, SPACING } from '@/constants/theme';
+import { layoutStyles } from './layoutStyles';
+import { FooterHeightContext } from './Screen';
 
 interface CardListProps<Item> {
   items: Item[];

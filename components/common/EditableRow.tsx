@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Touchable } from '@/components/common/Touchable';
+import { Touchable } from './Touchable';
 
 interface EditableRowProps {
   accessibilityLabel: string;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
 import { SPACING } from '@/constants/theme';
+import { Button } from './Button';
 
 interface SheetButtonRowProps {
   submitLabel: string;
