@@ -1,17 +1,15 @@
 import { omit } from 'es-toolkit';
 import { getSegmentBounds } from '@/domain/plan/geometry/bounds';
-import { JOINT_TOLERANCE_M } from '@/domain/plan/geometry/segments';
 import { placeSegment } from '@/domain/plan/geometry/transforms';
 import type { Opening, Placement, Plan } from '@/domain/plan/schema';
-import { MIN_WALL_LENGTH_M } from '@/domain/plan/shapes';
 import { findGridAngleDeg, straightenWall } from './alignWalls';
 import { attachOpenings, type ScannedOpening } from './attachOpenings';
 import { capturedRoomSchema, getSurfaceSegment, type Surface } from './capturedRoom';
 import { joinWalls } from './joinWalls';
 import { orderWalls } from './orderWalls';
 
-/** A narrower surface is noise. */
-const MIN_SURFACE_WIDTH_M = MIN_WALL_LENGTH_M + JOINT_TOLERANCE_M;
+/** A narrower surface is noise. This is just above the shortest wall that the editor allows. */
+const MIN_SURFACE_WIDTH_M = 0.06;
 
 function hasWidth({ dimensions: [widthM] }: Surface): boolean {
   return widthM >= MIN_SURFACE_WIDTH_M;
