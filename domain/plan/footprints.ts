@@ -5,11 +5,14 @@ import {
   doBoundsOverlap,
   getBounds,
   getSegmentBounds,
+  getSize,
   listCorners,
+  translateBounds,
 } from './geometry/bounds';
 import { findOutlines } from './geometry/outlines';
 import {
   doPolygonsOverlap,
+  getSignedArea,
   listEdges,
   OVERLAP_TOLERANCE_M,
   type Polygon,
@@ -17,7 +20,7 @@ import {
 import { JOINT_TOLERANCE_M } from './geometry/segments';
 import { findCoincidentSpan } from './geometry/spans';
 import { placePoint } from './geometry/transforms';
-import { translatePoint } from './geometry/vectors';
+import { roundMetres, translatePoint } from './geometry/vectors';
 import type { Placement, Plan } from './schema';
 
 /** Gives a plan of one straight wall an area to occupy. */
@@ -27,10 +30,18 @@ const MIN_OPEN_PLAN_EXTENT_M = 0.5;
 export interface Footprint {
   polygons: Polygon[];
   bounds: Bounds;
+  /** True when the polygons fill `bounds`. */
+  isRectangular: boolean;
 }
 
 function createFootprint(polygons: Polygon[]): Footprint {
-  return { polygons, bounds: getBounds(polygons.flat()) };
+  const bounds = getBounds(polygons.flat());
+  const { width, height } = getSize(bounds);
+  return {
+    polygons,
+    bounds,
+    isRectangular: roundMetres(width * height - sumBy(polygons, getSignedArea)) === 0,
+  };
 }
 
 function getOpenPlanPolygon({ walls }: Plan): Polygon {
@@ -58,13 +69,20 @@ export function translateFootprint({ polygons }: Footprint, translation: Point):
   );
 }
 
-export function doFootprintsOverlap(first: Footprint, second: Footprint): boolean {
-  return (
-    doBoundsOverlap(first.bounds, second.bounds, -OVERLAP_TOLERANCE_M) &&
-    first.polygons.some((polygon) =>
-      second.polygons.some((other) => doPolygonsOverlap(polygon, other)),
-    )
-  );
+/** Returns true when `footprint`, moved by `translation`, overlaps none of `obstacles`. */
+export function isTranslationFree(
+  footprint: Footprint,
+  translation: Point,
+  obstacles: Footprint[],
+): boolean {
+  const bounds = translateBounds(footprint.bounds, translation);
+  return !obstacles.some((obstacle) => {
+    if (!doBoundsOverlap(bounds, obstacle.bounds, -OVERLAP_TOLERANCE_M)) return false;
+    if (footprint.isRectangular && obstacle.isRectangular) return true;
+    return translateFootprint(footprint, translation).polygons.some((polygon) =>
+      obstacle.polygons.some((other) => doPolygonsOverlap(polygon, other)),
+    );
+  });
 }
 
 export function calculateSharedWallLength(first: Footprint, second: Footprint): number {

@@ -1,23 +1,16 @@
-import { partition, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { isEqual, partition, sortBy, uniq, uniqWith } from 'es-toolkit';
 import type { Room } from '@/domain/document/schema';
 import type { Point } from '@/domain/primitives';
 import {
   calculateSharedWallLength,
-  doFootprintsOverlap,
   type Footprint,
   getFootprint,
+  isTranslationFree,
   translateFootprint,
 } from './footprints';
-import { getBounds, getSize, listCorners } from './geometry/bounds';
+import { getBounds, listCorners, translateBounds } from './geometry/bounds';
 import { translatePlacement } from './geometry/transforms';
-import {
-  getDistance,
-  getVector,
-  ORIGIN,
-  roundMetres,
-  roundPoint,
-  translatePoint,
-} from './geometry/vectors';
+import { getDistance, getVector, ORIGIN, roundPoint, sortByCost } from './geometry/vectors';
 import type { Placement, Plan } from './schema';
 
 export const IDENTITY_PLACEMENT: Placement = { x: 0, y: 0, rotationDeg: 0 };
@@ -36,19 +29,15 @@ function hasWalls(room: Room): room is Room & { plan: Plan } {
   return room.plan !== null && room.plan.walls.length > 0;
 }
 
-function isFree(footprint: Footprint, obstacles: Footprint[]): boolean {
-  return !obstacles.some((obstacle) => doFootprintsOverlap(footprint, obstacle));
-}
-
 /**
  * Returns the translations that put a corner of `footprint` on a corner of an obstacle. At least one
  * is free: the one that puts its left side on the rightmost corner.
  */
 function listCornerAlignments(footprint: Footprint, obstacles: Footprint[]): Point[] {
   const targets = obstacles.flatMap(({ polygons }) => polygons.flat());
-  const corners = uniqBy(
+  const corners = uniqWith(
     [...listCorners(footprint.bounds), ...listSideVertices(footprint)],
-    getPointKey,
+    isEqual,
   );
   return corners.flatMap((corner) =>
     targets.map((target) => roundPoint(getVector(corner, target))),
@@ -65,21 +54,9 @@ function listSideVertices({ polygons, bounds }: Footprint): Point[] {
     );
 }
 
-function getPointKey({ x, y }: Point): string {
-  return `${x},${y}`;
-}
-
-function sortByCost(translations: Point[], getCost: (translation: Point) => number): Point[] {
-  const candidates = uniqBy(translations, getPointKey).map((translation) => ({
-    translation,
-    cost: roundMetres(getCost(translation)),
-  }));
-  return sortBy(candidates, ['cost']).map(({ translation }) => translation);
-}
-
 /** Returns the shortest of the candidate translations that take `footprint` clear of `obstacles`. */
 export function findSeparation(footprint: Footprint, obstacles: Footprint[]): Point {
-  if (isFree(footprint, obstacles)) return ORIGIN;
+  if (isTranslationFree(footprint, ORIGIN, obstacles)) return ORIGIN;
   const translations = listCornerAlignments(footprint, obstacles).flatMap(({ x, y }) => [
     { x, y: 0 },
     { x: 0, y },
@@ -87,7 +64,7 @@ export function findSeparation(footprint: Footprint, obstacles: Footprint[]): Po
   ]);
   const separation = sortByCost(translations, (translation) =>
     getDistance(ORIGIN, translation),
-  ).find((translation) => isFree(translateFootprint(footprint, translation), obstacles));
+  ).find((translation) => isTranslationFree(footprint, translation, obstacles));
   return separation ?? ORIGIN;
 }
 
@@ -99,8 +76,8 @@ function findCheapestContact(
 ): Point {
   let firstFreeTranslation: Point | undefined;
   for (const translation of sortByCost(listCornerAlignments(footprint, obstacles), getCost)) {
+    if (!isTranslationFree(footprint, translation, obstacles)) continue;
     const candidate = translateFootprint(footprint, translation);
-    if (!isFree(candidate, obstacles)) continue;
     if (obstacles.some((obstacle) => calculateSharedWallLength(candidate, obstacle) > 0))
       return translation;
     firstFreeTranslation ??= translation;
@@ -117,14 +94,11 @@ export function findContact(footprint: Footprint, obstacles: Footprint[]): Point
 
 /** Returns the translation that sets `footprint` wall to wall and keeps the storey most compact. */
 function findAutomaticTranslation(footprint: Footprint, obstacles: Footprint[]): Point {
-  const storeyCorners = listCorners(
-    getBounds(obstacles.flatMap(({ bounds }) => listCorners(bounds))),
-  );
+  const storey = getBounds(obstacles.flatMap(({ bounds }) => listCorners(bounds)));
   return findCheapestContact(footprint, obstacles, (translation) => {
-    const corners = listCorners(footprint.bounds).map((corner) =>
-      translatePoint(corner, translation),
-    );
-    const { width, height } = getSize(getBounds([...storeyCorners, ...corners]));
+    const { left, top, right, bottom } = translateBounds(footprint.bounds, translation);
+    const width = Math.max(right, storey.right) - Math.min(left, storey.left);
+    const height = Math.max(bottom, storey.bottom) - Math.min(top, storey.top);
     return Math.hypot(width, height * PREFERRED_ASPECT_RATIO);
   });
 }

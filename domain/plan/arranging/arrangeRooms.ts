@@ -1,8 +1,8 @@
 import type { Refusal } from '@/domain/plan/editing/planEdit';
-import { doFootprintsOverlap, type Footprint, getFootprint } from '@/domain/plan/footprints';
+import { type Footprint, getFootprint, isTranslationFree } from '@/domain/plan/footprints';
 import { getBounds, getCenter, listCorners } from '@/domain/plan/geometry/bounds';
 import { translatePlacement } from '@/domain/plan/geometry/transforms';
-import { getVector, roundPoint } from '@/domain/plan/geometry/vectors';
+import { getVector, ORIGIN, roundPoint } from '@/domain/plan/geometry/vectors';
 import { findContact, findSeparation, type PlacedRoom } from '@/domain/plan/placement';
 import type { Placement } from '@/domain/plan/schema';
 import type { Point } from '@/domain/primitives';
@@ -63,8 +63,8 @@ export function setRoomPosition(
     getVector(getRoomPosition(rooms, roomIndex), position),
   );
   const footprint = getFootprint(rooms[roomIndex].plan, placement);
-  const overlapped = listOtherRooms(rooms, roomIndex).find((other) =>
-    doFootprintsOverlap(footprint, getRoomFootprint(other)),
+  const overlapped = listOtherRooms(rooms, roomIndex).find(
+    (other) => !isTranslationFree(footprint, ORIGIN, [getRoomFootprint(other)]),
   );
   return overlapped
     ? { refusal: `This would overlap ${overlapped.room.name}` }

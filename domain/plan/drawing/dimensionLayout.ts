@@ -22,10 +22,13 @@ export interface DimensionLayout {
   center: Point;
   bounds: Bounds;
   isVertical: boolean;
+  isCompact: boolean;
 }
 
 interface DimensionOptions {
   labelSize: Size;
+  /** The size of the shorter label that a wall gets when the full one does not fit. */
+  compactLabelSize: Size;
   /** The distance from a wall's centre line to its label. */
   gapPx: number;
   obstacles: Bounds[];
@@ -35,22 +38,32 @@ interface DimensionOptions {
 
 const LABEL_SPACING_PX = 2;
 
+/** Positions along a wall, as fractions of its length from its middle. */
+const SHIFT_FRACTIONS = [0, 0.15, -0.15, 0.3, -0.3, 0.5, -0.5];
+
 /** Returns the positions for the label of `wall`, best first: outside the room, then inside it. */
 function listCandidates(
   wall: Segment,
   inwardNormal: Point,
-  { labelSize, gapPx }: DimensionOptions,
+  isCompact: boolean,
+  options: DimensionOptions,
 ): DimensionLayout[] {
-  const isVertical = Math.abs(inwardNormal.x) > 0.9;
-  const size = isVertical ? { width: labelSize.height, height: labelSize.width } : labelSize;
+  const { width, height } = isCompact ? options.compactLabelSize : options.labelSize;
+  // A label longer than its wall would seem to belong to the next one.
+  if (!isCompact && width > getLength(wall)) return [];
+  const isVertical = Math.abs(inwardNormal.x) > 0.9 && width > height;
+  const size = isVertical ? { width: height, height: width } : { width, height };
   const distance =
-    gapPx + (Math.abs(inwardNormal.x) * size.width + Math.abs(inwardNormal.y) * size.height) / 2;
-  const shifts = [0, 0.25, -0.25, 0.5, -0.5].map((fraction) => fraction * labelSize.width);
+    options.gapPx + Math.hypot(inwardNormal.x * size.width, inwardNormal.y * size.height) / 2;
   return [-distance, distance].flatMap((normalDistance) =>
-    shifts.map((shift) => {
-      const anchor = translatePoint(getMidpoint(wall), getDirection(wall), shift);
+    SHIFT_FRACTIONS.map((fraction) => {
+      const anchor = translatePoint(
+        getMidpoint(wall),
+        getDirection(wall),
+        fraction * getLength(wall),
+      );
       const center = translatePoint(anchor, inwardNormal, normalDistance);
-      return { center, isVertical, bounds: createBounds(center, size) };
+      return { center, isVertical, isCompact, bounds: createBounds(center, size) };
     }),
   );
 }
@@ -62,22 +75,24 @@ export function layOutDimensions(
   options: DimensionOptions,
 ): (DimensionLayout | null)[] {
   const walls = scene.walls.map((wall) => projectSegment(wall, viewport));
+  const obstacles = [...options.obstacles];
+  const isFree = ({ bounds }: DimensionLayout): boolean =>
+    !obstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds, LABEL_SPACING_PX)) &&
+    !walls.some((wall) => doesSegmentCrossBounds(wall, bounds));
+  const findLayout = (index: number, isCompact: boolean): DimensionLayout | undefined =>
+    listCandidates(walls[index], scene.inwardNormals[index], isCompact, options).find(isFree);
   const getPriority = (index: number): number =>
     index === options.priorityWallIndex ? Number.MAX_VALUE : getLength(scene.walls[index]);
+
   const wallIndices = walls
     .map((_wall, index) => index)
     .sort((first, second) => getPriority(second) - getPriority(first));
-  const labels: (DimensionLayout | null)[] = walls.map(() => null);
-  const obstacles = [...options.obstacles];
+  const layouts: (DimensionLayout | null)[] = walls.map(() => null);
   for (const index of wallIndices) {
-    const label = listCandidates(walls[index], scene.inwardNormals[index], options).find(
-      ({ bounds }) =>
-        !obstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds, LABEL_SPACING_PX)) &&
-        !walls.some((wall) => doesSegmentCrossBounds(wall, bounds)),
-    );
-    if (!label) continue;
-    labels[index] = label;
-    obstacles.push(label.bounds);
+    const layout = findLayout(index, false) ?? findLayout(index, true);
+    if (!layout) continue;
+    layouts[index] = layout;
+    obstacles.push(layout.bounds);
   }
-  return labels;
+  return layouts;
 }

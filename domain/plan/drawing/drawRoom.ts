@@ -1,5 +1,5 @@
 import type { Room } from '@/domain/document/schema';
-import type { Bounds, Size } from '@/domain/plan/geometry/bounds';
+import { type Bounds, getBounds, type Size } from '@/domain/plan/geometry/bounds';
 import { formatLength, formatWallLetter } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
 import { EMPTY_PLAN } from '@/domain/plan/shapes';
@@ -8,7 +8,7 @@ import { appendNotes, appendScaleBar, FOOTER_HEIGHT_PX } from './drawFooter';
 import { drawMarkers, type MoistureData } from './drawMarkers';
 import { drawScene } from './drawScene';
 import type { LabelSpace } from './labelSpace';
-import { getWallWidthPx } from './layers';
+import { getWallWidthPx, listDampPolygons } from './layers';
 import { createText, type Drawing, type TextStyle } from './primitives';
 import { buildRoomScene, buildScene } from './scene';
 import { estimateTextWidth } from './textMetrics';
@@ -42,28 +42,30 @@ export function drawRoom(
   const space: LabelSpace = { size: base, occupiedBounds: [] };
   const markers = drawMarkers(scene.markers, moistureData, base.viewport, space);
 
+  const letters = scene.walls.map((_wall, index) => formatWallLetter(index));
   const texts = scene.walls.map(
-    (wall, index) => `${formatWallLetter(index)}: ${formatLength(getWallLength(wall))}`,
+    (wall, index) => `${letters[index]}: ${formatLength(getWallLength(wall))}`,
   );
-  const labels = layOutDimensions(scene, base.viewport, {
-    labelSize: {
-      width: Math.max(...texts.map((text) => estimateTextWidth(text, DIMENSION_STYLE.fontSize))),
-      height: DIMENSION_HEIGHT_PX,
-    },
-    gapPx: getWallWidthPx(base.viewport.scale) / 2 + 3,
-    obstacles: [...space.occupiedBounds, ...listOutsideBounds(base)],
+  const measureTexts = (labelTexts: string[]): Size => ({
+    width: Math.max(...labelTexts.map((text) => estimateTextWidth(text, DIMENSION_STYLE.fontSize))),
+    height: DIMENSION_HEIGHT_PX,
   });
-  const dimensions = labels.flatMap((label, index) =>
-    label
-      ? [
-          {
-            ...createText(texts[index], label.center, DIMENSION_STYLE),
-            isVertical: label.isVertical,
-          },
-        ]
-      : [],
-  );
-  const notes = texts.filter((_text, index) => labels[index] === null);
+  const layouts = layOutDimensions(scene, base.viewport, {
+    labelSize: measureTexts(texts),
+    compactLabelSize: measureTexts(letters),
+    gapPx: getWallWidthPx(base.viewport.scale) / 2 + 3,
+    obstacles: [
+      ...space.occupiedBounds,
+      ...listDampPolygons(scene, base.viewport).map(getBounds),
+      ...listOutsideBounds(base),
+    ],
+  });
+  const dimensions = layouts.flatMap((layout, index) => {
+    if (!layout) return [];
+    const text = layout.isCompact ? letters[index] : texts[index];
+    return [{ ...createText(text, layout.center, DIMENSION_STYLE), isVertical: layout.isVertical }];
+  });
+  const notes = texts.filter((_text, index) => layouts[index]?.isCompact ?? true);
   return appendScaleBar(
     appendNotes({ ...base, primitives: [...base.primitives, ...dimensions, ...markers] }, notes),
   );

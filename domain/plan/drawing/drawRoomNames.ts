@@ -5,11 +5,10 @@ import {
   doBoundsOverlap,
   doesSegmentCrossBounds,
   getBounds,
-  getSegmentBounds,
   getSize,
   listCorners,
 } from '@/domain/plan/geometry/bounds';
-import type { Segment } from '@/domain/plan/geometry/segments';
+import { listEndpoints, type Segment } from '@/domain/plan/geometry/segments';
 import type { Point } from '@/domain/primitives';
 import { NOTE_STYLE } from './drawFooter';
 import { listDoorBounds } from './drawScene';
@@ -117,8 +116,13 @@ export function drawRoomNames(
   let keyCount = 0;
   for (const room of rooms) {
     const anchors = projectPoints(listLabelAnchors(room.scene));
-    const roomWidth = getSize(getSegmentBounds(room.scene.walls)).width * viewport.scale;
-    const blocks = listTextBlocks(room, nameStyle, roomWidth - 2 * wallMargin);
+    const roomSize = getSize(getBounds(projectPoints(listEndpoints(room.scene.walls))));
+    const blocks = listTextBlocks(room, nameStyle, roomSize.width - 2 * wallMargin).filter(
+      (block) => {
+        const { width, height } = measureTextBlock(block);
+        return width <= roomSize.width && height <= roomSize.height;
+      },
+    );
     const label =
       findLabel(blocks, anchors, isUnobstructed) ?? findLabel(blocks, anchors, isLegible);
     if (label) {

@@ -1,4 +1,4 @@
-import { maxBy, range, sortBy } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
 import {
   type Bounds,
   getCenter,
@@ -8,7 +8,7 @@ import {
 } from '@/domain/plan/geometry/bounds';
 import { isPointInside } from '@/domain/plan/geometry/polygons';
 import { getDistanceToSegment } from '@/domain/plan/geometry/segments';
-import { getDistance } from '@/domain/plan/geometry/vectors';
+import { getDistance, sortByCost } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
 import type { RoomScene } from './scene';
 
@@ -36,7 +36,7 @@ export function listLabelAnchors({ walls, outlines }: RoomScene): Point[] {
     Math.min(...walls.map((wall) => getDistanceToSegment(wall, point))) -
     CENTERING_WEIGHT * getDistance(center, point);
   const bestPoint = outlines.length > 0 ? maxBy(points, getScore) : center;
-  return bestPoint ? sortBy(points, [(point) => getDistance(bestPoint, point)]) : [center];
+  return bestPoint ? sortByCost(points, (point) => getDistance(bestPoint, point)) : [center];
 }
 
 /** Returns an anchor that is clear of the markers if there is one, and the size of the room. */

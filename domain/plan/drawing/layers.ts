@@ -87,13 +87,18 @@ function traceWindow(segment: Segment, wallWidth: number): string {
 }
 
 /** Returns the hatched areas of `scene` in pixels. All run clockwise, so overlaps stay filled. */
-export function listDampPolygons({ dampSegments, markers }: Scene, viewport: Viewport): Polygon[] {
+export function listDampPolygons(
+  { dampSegments, dampJoints, markers }: Scene,
+  viewport: Viewport,
+): Polygon[] {
   const depth = getDampDepthPx(viewport.scale);
-  const bands = dampSegments
-    .map(({ segment, inwardNormal }) =>
-      createBand(projectSegment(segment, viewport), inwardNormal, 0, depth),
-    )
-    .map((band) => (getSignedArea(band) < 0 ? band.reverse() : band));
+  const bands = dampSegments.map(({ segment, inwardNormal }) =>
+    createBand(projectSegment(segment, viewport), inwardNormal, 0, depth),
+  );
+  const wedges = dampJoints.map(({ corner, normals }) => {
+    const cornerPx = projectPoint(corner, viewport);
+    return [cornerPx, ...normals.map((normal) => translatePoint(cornerPx, normal, depth))];
+  });
   const discs = markers
     .filter(({ kind }) => kind === 'damp')
     .map((marker) =>
@@ -104,7 +109,9 @@ export function listDampPolygons({ dampSegments, markers }: Scene, viewport: Vie
         ),
       ),
     );
-  return [...bands, ...discs];
+  return [...bands, ...wedges, ...discs].map((polygon) =>
+    getSignedArea(polygon) < 0 ? polygon.reverse() : polygon,
+  );
 }
 
 export function traceLayers(scene: Scene, viewport: Viewport): Record<LayerName, LayerPath> {

@@ -12,7 +12,7 @@ import {
 } from '@/domain/plan/geometry/segments';
 import { findCoincidentSpan, listGaps } from '@/domain/plan/geometry/spans';
 import { placePoint, placeSegment } from '@/domain/plan/geometry/transforms';
-import { rotatePoint, roundPoint } from '@/domain/plan/geometry/vectors';
+import { getDistance, rotatePoint, roundPoint } from '@/domain/plan/geometry/vectors';
 import type { DoorSwing, Marker, Opening, Placement, Plan, Wall } from '@/domain/plan/schema';
 import type { Point } from '@/domain/primitives';
 import { getInwardSwing } from '@/domain/plan/doorSwing';
@@ -20,6 +20,7 @@ import { formatPoint } from './pathData';
 
 /** An opening also cuts a parallel wall within this distance, which is the other face of its own. */
 const SHARED_WALL_DISTANCE_M = 0.12;
+const DAMP_JOINT_DISTANCE_M = 0.03;
 
 export interface SceneOpening {
   type: Opening['type'];
@@ -41,6 +42,8 @@ export interface RoomScene {
 export interface Scene extends RoomScene {
   /** The centre lines of the walls between their openings. */
   wallPolylines: Point[][];
+  /** The corners that damp continues round, with the inward normal of each of the two walls. */
+  dampJoints: { corner: Point; normals: Point[] }[];
 }
 
 export function buildRoomScene({ walls, openings, dampSegments, markers }: Plan): RoomScene {
@@ -111,6 +114,21 @@ function listWallPolylines(pieces: Segment[]): Point[][] {
   return polylines;
 }
 
+function listDampJoints(dampSegments: RoomScene['dampSegments']): Scene['dampJoints'] {
+  const ends = dampSegments.flatMap(({ segment, inwardNormal }) =>
+    listEndpoints([segment]).map((point) => ({ point, inwardNormal })),
+  );
+  return ends.flatMap((end, index) =>
+    ends
+      .slice(index + 1)
+      .filter((otherEnd) => getDistance(end.point, otherEnd.point) < DAMP_JOINT_DISTANCE_M)
+      .map((otherEnd) => ({
+        corner: end.point,
+        normals: [end.inwardNormal, otherEnd.inwardNormal],
+      })),
+  );
+}
+
 export function buildScene(rooms: RoomScene[]): Scene {
   const walls = rooms.flatMap((room) => room.walls);
   const openings = rooms.flatMap((room) => room.openings);
@@ -121,6 +139,7 @@ export function buildScene(rooms: RoomScene[]): Scene {
     outlines: rooms.flatMap((room) => room.outlines),
     dampSegments: rooms.flatMap((room) => room.dampSegments),
     markers: rooms.flatMap((room) => room.markers),
+    dampJoints: rooms.flatMap((room) => listDampJoints(room.dampSegments)),
     wallPolylines: listWallPolylines(cutOpenings(walls, openings)),
   };
 }

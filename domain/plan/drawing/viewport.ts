@@ -11,6 +11,12 @@ export type Viewport = { x: number; y: number; scale: number };
 const MIN_ZOOM_SCALE = 1;
 const MAX_ZOOM_SCALE = 500;
 const MAX_FIT_SCALE = 180;
+const FULL_SIZE_LABEL_SCALE = 50;
+
+/** Returns the factor by which the labels of a canvas shrink as it zooms out. */
+export function getLabelScale({ scale }: Viewport): number {
+  return clampNumber(scale / FULL_SIZE_LABEL_SCALE, 0.78, 1);
+}
 
 export function projectPoint(point: Point, viewport: Viewport): Point {
   return translatePoint(viewport, point, viewport.scale);

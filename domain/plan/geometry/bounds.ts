@@ -37,6 +37,10 @@ export function createBounds({ x, y }: Point, { width, height }: Size): Bounds {
   return { left: x - width / 2, top: y - height / 2, right: x + width / 2, bottom: y + height / 2 };
 }
 
+export function translateBounds({ left, top, right, bottom }: Bounds, { x, y }: Point): Bounds {
+  return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
+}
+
 export function getCenter({ left, top, right, bottom }: Bounds): Point {
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
 }

@@ -51,3 +51,11 @@ export function findNearestIndex(distances: number[], maxDistance: number): numb
   const minDistance = Math.min(...distances);
   return minDistance <= maxDistance ? distances.indexOf(minDistance) : -1;
 }
+
+/** Returns `points` in ascending order of cost. `getCost` is called once for each point. */
+export function sortByCost(points: Point[], getCost: (point: Point) => number): Point[] {
+  return points
+    .map((point) => ({ point, cost: roundMetres(getCost(point)) }))
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ point }) => point);
+}

@@ -16,7 +16,7 @@ import { RoomHighlight } from './RoomHighlight';
 import type { Arrangement } from './useArrangement';
 import { useRoomDrag } from './useRoomDrag';
 
-const STOREY_MARGIN = 28;
+const STOREY_MARGIN = 20;
 
 export function ArrangeWorkspace({ arrangement }: { arrangement: Arrangement }): ReactElement {
   const { rooms, history } = arrangement;

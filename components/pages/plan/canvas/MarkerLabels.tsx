@@ -11,13 +11,11 @@ import { useColors } from '@/components/theme/useColors';
 import type { ColorName } from '@/constants/theme';
 import { getMarkerColor } from '@/domain/plan/drawing/drawMarkers';
 import type { Scene } from '@/domain/plan/drawing/scene';
-import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
-import { clampNumber, ORIGIN } from '@/domain/plan/geometry/vectors';
+import { getLabelScale, projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
+import { ORIGIN } from '@/domain/plan/geometry/vectors';
 import type { Marker } from '@/domain/plan/schema';
 
 const DIAMETER = 26;
-/** Below this many pixels per metre a marker shrinks with the plan. */
-const FULL_SIZE_SCALE = 56;
 
 interface LiveSceneProps {
   scene: DerivedValue<Scene>;
@@ -35,7 +33,7 @@ function MarkerLabel({
   const positionStyle = useAnimatedStyle(() => {
     const marker: Marker | undefined = scene.get().markers[index];
     const { x, y } = projectPoint(marker ?? ORIGIN, viewport.get());
-    const scale = clampNumber(viewport.get().scale / FULL_SIZE_SCALE, 0.75, 1);
+    const scale = getLabelScale(viewport.get());
     return {
       opacity: marker ? 1 : 0,
       transform: [{ translateX: x }, { translateY: y }, { scale }],

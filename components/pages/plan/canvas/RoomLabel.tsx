@@ -9,7 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { findLabelArea } from '@/domain/plan/drawing/labelAnchor';
 import { buildRoomScene } from '@/domain/plan/drawing/scene';
 import { estimateTextWidth } from '@/domain/plan/drawing/textMetrics';
-import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
+import { getLabelScale, projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
 import { placePoint } from '@/domain/plan/geometry/transforms';
 import { formatArea } from '@/domain/plan/labels';
 import { calculateArea } from '@/domain/plan/measurements';
@@ -45,7 +45,7 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
     const roomHeight = (isTurned ? size.width : size.height) * viewport.get().scale;
     const isVertical = roomWidth < 0.75 * textWidth && roomHeight > 1.5 * roomWidth;
     const scale = Math.min(
-      1,
+      getLabelScale(viewport.get()),
       (isVertical ? roomHeight : roomWidth) / (textWidth + 8),
       (isVertical ? roomWidth : roomHeight) / HEIGHT,
     );

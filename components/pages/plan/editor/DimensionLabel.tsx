@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type DerivedValue,
   useAnimatedStyle,
@@ -17,8 +17,8 @@ import { formatLength, formatWallLetter } from '@/domain/plan/labels';
 import type { Wall } from '@/domain/plan/schema';
 
 export const DIMENSION_LABEL_SIZE = { width: 72, height: 26 };
+export const COMPACT_LABEL_SIZE = { width: 36, height: 22 };
 
-const HIT_SLOP = (SIZES.touchTarget - DIMENSION_LABEL_SIZE.height) / 2;
 /** A label that does not fit is moved off the canvas, where it cannot be pressed. */
 const HIDDEN_CENTER = { x: -1000, y: -1000 };
 
@@ -27,8 +27,10 @@ interface DimensionLabelProps {
   scene: DerivedValue<Scene>;
   layouts: DerivedValue<(DimensionLayout | null)[]>;
   isSelected: boolean;
-  /** Without it the label is decorative, and taps pass through to the canvas. */
-  action?: { accessibilityLabel: string; onPress(): void };
+  /** Without it the label is hidden from screen readers. */
+  accessibilityLabel?: string;
+  /** Without it taps pass through to the canvas. */
+  onPress?(): void;
 }
 
 export function DimensionLabel({
@@ -36,12 +38,15 @@ export function DimensionLabel({
   scene,
   layouts,
   isSelected,
-  action,
+  accessibilityLabel,
+  onPress,
 }: DimensionLabelProps): ReactElement {
   const colors = useColors();
+  const isCompact = useDerivedValue(() => layouts.get()[wallIndex]?.isCompact ?? false);
   const text = useDerivedValue(() => {
     const wall: Wall | undefined = scene.get().walls[wallIndex];
-    return wall ? formatLength(getLength(wall)) : '';
+    if (!wall) return '';
+    return isCompact.get() ? getLength(wall).toFixed(2) : formatLength(getLength(wall));
   });
   const positionStyle = useAnimatedStyle(() => {
     const layout = layouts.get()[wallIndex];
@@ -54,23 +59,19 @@ export function DimensionLabel({
       ],
     };
   });
+  const sizeStyle = useAnimatedStyle(() => {
+    const { width, height } = isCompact.get() ? COMPACT_LABEL_SIZE : DIMENSION_LABEL_SIZE;
+    return { width, height };
+  });
+  const letterStyle = useAnimatedStyle(() => ({ display: isCompact.get() ? 'none' : 'flex' }));
   const colorStyle = {
     backgroundColor: isSelected ? colors.primary : colors.surface,
     borderColor: isSelected ? colors.primary : colors.border,
   };
 
-  return (
-    <Animated.View
-      aria-hidden={!action}
-      style={[styles.container, !action && styles.decorative, positionStyle]}
-    >
-      <Touchable
-        aria-label={action?.accessibilityLabel}
-        aria-selected={isSelected}
-        hitSlop={{ top: HIT_SLOP, bottom: HIT_SLOP }}
-        onPress={action?.onPress}
-        style={[styles.label, colorStyle]}
-      >
+  const label = (
+    <Animated.View style={[styles.label, colorStyle, sizeStyle]}>
+      <Animated.View style={[styles.letter, letterStyle]}>
         <AppText
           variant="caption"
           color={isSelected ? 'onPrimary' : 'textSecondary'}
@@ -78,8 +79,27 @@ export function DimensionLabel({
         >
           {formatWallLetter(wallIndex)}
         </AppText>
-        <LiveText text={text} color={isSelected ? 'onPrimary' : 'text'} width={50} align="center" />
-      </Touchable>
+      </Animated.View>
+      <LiveText text={text} color={isSelected ? 'onPrimary' : 'text'} width={50} align="center" />
+    </Animated.View>
+  );
+
+  return (
+    <Animated.View style={[styles.container, !onPress && styles.inert, positionStyle]}>
+      {onPress ? (
+        <Touchable
+          aria-label={accessibilityLabel}
+          aria-selected={isSelected}
+          onPress={onPress}
+          style={styles.button}
+        >
+          {label}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} aria-hidden={!accessibilityLabel}>
+          {label}
+        </View>
+      )}
     </Animated.View>
   );
 }
@@ -89,16 +109,26 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: -DIMENSION_LABEL_SIZE.width / 2,
     top: -SIZES.touchTarget / 2,
-    paddingVertical: HIT_SLOP,
+    width: DIMENSION_LABEL_SIZE.width,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
   },
-  decorative: { pointerEvents: 'none' },
+  inert: { pointerEvents: 'none' },
+  button: {
+    minWidth: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-only',
+  },
   label: {
-    ...DIMENSION_LABEL_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingLeft: 3,
     borderRadius: RADII.chip + 2,
     borderWidth: 1,
   },
+  letter: { paddingLeft: 3 },
 });

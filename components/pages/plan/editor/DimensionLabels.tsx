@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
+import { SIZES } from '@/constants/theme';
 import { layOutDimensions } from '@/domain/plan/drawing/dimensionLayout';
+import { listDampPolygons } from '@/domain/plan/drawing/layers';
 import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
-import { createBounds } from '@/domain/plan/geometry/bounds';
+import { createBounds, getBounds } from '@/domain/plan/geometry/bounds';
 import { formatLength, formatWallName } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
 import type { Wall } from '@/domain/plan/schema';
-import { DIMENSION_LABEL_SIZE, DimensionLabel } from './DimensionLabel';
+import { COMPACT_LABEL_SIZE, DIMENSION_LABEL_SIZE, DimensionLabel } from './DimensionLabel';
 import type { PlanDrag } from './usePlanDrag';
 
 const WALL_GAP = 15;
-const MARKER_SIZE = { width: 26, height: 26 };
+const MARKER_SIZE = { width: SIZES.touchTarget, height: SIZES.touchTarget };
 
 interface DimensionLabelsProps {
   walls: Wall[];
@@ -31,10 +33,14 @@ export function DimensionLabels({
     const { selection } = liveMode.get();
     return layOutDimensions(scene.get(), viewport.get(), {
       labelSize: DIMENSION_LABEL_SIZE,
+      compactLabelSize: COMPACT_LABEL_SIZE,
       gapPx: WALL_GAP,
-      obstacles: scene
-        .get()
-        .markers.map((marker) => createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE)),
+      obstacles: [
+        ...scene
+          .get()
+          .markers.map((marker) => createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE)),
+        ...listDampPolygons(scene.get(), viewport.get()).map(getBounds),
+      ],
       priorityWallIndex: selection?.kind === 'wall' ? selection.index : undefined,
     });
   });
@@ -48,12 +54,8 @@ export function DimensionLabels({
           scene={scene}
           layouts={layouts}
           isSelected={index === selectedWallIndex}
-          action={
-            onWallPress && {
-              accessibilityLabel: `${formatWallName(index)}, ${formatLength(getWallLength(wall))}`,
-              onPress: () => onWallPress(index),
-            }
-          }
+          accessibilityLabel={`${formatWallName(index)}, ${formatLength(getWallLength(wall))}`}
+          onPress={onWallPress && (() => onWallPress(index))}
         />
       ))}
       {/* A drag cannot mount a view, so the label of the wall that it may add is mounted already. */}
