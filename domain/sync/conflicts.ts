@@ -45,7 +45,7 @@ export function listSubjectIds({ id, detail }: Conflict): string[] {
   return detail.type === 'duplicateReference' ? [id, detail.otherId] : [id];
 }
 
-export function isSingletonRecord(record: StoredRecord): record is SingletonRecord {
+export function isSingletonRecord(record: ConflictSubject): record is SingletonRecord {
   return record.kind === 'company' || record.kind === 'engineer' || record.kind === 'template';
 }
 

@@ -1,6 +1,7 @@
 import { AbortError, isEqual } from 'es-toolkit';
 import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
-import type { RecordKey, StoredRecord } from '@/domain/records/schema';
+import type { Phrase } from '@/domain/phrases/schema';
+import type { RecordKey } from '@/domain/records/schema';
 import type { RecordVersion } from '@/domain/sync/schema';
 import { incrementVector } from '@/domain/sync/versionVector';
 import type { Orm, Transaction } from '@/services/database/database';
@@ -14,14 +15,15 @@ import { readSyncState } from './stateRepository';
 import type { SyncRun } from './syncRun';
 import { isRecordChanged, readVersionMetadata, writeVersionMetadata } from './versionRepository';
 
-async function isWrittenBySetup(orm: Orm, record: StoredRecord | null): Promise<boolean> {
-  const isDefaultPhrase = DEFAULT_PHRASES.some((phrase) => isEqual(phrase, record?.value));
-  return isDefaultPhrase && !(await readSyncState(orm)).isRestored;
+/** Returns the default that setup wrote at `key` on this device, as it does on every device. */
+async function findSetupDefault(orm: Orm, { kind, id }: RecordKey): Promise<Phrase | null> {
+  const phrase = DEFAULT_PHRASES.find((value) => kind === 'phrase' && value.id === id);
+  return phrase && !(await readSyncState(orm)).isRestored ? phrase : null;
 }
 
 /**
  * Returns this device's version of a record, and first creates one if the record has changed.
- * Returns null for a record that neither exists nor was ever synced, which needs no tombstone.
+ * Returns null for a missing record that no other device got from this one: it needs no tombstone.
  */
 export async function loadLocalVersion(
   run: SyncRun,
@@ -33,13 +35,15 @@ export async function loadLocalVersion(
   const record = await readRecord(orm, key);
   const metadata = await readVersionMetadata(orm, key);
   if (metadata && !(await isRecordChanged(orm, key))) return { ...metadata, record };
-  if (metadata === null && record === null) {
+
+  const setupDefault = metadata ? null : await findSetupDefault(orm, key);
+  if (metadata === null && record === null && setupDefault === null) {
     await clearRecordChange(transaction, key);
     return null;
   }
 
   // An empty vector yields to any edit or deletion of the same default on another device.
-  const isDefault = metadata === null && (await isWrittenBySetup(orm, record));
+  const isDefault = isEqual(record?.value, setupDefault);
   const vector = isDefault ? {} : incrementVector(metadata?.vector ?? {}, run.replicaId);
   const versionId = run.createId();
   const edit = { id: versionId, vector, documentCount: await orm.$count(documents) };

@@ -1,6 +1,7 @@
 import { isUpToDate, type SyncOutcome, type SyncPause } from '@/domain/sync/status';
 import type { SyncListing } from '@/services/device/syncStore';
 import { claimBlocks } from './claimBlocks';
+import { deleteSettledConflicts } from './conflictViews';
 import {
   deleteInvalidVersions,
   deleteObsoleteAttachments,
@@ -39,6 +40,7 @@ export async function runSync(run: SyncRun): Promise<SyncOutcome> {
   await createLocalVersions(run);
   const pulledFiles = await pullVersions(run, initialListing.paths);
   await renumberCollidingDrafts(run);
+  await run.database.runTransaction(deleteSettledConflicts);
   await run.files.deleteReleasedFiles();
   const pushedCount = await pushVersions(run, initialListing.paths, pulledFiles);
 

@@ -1,0 +1,26 @@
+import { buildDocument } from '@/test/builders/documentBuilders';
+import { describeConflict } from './describeConflict';
+
+const buildSubject = (overrides) => ({ kind: 'document', value: buildDocument(overrides) });
+
+test('names a document by its reference and address', () => {
+  const conflict = {
+    detail: { type: 'deletionReverted' },
+    subjects: [buildSubject({ propertyLine1: '14 Example Terrace' })],
+  };
+
+  expect(describeConflict(conflict).title).toBe('DS-0001 · 14 Example Terrace');
+});
+
+test.each([
+  ['draft', 'draft', 'Changed on two devices. Both are kept.'],
+  ['issued', 'draft', 'Unissued changes are kept as DS-0002.'],
+  ['issued', 'issued', 'Issued on two devices. Both are kept.'],
+])('describes a %s original with a %s copy', (originalStatus, copyStatus, expectedSummary) => {
+  const subjects = [
+    buildSubject({ status: originalStatus }),
+    buildSubject({ status: copyStatus, sequenceNumber: 2 }),
+  ];
+
+  expect(describeConflict({ detail: { type: 'copied' }, subjects }).summary).toBe(expectedSummary);
+});

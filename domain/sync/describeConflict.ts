@@ -1,0 +1,100 @@
+import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
+import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';
+import { joinParts } from '@/domain/format/text';
+import type { ConflictSubject, ConflictView } from './conflicts';
+
+/** A conflict in the user's words. */
+export interface ConflictText {
+  /** Names the record. */
+  title: string;
+  /** Says in one line what happened. */
+  summary: string;
+  /** Says what sync did, and what the user may want to do. */
+  explanation: string;
+}
+
+export function getSubjectName({ kind, value }: ConflictSubject): string {
+  switch (kind) {
+    case 'document':
+      return value.reference;
+    case 'company':
+      return 'Company profile';
+    case 'engineer':
+      return 'Engineer details';
+    case 'template':
+      return `${DOCUMENT_TYPES[value.id].label} wording`;
+    case 'equipment':
+      return formatEquipmentName(value);
+    case 'phrase':
+      return 'Saved phrase';
+    case 'priceItem':
+      return value.description;
+  }
+}
+
+function isIssued(subject: ConflictSubject): boolean {
+  return subject.kind === 'document' && subject.value.status !== 'draft';
+}
+
+function describeCopy([original, copy]: ConflictSubject[]): Omit<ConflictText, 'title'> {
+  if (isIssued(copy)) {
+    return {
+      summary: 'Issued on two devices. Both are kept.',
+      explanation:
+        'This was issued on two devices before they synced. Both PDFs are kept under the same reference. Void the one that no longer applies.',
+    };
+  }
+  if (isIssued(original)) {
+    return {
+      summary: `Unissued changes are kept as ${getSubjectName(copy)}.`,
+      explanation: `This was issued on one device while another held a different draft of it. The issued document is unchanged, and that draft is now ${getSubjectName(copy)}.`,
+    };
+  }
+  return {
+    summary: 'Changed on two devices. Both are kept.',
+    explanation: `This was changed on two devices before they synced, so both versions are kept. Compare them, then ${original.kind === 'equipment' ? 'archive' : 'delete'} the one you don’t need.`,
+  };
+}
+
+function describeDetail({ detail, subjects }: ConflictView): Omit<ConflictText, 'title'> {
+  switch (detail.type) {
+    case 'copied':
+      return describeCopy(subjects);
+    case 'replaced':
+      return {
+        summary: 'Differs between your devices.',
+        explanation: 'Your devices had different versions. Choose the one to use on all of them.',
+      };
+    case 'deletionReverted':
+      return {
+        summary: 'Deleted on one device, but kept.',
+        explanation:
+          'This was deleted on one device, but changed or restored on another, so it has been kept. Delete it again if you don’t need it.',
+      };
+    case 'renumbered':
+      return {
+        summary: `This draft was ${detail.previousReference}.`,
+        explanation: `Another of your devices had also used ${detail.previousReference}, so this draft has a new reference. Nothing else in it has changed.`,
+      };
+    case 'duplicateReference':
+      return {
+        summary: 'Two issued documents share this reference.',
+        explanation:
+          'These were issued on different devices before they synced. An issued reference never changes, so both are kept and marked in your list.',
+      };
+    case 'voidedTwice':
+      return {
+        summary: 'Voided on two devices.',
+        explanation: `This was voided on two devices, and it can show only one reason. The other reason was “${detail.otherReason}”.`,
+      };
+  }
+}
+
+export function describeConflict(conflict: ConflictView): ConflictText {
+  const [subject] = conflict.subjects;
+  const address = subject.kind === 'document' && subject.value.propertyLine1;
+  return {
+    title: joinParts([getSubjectName(subject), address], ' · '),
+    ...describeDetail(conflict),
+  };
+}

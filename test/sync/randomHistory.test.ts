@@ -1,0 +1,60 @@
+import { difference } from 'es-toolkit';
+import fc from 'fast-check';
+import { closeEditor, listAllFacts, runHistory, stepArbitrary } from './randomHistory';
+import {
+  createSyncApp,
+  deliverAllTransfers,
+  expectConvergence,
+  useManualSyncTimer,
+} from './syncDevices';
+
+const RUN_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 8);
+const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
+const TIMEOUT_PER_RUN_MS = 60_000;
+
+useManualSyncTimer();
+
+function listCollidingDrafts(documents) {
+  return documents.filter(
+    (draft) =>
+      draft.status === 'draft' &&
+      documents.some(({ id, reference }) => id !== draft.id && reference === draft.reference),
+  );
+}
+
+async function checkHistory(seed, steps) {
+  const { apps, expectedFacts } = await runHistory(seed, steps);
+  for (const app of apps) {
+    await closeEditor(app);
+    deliverAllTransfers(app);
+  }
+
+  const documents = await expectConvergence(...apps);
+  const newApp = await createSyncApp(apps[0].syncStore.snapshot);
+
+  expect(difference([...expectedFacts], await listAllFacts(apps[0]))).toEqual([]);
+  expect(listCollidingDrafts(documents)).toEqual([]);
+  expect(await expectConvergence(newApp)).toEqual(documents);
+
+  [...apps, newApp].forEach(({ testDevice }) => testDevice.dispose());
+  jest.clearAllTimers();
+}
+
+test(
+  'three devices converge with nothing lost after any history',
+  () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.noShrink(fc.nat()),
+        fc.array(stepArbitrary, { maxLength: 150, size: 'max' }),
+        checkHistory,
+      ),
+      {
+        seed: SEED,
+        numRuns: RUN_COUNT,
+        unbiased: true,
+        endOnFailure: true,
+      },
+    ),
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);
