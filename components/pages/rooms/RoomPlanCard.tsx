@@ -14,28 +14,42 @@ const MAX_PLAN_HEIGHT = 240;
 export function RoomPlanCard({ room }: { room: Room }): ReactElement {
   const navigation = useAppNavigation();
   const isReadOnly = useIsReadOnly();
-
-  const editButton = !isReadOnly && (
-    <Button
-      isCompact
-      variant="tonal"
-      icon="pencil-ruler"
-      label={room.plan ? 'Edit' : 'Draw plan'}
-      accessibilityLabel={room.plan ? 'Edit plan' : 'Draw plan'}
-      onPress={() => navigation.navigate('PlanEditor', { roomId: room.id })}
-    />
-  );
+  const openPlan = (): void => navigation.navigate('PlanEditor', { roomId: room.id });
 
   if (room.plan === null) {
     return (
       <Card title="Plan" subtitle="Not drawn">
-        {editButton && <ScanRoomButton roomId={room.id}>{editButton}</ScanRoomButton>}
+        {!isReadOnly && (
+          <ScanRoomButton roomId={room.id}>
+            <Button
+              isCompact
+              variant="tonal"
+              icon="pencil-ruler"
+              label="Draw plan"
+              onPress={openPlan}
+            />
+          </ScanRoomButton>
+        )}
       </Card>
     );
   }
 
+  const actionLabel = isReadOnly ? 'View' : 'Edit';
   return (
-    <Card title="Plan" subtitle={describePlan(room.plan)} action={editButton}>
+    <Card
+      title="Plan"
+      subtitle={describePlan(room.plan)}
+      action={
+        <Button
+          isCompact
+          variant="tonal"
+          icon={isReadOnly ? 'magnify-plus-outline' : 'pencil-ruler'}
+          label={actionLabel}
+          accessibilityLabel={`${actionLabel} plan`}
+          onPress={openPlan}
+        />
+      }
+    >
       <RoomPlanView room={room} maxHeight={MAX_PLAN_HEIGHT} />
     </Card>
   );
