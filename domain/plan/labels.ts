@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+import { formatCount, joinParts } from '@/domain/format/text';
 import { calculateArea, calculatePerimeter } from './measurements';
 import type { Opening, Plan } from './schema';
 
@@ -41,4 +43,11 @@ export function describePlan(plan: Plan | null): string {
   const areaM2 = calculateArea(plan);
   const areaText = areaM2 === null ? 'Not closed' : formatArea(areaM2);
   return `${areaText} · perimeter ${formatTenths(calculatePerimeter(plan))} m`;
+}
+
+/** Includes the total area only when every room has one, since a partial total would mislead. */
+export function describeRooms(rooms: { plan: Plan | null }[]): string {
+  const areasM2 = rooms.map(({ plan }) => plan && calculateArea(plan));
+  const totalArea = areasM2.every((areaM2) => areaM2 !== null) && formatArea(sum(areasM2));
+  return joinParts([formatCount(rooms.length, 'room'), totalArea], ' · ');
 }

@@ -1,13 +1,10 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Screen } from '@/components/layout/Screen';
 import type { RootStackParams } from '@/components/navigation/routeParams';
 import { formatStorey } from '@/domain/format/storey';
-import { formatCount, joinParts } from '@/domain/format/text';
-import { formatArea } from '@/domain/plan/labels';
-import { calculateArea } from '@/domain/plan/measurements';
+import { describeRooms } from '@/domain/plan/labels';
 import { ArrangeWorkspace } from './arrange/ArrangeWorkspace';
 import { useArrangement } from './arrange/useArrangement';
 import { CanvasHeader } from './canvas/CanvasHeader';
@@ -28,13 +25,8 @@ export function ArrangeScreen({ storey }: RootStackParams['Arrange']): ReactElem
     );
   }
 
-  const areaM2 = sumBy(rooms, ({ plan }) => calculateArea(plan) ?? 0);
-  const subtitle = joinParts(
-    [formatCount(rooms.length, 'room'), areaM2 > 0 && formatArea(areaM2)],
-    ' · ',
-  );
   return (
-    <Screen header={<CanvasHeader title={formatStorey(storey)} subtitle={subtitle} />}>
+    <Screen header={<CanvasHeader title={formatStorey(storey)} subtitle={describeRooms(rooms)} />}>
       <ArrangeWorkspace arrangement={arrangement} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useCallback } from 'react';
 import type { Room } from '@/domain/document/schema';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
 import { FittedDrawing } from './FittedDrawing';
+import { useFocusedValue } from './useFocusedValue';
 import { useMoistureData } from './useMoistureData';
 
 interface RoomPlanViewProps {
@@ -14,9 +15,11 @@ export function RoomPlanView({
   maxHeight = 260,
 }: RoomPlanViewProps): ReactElement {
   const moistureData = useMoistureData();
-  const createDrawing = useCallback(
-    (width: number) => drawRoom(moistureData, { plan }, { width, height: maxHeight }),
-    [moistureData, plan, maxHeight],
+  const createDrawing = useFocusedValue(
+    useCallback(
+      (width: number) => drawRoom(moistureData, { plan }, { width, height: maxHeight }),
+      [moistureData, plan, maxHeight],
+    ),
   );
 
   return <FittedDrawing accessibilityLabel={`Plan of ${name}`} createDrawing={createDrawing} />;

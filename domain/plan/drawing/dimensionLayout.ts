@@ -5,6 +5,7 @@ import {
   createBounds,
   doBoundsOverlap,
   doesSegmentCrossBounds,
+  getBounds,
   type Size,
 } from '@/domain/plan/geometry/bounds';
 import {
@@ -13,24 +14,31 @@ import {
   getMidpoint,
   type Segment,
 } from '@/domain/plan/geometry/segments';
-import { translatePoint } from '@/domain/plan/geometry/vectors';
+import { ORIGIN, translatePoint } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
-import type { RoomScene } from './scene';
+import { getDampDepthPx, listDampPolygons } from './layers';
+import type { Scene } from './scene';
 import { projectSegment, type Viewport } from './viewport';
 
 export interface DimensionLayout {
   center: Point;
   bounds: Bounds;
+  /** The unit vector from the measured line to the label. */
+  normal: Point;
   isVertical: boolean;
-  isCompact: boolean;
+  isCompact?: boolean;
 }
 
+/** One entry for each wall and each damp segment, which is null where no label fits. */
+export type DimensionLayouts = Record<'walls' | 'dampSegments', (DimensionLayout | null)[]>;
+
 interface DimensionOptions {
-  labelSize: Size;
+  wallLabelSize: Size;
   /** The size of the shorter label that a wall gets when the full one does not fit. */
   compactLabelSize: Size;
+  dampLabelSize: Size;
   /** The distance from a wall's centre line to its label. */
-  gapPx: number;
+  wallGapPx: number;
   obstacles: Bounds[];
   /** The wall whose label is positioned first. */
   priorityWallIndex?: number;
@@ -38,61 +46,88 @@ interface DimensionOptions {
 
 const LABEL_SPACING_PX = 2;
 
-/** Positions along a wall, as fractions of its length from its middle. */
-const SHIFT_FRACTIONS = [0, 0.15, -0.15, 0.3, -0.3, 0.5, -0.5];
+/** Positions along a line, as fractions of its length from its middle. */
+const SHIFT_FRACTIONS = [0, 0.15, -0.15, 0.3, -0.3];
 
-/** Returns the positions for the label of `wall`, best first: outside the room, then inside it. */
+/** Returns the positions for a label on the `normal` side of `line`, best first. */
 function listCandidates(
-  wall: Segment,
-  inwardNormal: Point,
-  isCompact: boolean,
-  options: DimensionOptions,
+  line: Segment,
+  normal: Point,
+  { width, height }: Size,
+  gapPx: number,
 ): DimensionLayout[] {
-  const { width, height } = isCompact ? options.compactLabelSize : options.labelSize;
-  // A label longer than its wall would seem to belong to the next one.
-  if (!isCompact && width > getLength(wall)) return [];
-  const isVertical = Math.abs(inwardNormal.x) > 0.9 && width > height;
+  const isVertical = Math.abs(normal.x) > 0.9 && width > height;
   const size = isVertical ? { width: height, height: width } : { width, height };
-  const distance =
-    options.gapPx + Math.hypot(inwardNormal.x * size.width, inwardNormal.y * size.height) / 2;
-  return [-distance, distance].flatMap((normalDistance) =>
-    SHIFT_FRACTIONS.map((fraction) => {
-      const anchor = translatePoint(
-        getMidpoint(wall),
-        getDirection(wall),
-        fraction * getLength(wall),
-      );
-      const center = translatePoint(anchor, inwardNormal, normalDistance);
-      return { center, isVertical, isCompact, bounds: createBounds(center, size) };
-    }),
-  );
+  const distance = gapPx + Math.hypot(normal.x * size.width, normal.y * size.height) / 2;
+  return SHIFT_FRACTIONS.map((fraction) => {
+    const anchor = translatePoint(
+      getMidpoint(line),
+      getDirection(line),
+      fraction * getLength(line),
+    );
+    const center = translatePoint(anchor, normal, distance);
+    return { center, normal, isVertical, bounds: createBounds(center, size) };
+  });
 }
 
-/** Returns a label for each wall, or null where none fits. Longer walls are positioned first. */
+/** Prefers a full label to a compact one, and either of them outside the room to one inside. */
+function listWallCandidates(
+  wall: Segment,
+  inwardNormal: Point,
+  options: DimensionOptions,
+): DimensionLayout[] {
+  const { wallLabelSize, compactLabelSize, wallGapPx } = options;
+  // A label longer than its wall would seem to belong to the next one.
+  const fitsFullLabel = wallLabelSize.width <= getLength(wall);
+  return [translatePoint(ORIGIN, inwardNormal, -1), inwardNormal].flatMap((normal) => [
+    ...(fitsFullLabel ? listCandidates(wall, normal, wallLabelSize, wallGapPx) : []),
+    ...listCandidates(wall, normal, compactLabelSize, wallGapPx).map((layout) => ({
+      ...layout,
+      isCompact: true,
+    })),
+  ]);
+}
+
+/** Positions the length labels clear of each other, the walls and the hatching. Longer walls go first. */
 export function layOutDimensions(
-  scene: RoomScene,
+  scene: Scene,
   viewport: Viewport,
   options: DimensionOptions,
-): (DimensionLayout | null)[] {
+): DimensionLayouts {
   const walls = scene.walls.map((wall) => projectSegment(wall, viewport));
-  const obstacles = [...options.obstacles];
-  const isFree = ({ bounds }: DimensionLayout): boolean =>
-    !obstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds, LABEL_SPACING_PX)) &&
-    !walls.some((wall) => doesSegmentCrossBounds(wall, bounds));
-  const findLayout = (index: number, isCompact: boolean): DimensionLayout | undefined =>
-    listCandidates(walls[index], scene.inwardNormals[index], isCompact, options).find(isFree);
+  const obstacles = [...options.obstacles, ...listDampPolygons(scene, viewport).map(getBounds)];
+  const reserveFirstFree = (candidates: DimensionLayout[]): DimensionLayout | null => {
+    const layout = candidates.find(
+      ({ bounds }) =>
+        !obstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds, LABEL_SPACING_PX)) &&
+        !walls.some((wall) => doesSegmentCrossBounds(wall, bounds)),
+    );
+    if (layout) obstacles.push(layout.bounds);
+    return layout ?? null;
+  };
+
   const getPriority = (index: number): number =>
     index === options.priorityWallIndex ? Number.MAX_VALUE : getLength(scene.walls[index]);
-
   const wallIndices = walls
     .map((_wall, index) => index)
     .sort((first, second) => getPriority(second) - getPriority(first));
-  const layouts: (DimensionLayout | null)[] = walls.map(() => null);
+  const wallLayouts: DimensionLayouts['walls'] = walls.map(() => null);
   for (const index of wallIndices) {
-    const layout = findLayout(index, false) ?? findLayout(index, true);
-    if (!layout) continue;
-    layouts[index] = layout;
-    obstacles.push(layout.bounds);
+    wallLayouts[index] = reserveFirstFree(
+      listWallCandidates(walls[index], scene.inwardNormals[index], options),
+    );
   }
-  return layouts;
+
+  const dampGapPx = getDampDepthPx(viewport.scale) + LABEL_SPACING_PX + 1;
+  const dampLayouts = scene.dampSegments.map(({ segment, inwardNormal }) =>
+    reserveFirstFree(
+      listCandidates(
+        projectSegment(segment, viewport),
+        inwardNormal,
+        options.dampLabelSize,
+        dampGapPx,
+      ),
+    ),
+  );
+  return { walls: wallLayouts, dampSegments: dampLayouts };
 }

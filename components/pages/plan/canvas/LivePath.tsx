@@ -7,9 +7,6 @@ import type { LayerPath } from '@/domain/plan/drawing/layers';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** On iOS an empty string reaches the native view as nil. A lone move also draws nothing. */
-const EMPTY_PATH_DATA = 'M0 0';
-
 interface LivePathProps<Name extends string> extends Pick<
   PathProps,
   'opacity' | 'strokeDasharray' | 'strokeLinecap'
@@ -31,7 +28,7 @@ export function LivePath<Name extends string>({
   const colors = useColors();
   const animatedProps = useAnimatedProps(() => {
     const { pathData, strokeWidth } = paths.get()[name];
-    return { d: pathData || EMPTY_PATH_DATA, strokeWidth };
+    return { d: pathData, strokeWidth };
   });
 
   return (

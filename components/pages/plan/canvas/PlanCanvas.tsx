@@ -84,6 +84,7 @@ export function PlanCanvas({
           <GestureDetector gesture={tap}>
             <View
               accessible
+              testID="plan-canvas"
               role="img"
               aria-label={accessibilityLabel}
               collapsable={false}

@@ -10,22 +10,23 @@ import { Touchable } from '@/components/common/Touchable';
 import { LiveText } from '@/components/pages/plan/canvas/LiveText';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES } from '@/constants/theme';
-import type { DimensionLayout } from '@/domain/plan/drawing/dimensionLayout';
+import type { DimensionLayouts } from '@/domain/plan/drawing/dimensionLayout';
 import type { Scene } from '@/domain/plan/drawing/scene';
 import { getLength } from '@/domain/plan/geometry/segments';
 import { formatLength, formatWallLetter } from '@/domain/plan/labels';
 import type { Wall } from '@/domain/plan/schema';
+import { getLabelTransform } from './getLabelTransform';
 
 export const DIMENSION_LABEL_SIZE = { width: 72, height: 26 };
 export const COMPACT_LABEL_SIZE = { width: 36, height: 22 };
 
-/** A label that does not fit is moved off the canvas, where it cannot be pressed. */
-const HIDDEN_CENTER = { x: -1000, y: -1000 };
+/** The touch target extends away from the wall, so that it does not cover a door or a window. */
+const TARGET_SHIFT = (SIZES.touchTarget - DIMENSION_LABEL_SIZE.height) / 2;
 
 interface DimensionLabelProps {
   wallIndex: number;
   scene: DerivedValue<Scene>;
-  layouts: DerivedValue<(DimensionLayout | null)[]>;
+  layouts: DerivedValue<DimensionLayouts>;
   isSelected: boolean;
   /** Without it the label is hidden from screen readers. */
   accessibilityLabel?: string;
@@ -42,26 +43,26 @@ export function DimensionLabel({
   onPress,
 }: DimensionLabelProps): ReactElement {
   const colors = useColors();
-  const isCompact = useDerivedValue(() => layouts.get()[wallIndex]?.isCompact ?? false);
+  const isCompact = useDerivedValue(() => layouts.get().walls[wallIndex]?.isCompact ?? false);
   const text = useDerivedValue(() => {
     const wall: Wall | undefined = scene.get().walls[wallIndex];
     if (!wall) return '';
     return isCompact.get() ? getLength(wall).toFixed(2) : formatLength(getLength(wall));
   });
-  const positionStyle = useAnimatedStyle(() => {
-    const layout = layouts.get()[wallIndex];
-    const { x, y } = layout?.center ?? HIDDEN_CENTER;
-    return {
-      transform: [
-        { translateX: x },
-        { translateY: y },
-        { rotate: layout?.isVertical ? '-90deg' : '0deg' },
-      ],
-    };
+  const targetShift = useDerivedValue(() => {
+    const layout = layouts.get().walls[wallIndex];
+    if (!layout) return 0;
+    return TARGET_SHIFT * Math.sign(layout.isVertical ? layout.normal.x : layout.normal.y);
   });
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      ...getLabelTransform(layouts.get().walls[wallIndex]),
+      { translateY: targetShift.get() },
+    ],
+  }));
   const sizeStyle = useAnimatedStyle(() => {
     const { width, height } = isCompact.get() ? COMPACT_LABEL_SIZE : DIMENSION_LABEL_SIZE;
-    return { width, height };
+    return { width, height, transform: [{ translateY: -targetShift.get() }] };
   });
   const letterStyle = useAnimatedStyle(() => ({ display: isCompact.get() ? 'none' : 'flex' }));
   const colorStyle = {

@@ -1,21 +1,22 @@
+import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
-import { SIZES } from '@/constants/theme';
+import { MARKER_DIAMETER } from '@/components/pages/plan/canvas/MarkerLabels';
 import { layOutDimensions } from '@/domain/plan/drawing/dimensionLayout';
-import { listDampPolygons } from '@/domain/plan/drawing/layers';
 import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
-import { createBounds, getBounds } from '@/domain/plan/geometry/bounds';
+import { createBounds } from '@/domain/plan/geometry/bounds';
 import { formatLength, formatWallName } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
-import type { Wall } from '@/domain/plan/schema';
+import type { Plan } from '@/domain/plan/schema';
+import { DAMP_LABEL_SIZE, DampLengthLabel } from './DampLengthLabel';
 import { COMPACT_LABEL_SIZE, DIMENSION_LABEL_SIZE, DimensionLabel } from './DimensionLabel';
 import type { PlanDrag } from './usePlanDrag';
 
 const WALL_GAP = 15;
-const MARKER_SIZE = { width: SIZES.touchTarget, height: SIZES.touchTarget };
+const MARKER_SIZE = { width: MARKER_DIAMETER, height: MARKER_DIAMETER };
 
 interface DimensionLabelsProps {
-  walls: Wall[];
+  plan: Plan;
   drag: PlanDrag;
   viewport: SharedValue<Viewport>;
   selectedWallIndex: number | null;
@@ -23,7 +24,7 @@ interface DimensionLabelsProps {
 }
 
 export function DimensionLabels({
-  walls,
+  plan: { walls, dampSegments },
   drag: { scene, liveMode },
   viewport,
   selectedWallIndex,
@@ -32,15 +33,13 @@ export function DimensionLabels({
   const layouts = useDerivedValue(() => {
     const { selection } = liveMode.get();
     return layOutDimensions(scene.get(), viewport.get(), {
-      labelSize: DIMENSION_LABEL_SIZE,
+      wallLabelSize: DIMENSION_LABEL_SIZE,
       compactLabelSize: COMPACT_LABEL_SIZE,
-      gapPx: WALL_GAP,
-      obstacles: [
-        ...scene
-          .get()
-          .markers.map((marker) => createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE)),
-        ...listDampPolygons(scene.get(), viewport.get()).map(getBounds),
-      ],
+      dampLabelSize: DAMP_LABEL_SIZE,
+      wallGapPx: WALL_GAP,
+      obstacles: scene
+        .get()
+        .markers.map((marker) => createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE)),
       priorityWallIndex: selection?.kind === 'wall' ? selection.index : undefined,
     });
   });
@@ -58,8 +57,11 @@ export function DimensionLabels({
           onPress={onWallPress && (() => onWallPress(index))}
         />
       ))}
-      {/* A drag cannot mount a view, so the label of the wall that it may add is mounted already. */}
+      {/* A drag cannot mount a view, so each list has a spare label for what it may add. */}
       <DimensionLabel wallIndex={walls.length} scene={scene} layouts={layouts} isSelected />
+      {range(dampSegments.length + 1).map((index) => (
+        <DampLengthLabel key={index} segmentIndex={index} scene={scene} layouts={layouts} />
+      ))}
     </>
   );
 }

@@ -121,7 +121,7 @@ export function PlanWorkspace({
             <RoomLabel name={room.name} plan={plan} viewport={viewport} />
           )}
           <DimensionLabels
-            walls={plan.walls}
+            plan={plan}
             drag={drag}
             viewport={viewport}
             selectedWallIndex={selection?.kind === 'wall' ? selection.index : null}

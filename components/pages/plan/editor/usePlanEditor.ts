@@ -43,13 +43,9 @@ export function usePlanEditor(
     writePlan(nextPlan);
   });
 
-  // Removing a marker's last reading removes the marker, outside this history.
-  const isSelectionRemoved =
-    mode.selection?.kind === 'marker' && mode.selection.index >= plan.markers.length;
-
   return {
     plan,
-    mode: isSelectionRemoved ? createMode(mode.tool) : mode,
+    mode,
     history,
     setMode,
     submitEdit(edit) {
