@@ -25,7 +25,7 @@ export function Card({ title, subtitle, action, children, style }: CardProps): R
         {title !== undefined && (
           <View style={styles.header}>
             <View style={styles.titles}>
-              <AppText role="heading" variant="bodyStrong">
+              <AppText role="heading" variant="bodyStrong" numberOfLines={3}>
                 {title}
               </AppText>
               {!!subtitle && (

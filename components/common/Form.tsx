@@ -19,6 +19,9 @@ interface FormField {
 
 const FormContext = createContext<Set<RefObject<FormField>> | null>(null);
 
+/** Provides a function that brings the fields beneath it on screen, for example by selecting their tab. */
+export const RevealFieldsContext = createContext<(() => void) | null>(null);
+
 /** Groups fields so that a submit button can validate them. Each screen and sheet is one form. */
 export function Form({ children }: { children: ReactNode }): ReactElement {
   const [fieldRefs] = useState(() => new Set<RefObject<FormField>>());
@@ -29,10 +32,17 @@ export function Form({ children }: { children: ReactNode }): ReactElement {
 /** Registers `field` with the enclosing form while the calling component is mounted. */
 export function useFormField(field: FormField): void {
   const fieldRefs = useContext(FormContext);
+  const revealFields = useContext(RevealFieldsContext);
   const fieldRef = useRef(field);
 
   useLayoutEffect(() => {
-    fieldRef.current = field;
+    fieldRef.current = {
+      ...field,
+      requestAttention() {
+        revealFields?.();
+        field.requestAttention();
+      },
+    };
   });
 
   useEffect(() => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAppearance } from '@/components/theme/useAppearance';
 import { useColors } from '@/components/theme/useColors';
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
@@ -19,6 +20,10 @@ interface SegmentedControlProps<Value extends OptionValue> {
   options: readonly Option<Value>[];
   value: Value | null;
   onChange(value: Value): void;
+  /** Called for a press on the selected segment, when the answer is optional. */
+  onClear?(): void;
+  /** Colours the selected segment. */
+  tone?: Tone;
   error?: string | null;
   hint?: string;
   style?: StyleProp<ViewStyle>;
@@ -30,12 +35,19 @@ export function SegmentedControl<Value extends OptionValue>({
   options,
   value,
   onChange,
+  onClear,
+  tone,
   error,
   hint,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
+  const { isDark } = useAppearance();
   const shownError = useSubmitError(label, error);
+  // The selected segment is lighter than the track in both appearances.
+  const plainColors = { foreground: 'text', background: isDark ? 'border' : 'surface' } as const;
+  const { foreground, background } = tone && tone !== 'neutral' ? TONE_COLORS[tone] : plainColors;
+  const trackColor = isDark ? colors.background : colors.surfaceVariant;
 
   return (
     <FieldFrame
@@ -47,7 +59,7 @@ export function SegmentedControl<Value extends OptionValue>({
       <View
         role="radiogroup"
         aria-label={label}
-        style={[styles.track, { backgroundColor: colors.surfaceVariant }]}
+        style={[styles.track, { backgroundColor: trackColor }]}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -58,12 +70,12 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-label={option.label}
               aria-checked={isSelected}
               hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
-              onPress={() => !isSelected && onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+              onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
+              style={[styles.segment, isSelected && { backgroundColor: colors[background] }]}
             >
               <AppText
                 variant={isSelected ? 'label' : 'detail'}
-                color={isSelected ? 'text' : 'textSecondary'}
+                color={isSelected ? foreground : 'textSecondary'}
                 align="center"
               >
                 {option.label}

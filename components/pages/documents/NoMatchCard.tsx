@@ -17,9 +17,7 @@ export function NoMatchCard({ hasQuery, onShowAll }: NoMatchCardProps): ReactEle
         icon="text-search"
         title="No matching documents"
         message={
-          hasQuery
-            ? 'Try part of a name, street, postcode or reference.'
-            : 'Try another type or status.'
+          hasQuery ? 'Try part of a name, address or reference.' : 'Try another type or status.'
         }
         action={{ label: 'Show all documents', onPress: onShowAll }}
       />
