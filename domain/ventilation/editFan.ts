@@ -1,15 +1,26 @@
 import { round } from 'es-toolkit';
 import { AIRFLOW_DECIMAL_PLACES, convertFromLps, convertToLps } from './airflowUnits';
 import { getPresetRateLps, isMultiRoomSystem } from './requiredRates';
-import type { AirflowReading, AirflowUnit, Fan, FanSystem, VentilationPurpose } from './schema';
+import type {
+  AirflowDirection,
+  AirflowReading,
+  AirflowUnit,
+  Fan,
+  FanSystem,
+  VentilationPurpose,
+} from './schema';
 
 /** Returns a terminal with no required rate, so that it cannot pass against the wrong room's. */
-export function createTerminal(id: string, inputUnit: AirflowUnit = 'lps'): AirflowReading {
+export function createTerminal(
+  id: string,
+  inputUnit: AirflowUnit = 'lps',
+  direction: AirflowDirection = 'extract',
+): AirflowReading {
   return {
     id,
     location: '',
     roomKind: 'other',
-    direction: 'extract',
+    direction,
     requiredLps: null,
     measuredLps: null,
     backgroundLps: null,

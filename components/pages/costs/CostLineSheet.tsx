@@ -63,16 +63,18 @@ export function CostLineSheet({ initialLine, onClose }: CostLineSheetProps): Rea
             onChange={changeQuantity}
           />
         }
+        extraCheckbox={
+          !isListed && (
+            <CheckboxRow
+              label={listedItem ? 'Update the price list' : 'Save to price list'}
+              value={isListingRequested}
+              onChange={setIsListingRequested}
+            />
+          )
+        }
       >
         {['', 'm'].includes(line.unit) && <DampQuantityPills onSelect={selectDampLength} />}
       </PriceFields>
-      {!isListed && (
-        <CheckboxRow
-          label={listedItem ? 'Update the price list' : 'Save to price list'}
-          value={isListingRequested}
-          onChange={setIsListingRequested}
-        />
-      )}
     </ItemSheet>
   );
 }

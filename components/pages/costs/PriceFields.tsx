@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { Columns } from '@/components/common/Columns';
@@ -23,6 +24,8 @@ interface PriceFieldsProps {
   onChange(changes: Partial<PriceItem>): void;
   /** Shown beside the price. */
   quantityField?: ReactNode;
+  /** Shown beneath the VAT checkbox. */
+  extraCheckbox?: ReactNode;
   /** Shown beneath the price. */
   children?: ReactNode;
 }
@@ -32,6 +35,7 @@ export function PriceFields({
   item,
   onChange,
   quantityField,
+  extraCheckbox,
   children,
 }: PriceFieldsProps): ReactElement {
   const [pricePence, setPricePence] = useState(
@@ -56,7 +60,9 @@ export function PriceFields({
       <TextField
         label="Description"
         multiline
-        minLineCount={1}
+        minLineCount={2}
+        returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         maxLength={LIMITS.shortTextLength}
         placeholder="For example, replaster in lime"
         value={item.description}
@@ -91,11 +97,14 @@ export function PriceFields({
         />
       </Columns>
       {children}
-      <CheckboxRow
-        label="VAT applies"
-        value={item.vatApplies}
-        onChange={(vatApplies) => onChange({ vatApplies })}
-      />
+      <View>
+        <CheckboxRow
+          label="VAT applies"
+          value={item.vatApplies}
+          onChange={(vatApplies) => onChange({ vatApplies })}
+        />
+        {extraCheckbox}
+      </View>
     </>
   );
 }

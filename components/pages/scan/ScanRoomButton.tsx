@@ -5,6 +5,7 @@ import { Columns } from '@/components/common/Columns';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import type { Room } from '@/domain/document/schema';
 import type { Plan } from '@/domain/plan/schema';
 import type { RoomScan, RoomScanResult } from '@/services/device/roomScan';
 import { ScanFailureSheet } from './ScanFailureSheet';
@@ -26,16 +27,16 @@ function ScanControls({
   const [result, setResult] = useState<RoomScanResult | null>(null);
   const clearResult = (): void => setResult(null);
 
-  function reviewPlan(targetRoomId: string, scannedPlan: Plan): void {
+  function reviewPlan(scannedPlan: Plan, targetRoomId: string, newRoom?: Room): void {
     clearResult();
-    navigation.navigate('PlanEditor', { roomId: targetRoomId, scannedPlan });
+    navigation.navigate('PlanEditor', { roomId: targetRoomId, scannedPlan, newRoom });
   }
 
   const scanRoom = useAsyncAction(async () => {
     clearResult();
     const scanResult = await roomScan.scanRoom();
     if (scanResult.status === 'scanned' && roomId !== undefined)
-      reviewPlan(roomId, scanResult.plan);
+      reviewPlan(scanResult.plan, roomId);
     else setResult(scanResult);
   });
 
@@ -54,7 +55,7 @@ function ScanControls({
       {result?.status === 'scanned' && (
         <ScannedRoomSheet
           plan={result.plan}
-          onRoomChosen={(chosenRoomId) => reviewPlan(chosenRoomId, result.plan)}
+          onRoomChosen={(chosenRoomId, newRoom) => reviewPlan(result.plan, chosenRoomId, newRoom)}
           onDiscard={clearResult}
         />
       )}

@@ -6,29 +6,28 @@ import { SelectField } from '@/components/common/SelectField';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
 import { useDocument } from '@/components/pages/editor/useDocument';
-import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { RoomThumbnail } from '@/components/pages/plan/RoomThumbnail';
 import { RoomFields, type RoomDetails } from '@/components/pages/rooms/RoomFields';
 import { createRoom } from '@/domain/document/createDraft';
+import type { Room } from '@/domain/document/schema';
 import { formatCount } from '@/domain/format/text';
 import { describePlan } from '@/domain/plan/labels';
 import type { Plan } from '@/domain/plan/schema';
 
 interface ScannedRoomSheetProps {
   plan: Plan;
-  /** Receives a room that is in the document. */
-  onRoomChosen(roomId: string): void;
+  /** `newRoom` is given when the room is not in the document yet. */
+  onRoomChosen(roomId: string, newRoom?: Room): void;
   onDiscard(): void;
 }
 
-/** Asks which room a scan belongs to, and adds that room if it is new. */
+/** Asks which room a scan belongs to. It stores nothing: the plan editor does, on Save. */
 export function ScannedRoomSheet({
   plan,
   onRoomChosen,
   onDiscard,
 }: ScannedRoomSheetProps): ReactElement {
   const { createId } = useServices();
-  const { saveItem } = useDocumentActions();
   const rooms = useDocument((document) => document.rooms);
   const [newRoomId] = useState(createId);
   const [roomId, setRoomId] = useState(newRoomId);
@@ -53,7 +52,7 @@ export function ScannedRoomSheet({
       name: details.name.trim(),
       storey: details.storey,
     });
-    if (!isNewRoom || saveItem('rooms', newRoom)) onRoomChosen(roomId);
+    onRoomChosen(roomId, isNewRoom ? newRoom : undefined);
   }
 
   return (

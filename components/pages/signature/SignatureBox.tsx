@@ -25,7 +25,7 @@ export function SignatureBox({ caption, error, ...padProps }: SignatureBoxProps)
   const height = clamp(useWindowDimensions().height * WINDOW_HEIGHT_RATIO, MIN_HEIGHT, MAX_HEIGHT);
 
   return (
-    <FieldFrame error={error}>
+    <FieldFrame error={error} style={styles.frame}>
       <View style={[styles.box, { height, borderColor: error ? colors.error : colors.border }]}>
         <View style={styles.signingLine}>
           <AppText
@@ -45,6 +45,8 @@ export function SignatureBox({ caption, error, ...padProps }: SignatureBoxProps)
 }
 
 const styles = StyleSheet.create({
+  // The error sits above the box, so that the pad stays still when a first stroke clears it.
+  frame: { flexDirection: 'column-reverse' },
   box: {
     borderWidth: 1,
     borderRadius: RADII.card,

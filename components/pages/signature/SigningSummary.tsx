@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { DetailRow } from '@/components/common/DetailRow';
@@ -8,29 +8,18 @@ import { RowList } from '@/components/common/RowList';
 import { DOCUMENT_ICONS } from '@/components/pages/documents/documentDisplay';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { OverallResultBanner } from '@/components/pages/ventilation/OverallResultBanner';
-import { SPACING } from '@/constants/theme';
 import { calculateCostTotals } from '@/domain/costs/totals';
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { formatAddress } from '@/domain/format/address';
 import { formatLongDate } from '@/domain/format/dates';
 import { formatPence } from '@/domain/format/numbers';
-import { isBlank } from '@/domain/format/text';
-import { listSigningDetails } from '@/domain/signatures/signingDetails';
+import { listSigningSections } from '@/domain/signatures/signingSections';
 import type { TemplateText } from '@/domain/templates/schema';
-
-function TextCard({ title, text }: { title: string; text: string }): ReactElement | null {
-  if (isBlank(text)) return null;
-  return (
-    <Card title={title}>
-      <AppText variant="detail">{text}</AppText>
-    </Card>
-  );
-}
+import { SigningSectionCard } from './SigningSectionCard';
 
 /** What a signature on the open document covers. */
 export function SigningSummary({ template }: { template: TemplateText }): ReactElement {
   const document = useDocument((openDocument) => openDocument);
-  const details = listSigningDetails(document);
   const { totalPence, vatPence } = calculateCostTotals(document);
 
   return (
@@ -53,25 +42,10 @@ export function SigningSummary({ template }: { template: TemplateText }): ReactE
             <AppText variant="headline">{formatPence(totalPence)}</AppText>
           </View>
         )}
-        {details.map(({ label, paragraphs }) => (
-          <View key={label}>
-            <AppText role="heading" variant="detail" color="textSecondary">
-              {label}
-            </AppText>
-            <View style={styles.paragraphs}>
-              {paragraphs.map((paragraph, index) => (
-                <AppText key={index}>{paragraph}</AppText>
-              ))}
-            </View>
-          </View>
-        ))}
       </Card>
-      <TextCard title="Declaration" text={template.wording} />
-      <TextCard title="Terms and conditions" text={template.terms} />
+      {listSigningSections(document, template).map((section) => (
+        <SigningSectionCard key={section.title} {...section} />
+      ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  paragraphs: { gap: SPACING.sm },
-});

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { TextField } from '@/components/common/TextField';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
+import { PhraseField } from '@/components/pages/phrases/PhraseField';
 import { isBlank } from '@/domain/format/text';
 import { STANDARD_AFTERCARE } from '@/domain/treatments/presets';
 
@@ -18,18 +17,15 @@ export function AftercareCard(): ReactElement | null {
 
   return (
     <Card title="Aftercare">
-      {isReadOnly ? (
-        <AppText selectable>{aftercare}</AppText>
-      ) : (
-        <TextField
-          label="Aftercare"
-          isLabelHidden
-          multiline
-          placeholder="Drying, decorating and upkeep"
-          value={aftercare}
-          onChangeText={setAftercare}
-        />
-      )}
+      <PhraseField
+        label="Advice for the customer"
+        category="recommendation"
+        placeholder="Drying, decorating and upkeep"
+        minLineCount={4}
+        isReadOnly={isReadOnly}
+        value={aftercare}
+        onChangeText={setAftercare}
+      />
       {isBlank(aftercare) && (
         <Button
           isCompact

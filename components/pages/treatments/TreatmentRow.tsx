@@ -18,6 +18,7 @@ export const TreatmentRow = memo(function TreatmentRow({
 
   return (
     <ListRow
+      icon="wall"
       title={treatment.area.trim() || 'No area'}
       onPress={onEdit && (() => onEdit(treatment))}
     >

@@ -31,6 +31,13 @@ export function TreatmentSheet({ initialTreatment, onClose }: TreatmentSheetProp
     if (room) updateItem({ roomId, area: isAreaTyped ? treatment.area : room.name });
   }
 
+  /** A product that was carried over from the previous treatment belongs to that method only. */
+  function selectMethod(method: string): void {
+    const isProductCarriedOver = editor.isNew && treatment.product === initialTreatment.product;
+    const shouldClearProduct = isProductCarriedOver && method !== initialTreatment.method;
+    updateItem({ method, product: shouldClearProduct ? '' : treatment.product });
+  }
+
   return (
     <ItemSheet editor={editor} onClose={onClose}>
       <TextField
@@ -62,7 +69,7 @@ export function TreatmentSheet({ initialTreatment, onClose }: TreatmentSheetProp
         isScrollable
         options={TREATMENT_METHODS}
         value={treatment.method}
-        onChange={(method) => updateItem({ method })}
+        onChange={selectMethod}
       />
       <TextField
         label="Product"

@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { StatusChip } from '@/components/common/StatusChip';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import { SPACING } from '@/constants/theme';
+import { SPACING, type Tone } from '@/constants/theme';
 import { listKeys, listOptions } from '@/domain/primitives';
 import {
   CHECK_RESULT_LABELS,
@@ -20,6 +20,11 @@ import { ResultChip } from './ResultChip';
 
 const TITLE = 'Installation checklist';
 const CHECKS = listKeys(INSTALLATION_CHECK_LABELS);
+const CHECK_TONES: Record<CheckResult, Tone> = {
+  pass: 'success',
+  fail: 'error',
+  notApplicable: 'neutral',
+};
 
 function CheckResultRow({
   check,
@@ -47,14 +52,6 @@ export function ChecklistCard(): ReactElement | null {
   const { updateGroup } = useDocumentActions();
   const resultCount = Object.keys(checklist).length;
 
-  /** Choosing the current result again clears it. */
-  function toggleResult(check: InstallationCheck, result: CheckResult): void {
-    updateGroup('ventilation', {
-      checklist:
-        checklist[check] === result ? omit(checklist, [check]) : { ...checklist, [check]: result },
-    });
-  }
-
   if (isReadOnly && resultCount === 0) return null;
   if (isReadOnly)
     return (
@@ -75,7 +72,11 @@ export function ChecklistCard(): ReactElement | null {
           label={INSTALLATION_CHECK_LABELS[check]}
           options={listOptions(CHECK_RESULT_LABELS)}
           value={checklist[check] ?? null}
-          onChange={(result) => toggleResult(check, result)}
+          tone={checklist[check] && CHECK_TONES[checklist[check]]}
+          onChange={(result) =>
+            updateGroup('ventilation', { checklist: { ...checklist, [check]: result } })
+          }
+          onClear={() => updateGroup('ventilation', { checklist: omit(checklist, [check]) })}
         />
       ))}
     </Card>

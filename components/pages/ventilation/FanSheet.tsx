@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ChoiceChips } from '@/components/common/ChoiceChips';
+import { SelectField } from '@/components/common/SelectField';
 import { ItemSheet } from '@/components/pages/items/ItemSheet';
 import { useItemEditor } from '@/components/pages/items/useItemEditor';
 import { listOptions } from '@/domain/primitives';
@@ -26,7 +26,7 @@ export function FanSheet({ initialFan, onClose }: FanSheetProps): ReactElement {
       headerAction={result !== 'incomplete' && <ResultChip result={result} />}
       onClose={onClose}
     >
-      <ChoiceChips
+      <SelectField
         label="System"
         options={listOptions(FAN_SYSTEM_LABELS)}
         value={fan.system}

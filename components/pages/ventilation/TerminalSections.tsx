@@ -4,14 +4,12 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { showToast } from '@/components/common/showToast';
-import { TextField } from '@/components/common/TextField';
 import { useServices } from '@/components/hooks/useServices';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { useColors } from '@/components/theme/useColors';
 import { LIMITS } from '@/constants/limits';
 import { SIZES, SPACING } from '@/constants/theme';
 import { createTerminal } from '@/domain/ventilation/editFan';
-import { formatTerminalName } from '@/domain/ventilation/formatAirflow';
 import { hasTerminalList } from '@/domain/ventilation/requiredRates';
 import { getAirflowResult } from '@/domain/ventilation/results';
 import type { AirflowReading, Fan } from '@/domain/ventilation/schema';
@@ -36,13 +34,15 @@ export function TerminalSections({ fan, onChange }: TerminalSectionsProps): Reac
   }
 
   function addTerminal(): void {
-    if (terminals.length < LIMITS.terminalCount)
-      onChange([...terminals, createTerminal(createId(), terminals.at(-1)?.inputUnit)]);
-    else
+    if (terminals.length >= LIMITS.terminalCount) {
       showToast({
         message: `A unit can have up to ${LIMITS.terminalCount} terminals.`,
         tone: 'error',
       });
+      return;
+    }
+    const previous = terminals.at(-1);
+    onChange([...terminals, createTerminal(createId(), previous?.inputUnit, previous?.direction)]);
   }
 
   /** Undo can follow later edits, so it reads the fan again. */
@@ -71,35 +71,28 @@ export function TerminalSections({ fan, onChange }: TerminalSectionsProps): Reac
           style={[styles.section, isList && styles.divided, { borderColor: colors.border }]}
         >
           {isList && (
-            <View>
-              <View style={styles.heading}>
-                <AppText role="heading" variant="bodyStrong" style={styles.title}>
-                  {`Terminal ${index + 1}`}
-                </AppText>
-                <ResultChip result={getAirflowResult(terminal)} />
-                {terminals.length > 1 && (
-                  <IconButton
-                    icon="trash-can-outline"
-                    color="textSecondary"
-                    accessibilityLabel={`Remove terminal ${index + 1}`}
-                    onPress={() => removeTerminal(terminal, index)}
-                    style={styles.removeButton}
-                  />
-                )}
-              </View>
-              <TextField
-                label="Terminal name"
-                placeholder={
-                  terminal.roomKind === 'other'
-                    ? 'For example, main bedroom'
-                    : formatTerminalName(terminal)
-                }
-                value={terminal.location}
-                onChangeText={(location) => replaceTerminal({ ...terminal, location })}
-              />
+            <View style={styles.heading}>
+              <AppText role="heading" variant="bodyStrong" style={styles.title}>
+                {`Terminal ${index + 1}`}
+              </AppText>
+              <ResultChip result={getAirflowResult(terminal)} />
+              {terminals.length > 1 && (
+                <IconButton
+                  icon="trash-can-outline"
+                  color="textSecondary"
+                  accessibilityLabel={`Remove terminal ${index + 1}`}
+                  onPress={() => removeTerminal(terminal, index)}
+                  style={styles.removeButton}
+                />
+              )}
             </View>
           )}
-          <TerminalFields terminal={terminal} system={fan.system} onChange={replaceTerminal} />
+          <TerminalFields
+            hasName={isList}
+            terminal={terminal}
+            system={fan.system}
+            onChange={replaceTerminal}
+          />
         </View>
       ))}
       {isList && (
