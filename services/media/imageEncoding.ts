@@ -43,7 +43,7 @@ export async function encodeWithPreset(
     .catch((cause: unknown) => {
       throw new AppError(
         `Encoding sourceUri ${sourceUri} failed.`,
-        'The picture couldn’t be read. It may be damaged, or of a type that this device can’t open.',
+        'The picture couldn’t be read. It may be damaged or in an unsupported format.',
         { cause },
       );
     });

@@ -1,44 +1,52 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { Pill } from '@/components/common/Pill';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import { SIZES, SPACING } from '@/constants/theme';
+import { PHOTO_COLORS } from '@/constants/photoColors';
+import { SPACING } from '@/constants/theme';
 import type { Annotation } from '@/domain/photos/schema';
-import { listKeys } from '@/domain/primitives';
+import { listOptions } from '@/domain/primitives';
 import { AnnotationCanvas } from './AnnotationCanvas';
 import { PhotoViewport } from './PhotoViewport';
 
-const SHAPE_TOOLS = {
-  arrow: { label: 'Arrow', icon: 'arrow-top-right', hint: 'Tap a spot, or drag towards it.' },
-  circle: { label: 'Circle', icon: 'circle-outline', hint: 'Tap a spot, or drag across it.' },
-} as const;
+const SHAPE_OPTIONS = listOptions({ arrow: 'Arrow', circle: 'Circle' });
+
+const SHAPE_HINTS = {
+  arrow: 'Tap a spot, or drag towards it',
+  circle: 'Tap a spot, or drag across it',
+};
 
 /** Each change goes straight to the document, so annotations survive a kill. */
 export function PhotoAnnotationScreen({ photoId }: { photoId: string }): ReactElement {
   const navigation = useAppNavigation();
   const photo = useDocument(({ photos }) => photos.find(({ id }) => id === photoId));
+  const annotations = photo?.annotations ?? [];
   const { updateItem } = useDocumentActions();
   const [shape, setShape] = useState<Annotation['shape']>('arrow');
-  const [undoStack, setUndoStack] = useState<Annotation[][]>([]);
-  const annotations = photo?.annotations ?? [];
+  // Undo also steps back through the annotations of an earlier visit, newest first.
+  const [undoStack, setUndoStack] = useState(() =>
+    annotations.map((_, index) => annotations.slice(0, index)).reverse(),
+  );
 
   function changeAnnotations(nextAnnotations: Annotation[]): void {
-    if (updateItem('photos', photoId, { annotations: nextAnnotations }))
+    if (updateItem('photos', photoId, { annotations: nextAnnotations })) {
       setUndoStack([annotations, ...undoStack]);
+    }
   }
 
   function undoChange(): void {
     const [previousAnnotations, ...olderEntries] = undoStack;
-    if (updateItem('photos', photoId, { annotations: previousAnnotations }))
+    if (updateItem('photos', photoId, { annotations: previousAnnotations })) {
       setUndoStack(olderEntries);
+    }
   }
 
   return (
@@ -48,43 +56,34 @@ export function PhotoAnnotationScreen({ photoId }: { photoId: string }): ReactEl
           title="Mark photo"
           subtitle="The original stays as it is"
           onBack={navigation.goBack}
-        />
-      }
-      footer={
-        <ActionBar>
-          <View style={styles.tools}>
-            <View role="radiogroup" aria-label="Shape" style={styles.shapes}>
-              {listKeys(SHAPE_TOOLS).map((tool) => (
-                <Pill
-                  key={tool}
-                  role="radio"
-                  label={SHAPE_TOOLS[tool].label}
-                  icon={SHAPE_TOOLS[tool].icon}
-                  isSelected={tool === shape}
-                  onPress={() => setShape(tool)}
-                />
-              ))}
-            </View>
+          action={
             <IconButton
               icon="undo"
               accessibilityLabel="Undo"
               isDisabled={undoStack.length === 0}
               onPress={undoChange}
             />
-          </View>
-          <AppText variant="detail" color="textSecondary">
-            {SHAPE_TOOLS[shape].hint}
-          </AppText>
-          <View style={styles.tools}>
-            <Button
-              label="Clear"
-              accessibilityLabel="Clear marks"
-              variant="tonal"
-              isDisabled={annotations.length === 0}
-              onPress={() => changeAnnotations([])}
-            />
-            <Button label="Save" onPress={navigation.goBack} style={styles.saveButton} />
-          </View>
+          }
+        />
+      }
+      footer={
+        <ActionBar isRow>
+          <SegmentedControl
+            label="Shape"
+            isLabelHidden
+            options={SHAPE_OPTIONS}
+            value={shape}
+            onChange={setShape}
+            style={styles.shapes}
+          />
+          <Button
+            label="Clear"
+            accessibilityLabel="Clear marks"
+            variant="tonal"
+            isDisabled={annotations.length === 0}
+            onPress={() => changeAnnotations([])}
+          />
+          <Button label="Save" onPress={navigation.goBack} style={styles.saveButton} />
         </ActionBar>
       }
     >
@@ -100,18 +99,19 @@ export function PhotoAnnotationScreen({ photoId }: { photoId: string }): ReactEl
           )}
         </PhotoViewport>
       )}
+      <AppText variant="detail" align="center" style={styles.hint}>
+        {SHAPE_HINTS[shape]}
+      </AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  shapes: {
-    flexGrow: 1,
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+  hint: {
+    padding: SPACING.md,
+    color: PHOTO_COLORS.onScrim,
+    backgroundColor: PHOTO_COLORS.backdrop,
   },
+  shapes: { width: '100%' },
   saveButton: { flexGrow: 1 },
 });

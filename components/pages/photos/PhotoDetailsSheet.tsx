@@ -9,7 +9,7 @@ import { useDocumentActions } from '@/components/pages/editor/useDocumentActions
 import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import type { Photo } from '@/domain/photos/schema';
-import { formatDefectName } from './formatDefectName';
+import { formatDefectName } from './photoLabels';
 
 /** Open while mounted. Each change goes straight to the document, so closing loses nothing. */
 export function PhotoDetailsSheet({

@@ -5,7 +5,10 @@ import Svg, { Path } from 'react-native-svg';
 import { useServices } from '@/components/hooks/useServices';
 import { useColors } from '@/components/theme/useColors';
 import { buildAnnotationLayers } from '@/domain/photos/annotationGeometry';
+import { getCropAlignment } from '@/domain/photos/cropAlignment';
 import type { Photo } from '@/domain/photos/schema';
+
+const CONTENT_POSITIONS = { Min: '0%', Mid: '50%', Max: '100%' };
 
 interface PhotoImageProps {
   photo: Photo;
@@ -18,6 +21,8 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): React
   const { files } = useServices();
   const colors = useColors();
   const layers = buildAnnotationLayers(photo);
+  const xAlignment = getCropAlignment(photo.annotations, 'x');
+  const yAlignment = getCropAlignment(photo.annotations, 'y');
   const thumbnailSource = { uri: files.getUri(photo.thumbnailPath) };
 
   return (
@@ -26,6 +31,12 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): React
         source={isFullSize ? { uri: files.getUri(photo.filePath) } : thumbnailSource}
         placeholder={isFullSize ? thumbnailSource : undefined}
         placeholderContentFit="cover"
+        contentPosition={{
+          left: CONTENT_POSITIONS[xAlignment],
+          top: CONTENT_POSITIONS[yAlignment],
+        }}
+        // An image decoded at the size of its view would blur when zoomed.
+        allowDownscaling={!isFullSize}
         // The disk cache would keep a copy of a photo after its document is deleted.
         cachePolicy="memory"
         style={StyleSheet.absoluteFill}
@@ -35,7 +46,7 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): React
           width="100%"
           height="100%"
           viewBox={`0 0 ${photo.widthPx} ${photo.heightPx}`}
-          preserveAspectRatio="xMidYMid slice"
+          preserveAspectRatio={`x${xAlignment}Y${yAlignment} slice`}
           style={StyleSheet.absoluteFill}
         >
           {layers.map(({ pathData, color, strokeWidth }) => (

@@ -9,8 +9,8 @@ import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { Photo } from '@/domain/photos/schema';
-import { formatDefectName } from './formatDefectName';
 import { PhotoDetailsSheet } from './PhotoDetailsSheet';
+import { formatDefectName, formatPhotoLocation } from './photoLabels';
 
 /** The caption, room and finding beneath a photo. In a draft, pressing it edits them. */
 export function PhotoSummary({ photo }: { photo: Photo }): ReactElement {
@@ -18,13 +18,13 @@ export function PhotoSummary({ photo }: { photo: Photo }): ReactElement {
   const isReadOnly = useIsReadOnly();
   const [isEditing, setIsEditing] = useState(false);
   const caption = photo.caption.trim();
-  const linkText = useDocument(({ rooms, defects }) => {
-    const defect = defects.find(({ id }) => id === photo.defectId);
-    const names = [
-      rooms.find(({ id }) => id === photo.roomId)?.name,
-      defect && formatDefectName(defect),
-    ];
-    return joinParts(names, ' · ') || (rooms.length > 0 && !isReadOnly ? 'No room chosen' : '');
+  const linkText = useDocument((document) => {
+    const defect = document.defects.find(({ id }) => id === photo.defectId);
+    const text = joinParts(
+      [formatPhotoLocation(photo, document), defect && formatDefectName(defect)],
+      ' · ',
+    );
+    return text || (document.rooms.length > 0 && !isReadOnly ? 'No room chosen' : '');
   });
   const links = linkText !== '' && (
     <AppText variant="detail" color="textSecondary" numberOfLines={1}>

@@ -8,6 +8,7 @@ import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { Photo } from '@/domain/photos/schema';
 import { PhotoImage } from './PhotoImage';
+import { formatPhotoLocation } from './photoLabels';
 
 interface PhotoTileProps {
   photo: Photo;
@@ -21,16 +22,16 @@ export const PhotoTile = memo(function PhotoTile({
   hasDetails,
   onPress,
 }: PhotoTileProps): ReactElement {
-  const { photoNumber, isCover, roomName } = useDocument(({ photos, rooms, coverPhotoId }) => ({
-    photoNumber: photos.findIndex(({ id }) => id === photo.id) + 1,
-    isCover: coverPhotoId === photo.id,
-    roomName: rooms.find(({ id }) => id === photo.roomId)?.name,
+  const { photoNumber, isCover, location } = useDocument((document) => ({
+    photoNumber: document.photos.findIndex(({ id }) => id === photo.id) + 1,
+    isCover: document.coverPhotoId === photo.id,
+    location: formatPhotoLocation(photo, document),
   }));
   const name = `Photo ${photoNumber}`;
 
   return (
     <Touchable
-      aria-label={joinParts([name, photo.caption, roomName, isCover && 'cover'], ', ')}
+      aria-label={joinParts([name, photo.caption, location, isCover && 'cover'], ', ')}
       onPress={() => onPress(photo.id)}
     >
       <PhotoImage photo={photo} style={hasDetails ? styles.wideImage : styles.squareImage} />
@@ -50,9 +51,9 @@ export const PhotoTile = memo(function PhotoTile({
           <AppText variant="label" numberOfLines={2}>
             {photo.caption.trim() || name}
           </AppText>
-          {!!roomName && (
+          {!!location && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-              {roomName}
+              {location}
             </AppText>
           )}
         </View>

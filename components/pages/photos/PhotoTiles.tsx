@@ -21,15 +21,18 @@ interface PhotoTilesProps {
   defectId?: string | null;
 }
 
-/** Shows the photos of `defectId`, or without it those of `roomId`. A new photo gets both links. */
+/**
+ * Shows the photos of `defectId`, or without it the photos of `roomId` that belong to no finding, as
+ * the PDF groups them. A new photo gets both links.
+ */
 export function PhotoTiles({
   roomId = null,
   defectId = null,
 }: PhotoTilesProps): ReactElement | null {
   const colors = useColors();
   const photos = useDocument((document) =>
-    document.photos.filter((photo) =>
-      defectId ? photo.defectId === defectId : photo.roomId === roomId,
+    document.photos.filter(
+      (photo) => photo.defectId === defectId && (defectId !== null || photo.roomId === roomId),
     ),
   );
   const isReadOnly = useIsReadOnly();

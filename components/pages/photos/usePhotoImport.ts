@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { showToast } from '@/components/common/showToast';
 import { useServices } from '@/components/hooks/useServices';
 import { useDocument } from '@/components/pages/editor/useDocument';
@@ -44,7 +43,7 @@ export function usePhotoImport(roomId: string | null, defectId: string | null): 
     );
     if (failures.length === 0) {
       dismiss();
-      AccessibilityInfo.announceForAccessibility(`${formatCount(images.length, 'photo')} added`);
+      showToast({ message: `${formatCount(images.length, 'photo')} added`, tone: 'success' });
       return;
     }
 
