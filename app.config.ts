@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 /** The theme's light `primary` colour, which the images in assets/ are drawn on. */
 const NAVY = '#134686';
 
-// A release sets these four. docs/releasing.md describes them.
+// A release sets these four. docs/development.md describes them.
 const {
   TIDEMARK_APP_ID = 'uk.tidemark.app',
   TIDEMARK_PRODUCT_ID = 'tidemark_subscription',

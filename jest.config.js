@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpTimerCleanup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -33,7 +34,10 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    setupFilesAfterEnv: [
+      ...sharedConfig.setupFilesAfterEnv,
+      '<rootDir>/test/support/setUpNativeMocks.ts',
+    ],
   };
 }
 

@@ -6,15 +6,28 @@ import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { BrowserSignaturePad } from './BrowserSignaturePad';
 import { createBrowserDevice } from './createBrowserDevice';
 
-/** Adds the React Native functions that the app calls and react-native-web lacks. */
+/** Adds the React Native behaviour that the app relies on and react-native-web lacks. */
 function installPolyfills(): void {
   Object.assign(Appearance, { setColorScheme: noop });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: noop }) });
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // A multiline field grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content; }</style>',
+  );
+}
+
+/** A browser follows a tap with a click, which would hit the backdrop of a sheet that the tap opened. */
+function cancelClickAfterCanvasTap(event: TouchEvent): void {
+  const isOnCanvas =
+    event.target instanceof Element && event.target.closest('[data-testid="plan-canvas"]');
+  if (isOnCanvas && event.cancelable) event.preventDefault();
 }
 
 export function createBrowserHost(): DevHost {
   installPolyfills();
+  document.addEventListener('touchend', cancelClickAfterCanvasTap);
   return {
     views: {
       SignaturePad: BrowserSignaturePad,

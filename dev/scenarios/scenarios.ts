@@ -14,6 +14,7 @@ export const SCENARIOS: Scenario[] = [
 ];
 
 export function findScenario(scenarioName: string): Scenario {
+  if (scenarioName === '') throw new Error('Choose a value for the scenario parameter.');
   const scenario = SCENARIOS.find(({ name }) => name === scenarioName);
   if (!scenario) throw new Error(`No scenario has the name "${scenarioName}".`);
   return scenario;

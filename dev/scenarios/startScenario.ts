@@ -50,7 +50,9 @@ export async function startScenario(
   const device = isolateStorage(hostDevice);
   if ((await AsyncStorage.getItem(SEEDED_NAME_KEY)) !== scenario.name) {
     await deleteScenarioData(hostDevice.fileStore);
-    await scenario.seedData?.(await createServices(device), device);
+    // With a sync store, these services would keep syncing beside the app's own.
+    const seedDevice = { ...device, syncStore: null };
+    await scenario.seedData?.(await createServices(seedDevice), seedDevice);
     await AsyncStorage.setItem(SEEDED_NAME_KEY, scenario.name);
   }
   return { ...device, ...scenario.overrideAdapters?.(device) };

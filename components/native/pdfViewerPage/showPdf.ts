@@ -3,8 +3,10 @@ import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 // A page at a file URL cannot start a worker. With this import pdf.js parses on the main thread.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-/** About 200 dpi on A4, which stays sharp when the user zooms in to read. */
-const CANVAS_WIDTH_PX = 1650;
+/** Pages are drawn larger than they are shown, so that they stay sharp when the user zooms in. */
+const OVERSAMPLING_FACTOR = 2;
+/** About 200 dpi on A4. */
+const MAX_CANVAS_WIDTH_PX = 1650;
 
 /** `fetch` does not support file URLs. */
 function readFile(uri: string): Promise<ArrayBuffer> {
@@ -19,9 +21,11 @@ function readFile(uri: string): Promise<ArrayBuffer> {
 }
 
 async function drawPage(page: PDFPageProxy, element: HTMLElement): Promise<void> {
-  const viewport = page.getViewport({
-    scale: CANVAS_WIDTH_PX / page.getViewport({ scale: 1 }).width,
-  });
+  const widthPx = Math.min(
+    element.clientWidth * devicePixelRatio * OVERSAMPLING_FACTOR,
+    MAX_CANVAS_WIDTH_PX,
+  );
+  const viewport = page.getViewport({ scale: widthPx / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   canvas.width = viewport.width;
   canvas.height = viewport.height;
