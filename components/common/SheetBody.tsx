@@ -1,7 +1,7 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import {
-  Keyboard,
+  AccessibilityInfo,
   type LayoutChangeEvent,
   StyleSheet,
   TextInput,
@@ -50,14 +50,19 @@ export function SheetBody({
 
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   /** The keyboard shortens a tall sheet, which can leave the focused input outside the viewport. */
   function scrollToFocusedInput(event: LayoutChangeEvent): void {
-    if (!Keyboard.isVisible() || !contentRef.current) return;
+    if (!contentRef.current) return;
     const viewportHeight = event.nativeEvent.layout.height;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, inputHeight) => {
         scrollViewRef.current?.scrollTo({
+          animated: false,
           y: Math.max(0, top + inputHeight + SPACING.xl - viewportHeight),
         });
       },

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
-import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 
 import { ActionBar } from './ActionBar';
@@ -11,7 +10,7 @@ import { DetailScreen, type DetailScreenProps } from './DetailScreen';
 
 interface FormScreenProps extends Omit<DetailScreenProps, 'footer'> {
   hasChanges: boolean;
-  /** The screen closes once this resolves, and stays open with a retry if it rejects. */
+  /** The screen closes once this resolves, and stays open with its changes if it rejects. */
   onSave(): Promise<void>;
   secondaryAction?: Pick<ButtonProps, 'label' | 'icon' | 'onPress'> & { closesScreen?: boolean };
 }
@@ -26,10 +25,11 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const [isSaved, setIsSaved] = useState(false);
-  const submit = useAsyncAction(async (saveChanges: () => unknown) => {
+
+  async function saveAndClose(saveChanges: () => unknown): Promise<void> {
     await saveChanges();
     setIsSaved(true);
-  });
+  }
 
   // Leaving waits for this render, in which the guard below no longer blocks it.
   useEffect(() => {
@@ -49,7 +49,7 @@ export function FormScreen({
               icon={secondaryAction.icon}
               onPress={
                 secondaryAction.closesScreen
-                  ? () => submit.run(secondaryAction.onPress)
+                  ? () => saveAndClose(secondaryAction.onPress)
                   : secondaryAction.onPress
               }
               style={styles.secondaryButton}
@@ -58,7 +58,7 @@ export function FormScreen({
           <Button
             isSubmit
             label="Save"
-            onPress={() => submit.run(onSave)}
+            onPress={() => saveAndClose(onSave)}
             style={styles.saveButton}
           />
         </ActionBar>

@@ -32,6 +32,7 @@ export function DocumentList({
   return (
     <FlashList
       ref={ref}
+      aria-label="Document list"
       data={documents}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

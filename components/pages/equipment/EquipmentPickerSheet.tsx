@@ -75,7 +75,7 @@ export function EquipmentPickerSheet({
             isCompact
             icon={EQUIPMENT_ICONS[kinds[0]]}
             title={`No ${noun}s yet`}
-            message="Add it once and it’s kept in Equipment for every job."
+            message="Add it once and use it on every job."
           />
         )}
         {items.length > 0 && (

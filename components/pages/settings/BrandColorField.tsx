@@ -45,7 +45,7 @@ export function BrandColorField({ value, onChange }: BrandColorFieldProps): Reac
       </FieldFrame>
       <TextField
         label="Colour code"
-        hint="Used for the headings and rules of your PDFs."
+        hint="For the headings of your PDFs. A pale colour prints darker."
         value={value}
         onChangeText={onChange}
         error={selectedColor ? null : `Enter a colour code, such as ${BRAND_COLORS.Navy}`}

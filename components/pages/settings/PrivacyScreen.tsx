@@ -7,7 +7,7 @@ import { useServices } from '@/components/hooks/useServices';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 
 export function PrivacyScreen(): ReactElement {
-  const canSync = useServices().device.syncStore !== null;
+  const { syncStore, entitlements, systemLinks } = useServices().device;
 
   return (
     <DetailScreen title="Privacy">
@@ -27,37 +27,43 @@ export function PrivacyScreen(): ReactElement {
           />
         </RowList>
       </Card>
-      <Card title="What leaves it, and only when you ask">
+      <Card title="When data leaves this device">
         <RowList>
           <InfoRow
             icon="export-variant"
             title="PDFs"
-            text="Go to the people and apps that you choose with Email or Share."
+            text="A PDF goes only to the people and apps that you choose with Email or Share."
           />
           <InfoRow
             icon="archive-arrow-up-outline"
             title="Backups"
-            text="Are encrypted, and go where you save them. Another phone needs your recovery code to open one."
+            text="A Tidemark backup is encrypted and goes where you save it. Your phone’s own backup or transfer can also include your records."
           />
-          {canSync && (
+          {syncStore && (
             <InfoRow
               icon="cloud-outline"
               title="iCloud sync"
-              text="Is off until you turn it on. It copies your records through your own iCloud account."
+              text="Sync is off until you turn it on. It copies your records through your own iCloud account."
             />
           )}
           <InfoRow
             icon="crosshairs-gps"
             title="Your location"
-            text="Is read only when you tap Use my location. Your phone sends it to Apple or Google to look up the address."
+            text="It’s read only when you tap Use my location. Your phone sends it to Apple or Google to look up the address."
           />
           <InfoRow
             icon="credit-card-outline"
             title="Payment"
-            text="Is handled by your app store. We never see your card details."
+            text="Your app store takes the payment. We never see your card details."
           />
         </RowList>
       </Card>
+      <Button
+        variant="text"
+        icon="open-in-new"
+        label="Read the privacy policy"
+        onPress={() => systemLinks.openUrl(entitlements.storeDetails.privacyUrl)}
+      />
     </DetailScreen>
   );
 }

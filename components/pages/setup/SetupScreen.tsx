@@ -5,7 +5,6 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { useFormValues } from '@/components/common/useFormValues';
-import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
@@ -22,6 +21,7 @@ import {
   convertToCompany,
   normalizeEngineer,
 } from '@/domain/company/profileForm';
+import { TRIAL_LENGTH_DAYS } from '@/domain/subscription/subscriptionStatus';
 
 import { SetupIntro } from './SetupIntro';
 
@@ -31,18 +31,19 @@ export function SetupScreen(): ReactElement {
   const { profile } = useServices();
   const companyForm = useFormValues(BLANK_COMPANY);
   const engineerForm = useFormValues(BLANK_ENGINEER);
-  const completeSetup = useAsyncAction(() =>
-    profile.completeSetup({
+
+  function completeSetup(): Promise<void> {
+    return profile.completeSetup({
       company: convertToCompany(companyForm.values),
       engineer: normalizeEngineer(engineerForm.values),
-    }),
-  );
+    });
+  }
 
   return (
     <Screen
       footer={
         <ActionBar>
-          <Button isSubmit label="Save and start" onPress={completeSetup.run} />
+          <Button isSubmit label="Save and start" onPress={completeSetup} />
         </ActionBar>
       }
     >
@@ -67,8 +68,8 @@ export function SetupScreen(): ReactElement {
         </Card>
         <AccreditationsCard form={companyForm} />
         <AppText variant="detail" color="textSecondary" align="center">
-          Your free 14-day trial starts when you save. There’s no account, and your records stay on
-          this device.
+          Your free {TRIAL_LENGTH_DAYS}-day trial starts when you save. There’s no account, and your
+          records stay on this device.
         </AppText>
       </ScrollContent>
     </Screen>
