@@ -4,17 +4,16 @@ import {
   type FakeSyncStore,
   type SyncSnapshot,
 } from '@/dev/fakes/fakeSyncStore';
-import { seedSampleData } from '@/dev/samples/seedSampleData';
 import type { Services } from '@/services/createServices';
 import type { SyncStore } from '@/services/device/syncStore';
 import { writeSyncState } from '@/services/sync/stateRepository';
 import type { Scenario } from './scenario';
-import { seedSyncConflicts } from './syncConflictData';
+import { seedDrafts, seedSyncConflicts } from './syncSeedData';
 
 const SLOW_WRITE_DELAY_MS = 300;
 
 async function seedWithSyncEnabled(services: Services): Promise<void> {
-  await seedSampleData(services);
+  await seedDrafts(services);
   await services.settings.updateSettings({ syncEnabled: true });
   const { accountToken } = createFakeSyncStore();
   await services.database.runTransaction((transaction) =>
@@ -53,13 +52,13 @@ export const SYNC_SCENARIOS: Scenario[] = [
     'sync-off',
     'iCloud is available and sync is off.',
     createFakeSyncStore,
-    seedSampleData,
+    seedDrafts,
   ),
   defineScenario(
     'sync-unavailable',
     'The device has no iCloud, as on Android.',
     () => null,
-    seedSampleData,
+    seedDrafts,
   ),
   defineScenario('sync-on', 'Sync is on and up to date.', createFakeSyncStore),
   defineScenario('sync-slow', 'The first sync is under way.', createSlowStore),

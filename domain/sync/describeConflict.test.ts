@@ -16,11 +16,16 @@ test.each([
   ['draft', 'draft', 'Changed on two devices. Both are kept.'],
   ['issued', 'draft', 'Unissued changes are kept as DS-0002.'],
   ['issued', 'issued', 'Issued on two devices. Both are kept.'],
-])('describes a %s original with a %s copy', (originalStatus, copyStatus, expectedSummary) => {
-  const subjects = [
-    buildSubject({ status: originalStatus }),
-    buildSubject({ status: copyStatus, sequenceNumber: 2 }),
-  ];
+])(
+  'describes an original with status %s and a copy with status %s',
+  (originalStatus, copyStatus, expectedSummary) => {
+    const subjects = [
+      buildSubject({ status: originalStatus }),
+      buildSubject({ status: copyStatus, sequenceNumber: 2 }),
+    ];
 
-  expect(describeConflict({ detail: { type: 'copied' }, subjects }).summary).toBe(expectedSummary);
-});
+    expect(describeConflict({ detail: { type: 'copied' }, subjects }).summary).toBe(
+      expectedSummary,
+    );
+  },
+);

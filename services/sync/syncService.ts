@@ -16,7 +16,7 @@ import { readSyncState, writeSyncState } from './stateRepository';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { deleteAllVersions } from './versionRepository';
 
-const SYNC_DELAY_MS = 2_000;
+export const SYNC_DELAY_MS = 2_000;
 const SYNC_MAX_DELAY_MS = 15_000;
 
 export interface SyncService extends SyncScheduler {

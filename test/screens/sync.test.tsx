@@ -1,12 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { addConcurrentVersion } from '@/dev/fakes/concurrentVersion';
 import { createFakeSyncStore } from '@/dev/fakes/fakeSyncStore';
+import { SYNC_DELAY_MS } from '@/services/sync/syncService';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import { createTestDevice } from '@/test/support/createTestDevice';
 import { pressButton, selectTab } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { setAppState } from '@/test/support/systemEvents';
+
+// Lets the timer of the last save expire before Jest tears the environment down.
+afterAll(() => delay(SYNC_DELAY_MS));
 
 /** `buildOtherRecord` returns what a second device has put in the store in place of a record here. */
 function renderWithSync({

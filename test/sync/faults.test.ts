@@ -21,6 +21,9 @@ const TIMEOUT_MS = 1_800_000;
 
 useManualSyncTimer();
 
+// `deleteReleasedFiles` logs an injected fault instead of rejecting.
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
+
 /** Each one prepares the tablet for the sync that is to fail. */
 const SITUATIONS = {
   'a first sync': {
