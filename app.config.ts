@@ -4,12 +4,10 @@ import type { ExpoConfig } from 'expo/config';
 const NAVY = '#134686';
 
 // A release sets these four. docs/development.md describes them.
-const {
-  TIDEMARK_APP_ID = 'uk.tidemark.app',
-  TIDEMARK_PRODUCT_ID = 'tidemark_subscription',
-  TIDEMARK_TERMS_URL = 'https://example.com/tidemark/terms',
-  TIDEMARK_PRIVACY_URL = 'https://example.com/tidemark/privacy',
-} = process.env;
+const APP_ID = process.env.TIDEMARK_APP_ID ?? 'uk.tidemark.app';
+const PRODUCT_ID = process.env.TIDEMARK_PRODUCT_ID ?? 'tidemark_subscription';
+const TERMS_URL = process.env.TIDEMARK_TERMS_URL ?? 'https://example.com/tidemark/terms';
+const PRIVACY_URL = process.env.TIDEMARK_PRIVACY_URL ?? 'https://example.com/tidemark/privacy';
 
 const config: ExpoConfig = {
   name: 'Tidemark',
@@ -21,14 +19,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   primaryColor: NAVY,
   ios: {
-    bundleIdentifier: TIDEMARK_APP_ID,
+    bundleIdentifier: APP_ID,
     supportsTablet: true,
     // The expo-document-picker plugin turns this into the iCloud Documents entitlements.
     usesIcloudStorage: true,
     infoPlist: { CFBundleDevelopmentRegion: 'en-GB' },
   },
   android: {
-    package: TIDEMARK_APP_ID,
+    package: APP_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -72,9 +70,9 @@ const config: ExpoConfig = {
   ],
   extra: {
     subscription: {
-      productId: TIDEMARK_PRODUCT_ID,
-      termsUrl: TIDEMARK_TERMS_URL,
-      privacyUrl: TIDEMARK_PRIVACY_URL,
+      productId: PRODUCT_ID,
+      termsUrl: TERMS_URL,
+      privacyUrl: PRIVACY_URL,
     },
   },
 };

@@ -19,7 +19,7 @@ async function startDevServers(): Promise<void> {
 
   const nodeArguments = [
     '--require',
-    require.resolve('./polyfillNode20.js'),
+    require.resolve('../node/polyfillNode20.js'),
     require.resolve('expo/bin/cli'),
   ];
   const clientArguments = values['dev-client'] ? [] : ['--go'];

@@ -12,10 +12,18 @@ test.use({
   launchOptions: { executablePath: findChromium(), args: ['--allow-file-access-from-files'] },
 });
 
+/** Returns the list that receives the page's messages to the app. */
 async function openPdf(page, bytes) {
+  const messages = [];
+  await page.exposeFunction('recordMessage', (message) => messages.push(message));
+  await page.addInitScript(
+    'window.ReactNativeWebView = { postMessage: (text) => recordMessage(text) };',
+  );
+
   const pdfPath = test.info().outputPath('Damp survey DS-0001.pdf');
   await writeFile(pdfPath, bytes);
   await page.goto(`${PAGE_URL}#${encodeURIComponent(pathToFileURL(pdfPath).href)}`);
+  return messages;
 }
 
 function renderNumberedPages(browser, pageCount) {
@@ -29,11 +37,12 @@ function renderNumberedPages(browser, pageCount) {
 }
 
 test('draws a page when it scrolls into view', async ({ page, browser }) => {
-  await openPdf(page, await renderNumberedPages(browser, 20));
+  const messages = await openPdf(page, await renderNumberedPages(browser, 20));
 
   await page.getByLabel('Page 20').scrollIntoViewIfNeeded();
 
   await expect(page.getByLabel('Page 20').locator('canvas')).toHaveText('Room 20');
+  expect(messages).toEqual([]);
 });
 
 test('releases the canvas of a page that has scrolled out of view', async ({ page, browser }) => {
@@ -47,13 +56,7 @@ test('releases the canvas of a page that has scrolled out of view', async ({ pag
 });
 
 test('reports a file that is not a PDF to the app', async ({ page }) => {
-  const messages = [];
-  await page.exposeFunction('recordMessage', (message) => messages.push(message));
-  await page.addInitScript(
-    'window.ReactNativeWebView = { postMessage: (text) => recordMessage(text) };',
-  );
-
-  await openPdf(page, 'not a PDF');
+  const messages = await openPdf(page, 'not a PDF');
 
   await expect.poll(() => messages).toContain('failed');
 });

@@ -1,3 +1,5 @@
+import '@/dev/node/polyfillNode20';
+
 /** Returns the text of each page, with every run of white space as one space. */
 export async function readPdfPages(pdfBytes: Uint8Array) {
   const { getDocument, VerbosityLevel } = await import('pdfjs-dist/legacy/build/pdf.mjs');
