@@ -8,13 +8,14 @@ import type { SampleJob } from './sampleJob';
 
 /** Stores `job` as a draft of the sample company. `storePhoto` supplies each of its pictures. */
 export async function storeSampleDraft<Picture extends string>(
-  { catalog, drafts, editorSession }: Services,
+  { catalog, device, drafts, editorSession }: Services,
   job: SampleJob<Picture>,
   storePhoto: (picture: Picture) => Promise<Photo>,
 ): Promise<Document> {
+  const takenAt = device.clock.getCurrentTime().toISOString();
   const photos: Photo[] = [];
   for (const { picture, ...details } of job.photos)
-    photos.push({ ...(await storePhoto(picture)), ...details, id: picture });
+    photos.push({ ...(await storePhoto(picture)), ...details, id: picture, takenAt });
 
   const { meterId = null, instrumentId } = job.content;
   const equipment = (await catalog.listItems('equipment')).filter(
@@ -23,6 +24,7 @@ export async function storeSampleDraft<Picture extends string>(
   const readings = (job.content.readings ?? []).map((reading) => ({
     ...reading,
     equipmentId: meterId,
+    takenAt,
   }));
 
   const { id } = await drafts.createDraft(job.type);

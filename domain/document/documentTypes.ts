@@ -25,7 +25,6 @@ export type ReportSection =
   | 'rooms'
   | 'defects'
   | 'ventilation'
-  | 'airflow'
   | 'wholeDwelling'
   | 'installationChecklist'
   | 'observations'
@@ -104,7 +103,7 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
     requiresRoom: false,
     requiresCustomerSignature: false,
     reportSections: [
-      'airflow',
+      'ventilation',
       'wholeDwelling',
       'installationChecklist',
       'equipment',

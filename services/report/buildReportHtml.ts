@@ -1,15 +1,10 @@
 import { DOCUMENT_TYPES, type ReportSection } from '@/domain/document/documentTypes';
 import { formatDocumentTitle } from '@/domain/document/reference';
 import type { Branding, Document } from '@/domain/document/schema';
+import { isDefectEmpty } from '@/domain/findings/createDefect';
 import { html, trustMarkup } from './html/html';
 import type { Blocks } from './html/section';
 import { buildStylesheet } from './html/stylesheet';
-import {
-  renderAirflow,
-  renderFanTests,
-  renderInstallationChecklist,
-  renderWholeDwelling,
-} from './sections/ventilation';
 import { renderCosts } from './sections/costs';
 import { renderCover } from './sections/cover';
 import { renderDeclaration } from './sections/declaration';
@@ -30,6 +25,11 @@ import {
   renderTerms,
 } from './sections/textSections';
 import { renderTreatments } from './sections/treatments';
+import {
+  renderInstallationChecklist,
+  renderVentilation,
+  renderWholeDwelling,
+} from './sections/ventilation';
 
 const SECTION_RENDERERS: Record<ReportSection, (document: Document, branding: Branding) => Blocks> =
   {
@@ -42,8 +42,7 @@ const SECTION_RENDERERS: Record<ReportSection, (document: Document, branding: Br
     storeyPlans: renderStoreyPlans,
     rooms: renderRooms,
     defects: renderDefects,
-    ventilation: renderFanTests,
-    airflow: renderAirflow,
+    ventilation: renderVentilation,
     wholeDwelling: renderWholeDwelling,
     installationChecklist: renderInstallationChecklist,
     observations: renderObservations,
@@ -55,8 +54,15 @@ const SECTION_RENDERERS: Record<ReportSection, (document: Document, branding: Br
     terms: renderTerms,
   };
 
+/** A kill while a new defect's sheet is open leaves that defect empty. */
+function removeEmptyDefects(document: Document): Document {
+  const defects = document.defects.filter((defect) => !isDefectEmpty(defect, document.photos));
+  return { ...document, defects };
+}
+
 /** Returns a static page. Each `src` is the relative path of a stored image, for `inlineImages`. */
-export function buildReportHtml(document: Document, branding: Branding): string {
+export function buildReportHtml(source: Document, branding: Branding): string {
+  const document = removeEmptyDefects(source);
   const sections = DOCUMENT_TYPES[document.type].reportSections.map((name) =>
     SECTION_RENDERERS[name](document, branding),
   );

@@ -4,7 +4,7 @@ import { encodeWithPreset } from '@/services/media/imageEncoding';
 import type { ServiceContext } from '@/services/serviceContext';
 
 /** Android's WebView drops a page above about 14.8 MiB without reporting an error. */
-export const MAX_HTML_BYTES = 12_000_000;
+const MAX_HTML_BYTES = 12_000_000;
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 const DATA_URI_OVERHEAD_BYTES = 32;

@@ -6,6 +6,7 @@ import { inlineImages } from './inlineImages';
 import { createPrintQueue } from './printQueue';
 import type { ProgressListener } from './progress';
 import type { ReportCache } from './reportCache';
+import { stampReport, stampVoid } from './stampPdf';
 
 const PRINT_START_FRACTION = 0.4;
 const STAMP_START_FRACTION = 0.9;
@@ -26,7 +27,6 @@ export interface PdfRenderer {
   renderVoidCopy(issuedUri: string, voidedAt: string): Promise<string>;
 }
 
-// `stampPdf` is imported on first use, so that launch does not evaluate pdf-lib.
 export function createPdfRenderer(context: ServiceContext, cache: ReportCache): PdfRenderer {
   const { fileStore, printer } = context.device;
   const printHtml = createPrintQueue(printer);
@@ -56,12 +56,10 @@ export function createPdfRenderer(context: ServiceContext, cache: ReportCache): 
       await attemptAsync(() => fileStore.deleteFile(printedUri));
 
       onProgress?.({ label: 'Numbering the pages', fraction: STAMP_START_FRACTION });
-      const { stampReport } = await import('./stampPdf');
       const { bytes, pageCount } = await stampReport(printedBytes, document, branding.company.name);
       return { uri: await writePdf(bytes), pageCount, sizeBytes: bytes.length };
     },
     async renderVoidCopy(issuedUri, voidedAt) {
-      const { stampVoid } = await import('./stampPdf');
       return writePdf(await stampVoid(await fileStore.readBytes(issuedUri), voidedAt));
     },
   };

@@ -32,7 +32,7 @@ export const LARGEST_SURVEY: SurveyParameters = {
   costLineCount: 60,
 };
 
-export const UNBROKEN_WORD = 'Unbroken'.repeat(25);
+const UNBROKEN_WORD = 'Unbroken'.repeat(25);
 
 const ROOM_NAMES = ['Lounge', 'Dining room', 'Kitchen', 'Office', 'Store', 'Bedroom', 'Bathroom'];
 const LOCATION_NAMES = ['Front wall', 'Chimney breast', 'Rear wall', 'Party wall', 'Window reveal'];

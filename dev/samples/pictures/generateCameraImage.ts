@@ -4,7 +4,7 @@ import { createRandom } from '../createRandom';
 import images from './images.json';
 
 /** Sensor noise of this amplitude gives a file of 400 to 600 KB, as a phone's photo of a room is. */
-const NOISE_AMPLITUDE = 15;
+const NOISE_AMPLITUDE = 22;
 const JPEG_QUALITY = 80;
 
 /** Returns a 2000 px JPEG, portrait for every third `seed`. Each `seed` gives a distinct image. Node only. */

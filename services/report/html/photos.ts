@@ -50,7 +50,7 @@ export function renderPhotoRow(
   </div>`;
 }
 
-export function groupPhotosIntoRows(photos: Photo[]): Photo[][] {
+function groupPhotosIntoRows(photos: Photo[]): Photo[][] {
   const rows: Photo[][] = [];
   for (const photo of photos) {
     const lastRow = rows[rows.length - 1];

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, without } from 'es-toolkit';
 import { formatDecimal } from '@/domain/format/numbers';
 import { joinParts } from '@/domain/format/text';
 import { AIRFLOW_DECIMAL_PLACES, convertFromLps } from '@/domain/ventilation/airflowUnits';
@@ -38,9 +38,10 @@ function formatMakeAndModel({ make, model }: Fan): string {
   return joinParts([make, model], ' ');
 }
 
-/** Returns the kind of room that set the required rate, unless `name` already says it. */
-function describeRoomKind({ roomKind }: AirflowReading, name: string): string | false {
-  return roomKind !== 'other' && ROOM_KIND_LABELS[roomKind] !== name && ROOM_KIND_LABELS[roomKind];
+/** Returns the terminal's location and kind of room, other than what `name` already says. */
+function describeTerminal({ location, roomKind }: AirflowReading, name: string): string {
+  const parts = [location.trim(), roomKind !== 'other' && ROOM_KIND_LABELS[roomKind]];
+  return joinParts(without(parts, name), ' · ');
 }
 
 /** Returns the rate as it was typed, when that was not in l/s. */
@@ -89,7 +90,7 @@ function renderSingleRoomFans(fans: Fan[], isContinuous: boolean): Blocks {
       title: 'Location',
       weight: 20,
       renderCell: ({ fan }) => formatFanName(fan),
-      getDetail: ({ fan, reading }) => describeRoomKind(reading, formatFanName(fan)),
+      getDetail: ({ fan, reading }) => describeTerminal(reading, formatFanName(fan)),
     },
     {
       title: isContinuous ? 'Continuous fan' : 'Intermittent fan',
@@ -107,7 +108,7 @@ function renderMultiRoomFan(fan: Fan): Blocks {
       title: 'Terminal',
       weight: 26,
       renderCell: ({ reading }) => formatTerminalName(reading),
-      getDetail: ({ reading }) => describeRoomKind(reading, formatTerminalName(reading)),
+      getDetail: ({ reading }) => describeTerminal(reading, formatTerminalName(reading)),
     },
     {
       title: 'Direction',

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
 import { formatStorey } from '@/domain/format/storey';
 import { drawStorey } from '@/domain/plan/drawing/drawStorey';
@@ -9,14 +8,14 @@ import { renderSection, type Blocks } from '../html/section';
 
 const WIDTH_PX = 660;
 // The plan's height limit grows with its rooms, each of which needs space for a label.
-const HEIGHT_PER_ROOM_PX = 60;
-const MIN_HEIGHT_PX = 290;
+const BASE_HEIGHT_PX = 150;
+const HEIGHT_PER_ROOM_PX = 45;
 const MAX_HEIGHT_PX = 420;
 
 export function renderStoreyPlans(document: Document): Blocks {
   return listPlannedStoreys(document.rooms).map((storey) => {
     const roomCount = document.rooms.filter((room) => room.storey === storey).length;
-    const height = clamp(roomCount * HEIGHT_PER_ROOM_PX, MIN_HEIGHT_PX, MAX_HEIGHT_PX);
+    const height = Math.min(BASE_HEIGHT_PX + roomCount * HEIGHT_PER_ROOM_PX, MAX_HEIGHT_PX);
     const svg = trustMarkup(renderSvg(drawStorey(document, storey, { width: WIDTH_PX, height })));
     return renderSection(`${formatStorey(storey)} plan`, [html`<div class="figure">${svg}</div>`]);
   });

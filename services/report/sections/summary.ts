@@ -8,8 +8,12 @@ import { groupDefectsBySeverity } from '@/domain/findings/severity';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { formatPence } from '@/domain/format/numbers';
 import { formatCount } from '@/domain/format/text';
+import { formatFanName } from '@/domain/ventilation/formatAirflow';
+import { summarizeFanResults } from '@/domain/ventilation/overallResult';
+import { getFanResult } from '@/domain/ventilation/results';
 import { html, type Html } from '../html/html';
 import { keepTogether, renderSection, type Blocks } from '../html/section';
+import { renderAirflowChip } from '../html/status';
 import { renderTable } from '../html/table';
 import { isShortText, renderText } from '../html/text';
 import { listNumberedDefects, renderSeverityChip } from './defects';
@@ -61,6 +65,15 @@ function renderDefectTable(document: Document): Html[] {
   ]);
 }
 
+function renderFanResult({ fans }: Document): Html | null {
+  if (fans.length === 0) return null;
+  const { result, summary } = summarizeFanResults(fans);
+  const names = fans.filter((fan) => getFanResult(fan) === result).map(formatFanName);
+  return html`<p>
+    <strong>Fan tests:</strong> ${names.join(', ')} ${renderAirflowChip(result)} ${summary}
+  </p>`;
+}
+
 export function renderSummary(document: Document): Blocks {
   const { dampTypes, findings } = document;
   const tiles = [...renderSeverityTiles(document), ...renderCostTile(document)];
@@ -75,5 +88,6 @@ export function renderSummary(document: Document): Blocks {
       </p>`,
     // Long text would push the table off the first page.
     isShortText(findings, 0.5) ? [text, table] : [table, text],
+    renderFanResult(document),
   ]);
 }

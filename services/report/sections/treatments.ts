@@ -1,6 +1,7 @@
-import type { Document } from '@/domain/document/schema';
+import type { Document, Room } from '@/domain/document/schema';
 import { DAMP_TYPE_LABELS } from '@/domain/findings/schema';
 import { formatDecimal } from '@/domain/format/numbers';
+import type { Treatment } from '@/domain/treatments/schema';
 import { html } from '../html/html';
 import { renderSection, type Blocks } from '../html/section';
 import { renderTable } from '../html/table';
@@ -10,7 +11,13 @@ function formatMetres(lengthM: number | null): string {
   return lengthM === null ? '' : `${formatDecimal(lengthM, 2)} m`;
 }
 
-export function renderTreatments({ dampTypes, findings, treatments }: Document): Blocks {
+/** Returns the name of the treatment's room, unless its area already includes it. */
+function describeRoom({ roomId, area }: Treatment, rooms: Room[]): string {
+  const roomName = rooms.find(({ id }) => id === roomId)?.name ?? '';
+  return area.toLowerCase().includes(roomName.toLowerCase()) ? '' : roomName;
+}
+
+export function renderTreatments({ dampTypes, findings, rooms, treatments }: Document): Blocks {
   return renderSection('Work carried out', [
     dampTypes.length > 0 &&
       html`<p>
@@ -19,7 +26,12 @@ export function renderTreatments({ dampTypes, findings, treatments }: Document):
       </p>`,
     renderText(findings),
     renderTable(treatments, [
-      { title: 'Area', weight: 25, renderCell: ({ area }) => area },
+      {
+        title: 'Area',
+        weight: 25,
+        renderCell: ({ area }) => area,
+        getDetail: (treatment) => describeRoom(treatment, rooms),
+      },
       { title: 'Treatment', weight: 28, renderCell: ({ method }) => method },
       { title: 'Product', weight: 22, renderCell: ({ product }) => product },
       {

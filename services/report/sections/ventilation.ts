@@ -3,7 +3,6 @@ import { formatDecimal } from '@/domain/format/numbers';
 import { formatCount, isBlank, joinParts } from '@/domain/format/text';
 import { listKeys } from '@/domain/primitives';
 import { formatMeasuredRate, formatRequiredRate } from '@/domain/ventilation/formatAirflow';
-import { summarizeFanResults } from '@/domain/ventilation/overallResult';
 import { getAirflowResult, RESULT_TONES } from '@/domain/ventilation/results';
 import {
   AIRFLOW_DIRECTION_LABELS,
@@ -15,7 +14,6 @@ import { listWholeDwellingTests } from '@/domain/ventilation/wholeDwelling';
 import { renderSection, type Blocks } from '../html/section';
 import { renderAirflowChip, renderChecklist, renderChip } from '../html/status';
 import { renderTable } from '../html/table';
-import { renderText } from '../html/text';
 import { renderFanTables } from './fanTables';
 
 function describeStandard({ standard }: Ventilation): string {
@@ -33,15 +31,10 @@ function describeDwelling({ bedroomCount, floorAreaM2 }: Ventilation): string {
   );
 }
 
-export function renderAirflow({ fans, ventilation }: Document): Blocks {
-  return renderSection('Airflow', renderFanTables(fans), describeStandard(ventilation));
-}
-
-export function renderFanTests({ fans, ventilation }: Document): Blocks {
-  if (fans.length === 0) return [];
+export function renderVentilation({ type, fans, ventilation }: Document): Blocks {
   return renderSection(
-    'Fan tests',
-    [renderFanTables(fans), renderText(summarizeFanResults(fans).summary)],
+    type === 'ventCert' ? 'Airflow' : 'Fan tests',
+    renderFanTables(fans),
     describeStandard(ventilation),
   );
 }
