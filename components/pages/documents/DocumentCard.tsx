@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
+import { preventLineBreaks } from '@/components/common/preventLineBreaks';
 import { StatusChip } from '@/components/common/StatusChip';
 import { Touchable } from '@/components/common/Touchable';
 import { SPACING } from '@/constants/theme';
@@ -32,7 +33,7 @@ export const DocumentCard = memo(function DocumentCard({
   const { type, status, isSuperseded, hasDuplicateReference } = document;
   const street = joinParts([document.propertyLine1, document.propertyLine2], ', ');
   const details = joinParts(
-    [document.customerName, joinParts([document.town, document.postcode], ' ')],
+    [document.customerName, joinParts([document.town, preventLineBreaks(document.postcode)], ' ')],
     ' · ',
   );
 
@@ -62,8 +63,8 @@ export const DocumentCard = memo(function DocumentCard({
               {details}
             </AppText>
           )}
-          <View style={styles.line}>
-            <AppText variant="caption" color="textSecondary" style={styles.lineText}>
+          <View style={styles.captions}>
+            <AppText variant="caption" color="textSecondary">
               {DOCUMENT_TYPES[type].label} · {document.reference}
             </AppText>
             <AppText variant="caption" color="textSecondary">
@@ -89,5 +90,11 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   lineText: { flex: 1 },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   flags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
 });

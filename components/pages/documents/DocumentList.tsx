@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_INSET } from '@/components/common/FloatingButton';
-import { useServices } from '@/components/hooks/useServices';
+import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { SPACING } from '@/constants/theme';
 import { formatRelativeDate } from '@/domain/format/dates';
@@ -27,7 +27,7 @@ export function DocumentList({
   onEndReached,
   ...cardHandlers
 }: DocumentListProps): ReactElement {
-  const currentTime = useServices().device.clock.getCurrentTime();
+  const currentTime = useCurrentTime();
 
   return (
     <FlashList

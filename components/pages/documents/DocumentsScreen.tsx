@@ -5,7 +5,7 @@ import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react
 import { Keyboard } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { FloatingButton } from '@/components/common/FloatingButton';
+import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/common/FloatingButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import type { LabelledAction } from '@/components/common/types';
 import { Header } from '@/components/layout/Header';
@@ -37,6 +37,7 @@ export function DocumentsScreen(): ReactElement {
   const documents = useMemo(() => query.data?.pages.flat(), [query.data]);
   const isFiltered = !isEqual(filter, EMPTY_FILTER);
   const isArchiveEmpty = !isFiltered && query.currentData?.pages[0].length === 0;
+  const isSearchable = documents !== undefined && !isArchiveEmpty;
 
   const newAction: LabelledAction = {
     label: 'New',
@@ -86,7 +87,7 @@ export function DocumentsScreen(): ReactElement {
 
   return (
     <Screen hasTabBar header={<Header title="Documents" />}>
-      {documents && !isArchiveEmpty && <DocumentFilters filter={filter} onChange={changeFilter} />}
+      {isSearchable && <DocumentFilters filter={filter} onChange={changeFilter} />}
       {documents?.length && !query.error ? (
         <DocumentList
           ref={listRef}
@@ -97,9 +98,11 @@ export function DocumentsScreen(): ReactElement {
           onOpenMenu={setMenuDocument}
         />
       ) : (
-        <ScrollContent>{renderPlaceholder()}</ScrollContent>
+        <ScrollContent contentStyle={isSearchable && { paddingBottom: FLOATING_BUTTON_INSET }}>
+          {renderPlaceholder()}
+        </ScrollContent>
       )}
-      {documents && !isArchiveEmpty && <FloatingButton {...newAction} />}
+      {isSearchable && <FloatingButton {...newAction} />}
       <NewDocumentSheet
         isOpen={isNewSheetOpen}
         onClose={() => setIsNewSheetOpen(false)}

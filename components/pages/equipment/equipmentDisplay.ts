@@ -1,6 +1,7 @@
 import { sortBy, upperFirst } from 'es-toolkit';
 
 import type { IconName } from '@/components/common/Icon';
+import { preventLineBreaks } from '@/components/common/preventLineBreaks';
 import { needsCalibration } from '@/domain/equipment/equipmentForm';
 import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';
 import type { Equipment, EquipmentKind } from '@/domain/equipment/schema';
@@ -17,7 +18,7 @@ export const EQUIPMENT_ICONS: Record<EquipmentKind, IconName> = {
 /** Returns, for example, "Serial 40417 · calibrated 3 Jun 2026". */
 export function describeEquipment({ kind, serial, calibrationDate }: Equipment): string {
   const calibration = calibrationDate
-    ? `calibrated ${formatShortDate(calibrationDate)}`
+    ? `calibrated ${preventLineBreaks(formatShortDate(calibrationDate))}`
     : 'no calibration date';
   return upperFirst(
     joinParts([serial && `Serial ${serial}`, needsCalibration(kind) && calibration], ' · '),

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';
 import { RowList } from '@/components/common/RowList';
