@@ -12,7 +12,7 @@ function listSections(content, template = { wording: '', terms: '' }) {
 
 test('lists only the wording and terms of an empty document', () => {
   expect(listSections({}, { wording: 'I inspected it.', terms: 'Pay in 14 days.' })).toEqual([
-    { title: 'Declaration', entries: [{ text: 'I inspected it.' }] },
+    { title: 'Engineer’s declaration', entries: [{ text: 'I inspected it.' }] },
     { title: 'Terms and conditions', entries: [{ text: 'Pay in 14 days.' }] },
   ]);
 });

@@ -83,7 +83,7 @@ export function listSigningSections(document: Document, template: TemplateText):
     { title: 'Fans', entries: listFanEntries(document) },
     { title: 'Recommendations', entries: [{ text: document.recommendations }] },
     { title: 'Estimated costs', entries: listCostEntries(document) },
-    { title: 'Declaration', entries: [{ text: template.wording }] },
+    { title: 'Engineer’s declaration', entries: [{ text: template.wording }] },
     { title: 'Terms and conditions', entries: [{ text: template.terms }] },
   ].filter(hasContent);
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildAirflowReading, buildFan } from '@/test/builders/documentBuilders';
 import { convertToLps } from './airflowUnits';
 import { formatFanName, formatMeasuredRate, formatRequiredRate } from './formatAirflow';
@@ -43,8 +43,6 @@ test('names a fan with no location after its room', () => {
   expect(formatFanName(buildFan({ location: ' ', airflowReadings }))).toBe('Kitchen');
 });
 
-test('names a central unit with no location after its system', () => {
-  expect(formatFanName(buildFan({ location: '', system: 'heatRecovery' }))).toBe(
-    'Heat recovery (MVHR)',
-  );
+test('does not name a central unit after its first terminal', () => {
+  expect(formatFanName(buildFan({ location: '', system: 'heatRecovery' }))).toBe('Central unit');
 });

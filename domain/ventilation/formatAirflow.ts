@@ -2,8 +2,8 @@ import { formatDecimal } from '@/domain/format/numbers';
 import { isBlank } from '@/domain/format/text';
 import { AIRFLOW_DECIMAL_PLACES } from './airflowUnits';
 import { hasTerminalList } from './requiredRates';
-import { getAirflowResult, type AirflowTest } from './results';
-import { FAN_SYSTEM_LABELS, ROOM_KIND_LABELS, type AirflowReading, type Fan } from './schema';
+import { getAirflowResult } from './results';
+import { ROOM_KIND_LABELS, type AirflowReading, type Fan } from './schema';
 
 /** Five places resolve the one litre per hour in which rates are compared. */
 const MAX_DECIMAL_PLACES = 5;
@@ -44,12 +44,10 @@ export function formatTerminalName({
   return location.trim() || ROOM_KIND_LABELS[roomKind === 'kitchenWithHood' ? 'kitchen' : roomKind];
 }
 
-/** Returns the typed location of `fan`, or else the room that it serves or its kind of system. */
+/** Returns the typed location of `fan`, or else the one room that it serves. */
 export function formatFanName(fan: Fan): string {
   if (!isBlank(fan.location)) return fan.location.trim();
-  return hasTerminalList(fan)
-    ? FAN_SYSTEM_LABELS[fan.system]
-    : formatTerminalName(fan.airflowReadings[0]);
+  return hasTerminalList(fan) ? 'Central unit' : formatTerminalName(fan.airflowReadings[0]);
 }
 
 /** Returns the hint of a required-rate field: where its value came from, or the preset that it replaces. */

@@ -63,6 +63,13 @@ test('does not add supply and extract together', () => {
   expect(judgeFans([buildFan({ system: 'heatRecovery', airflowReadings })]).result).toBe('fail');
 });
 
+test('is incomplete while a heat recovery unit has no supply terminal', () => {
+  expect(judgeFans([{ ...buildContinuousFan(30), system: 'heatRecovery' }])).toEqual({
+    result: 'incomplete',
+    summary: 'Background supply rates are missing.',
+  });
+});
+
 test('leaves an intermittent fan out of the background total', () => {
   const intermittentFan = { ...buildContinuousFan(10), system: 'intermittent' };
 

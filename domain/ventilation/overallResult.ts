@@ -35,10 +35,16 @@ export function summarizeFanResults(fans: Fan[]): ResultSummary {
 function summarizeWholeDwelling(tests: WholeDwellingTest[]): ResultSummary[] {
   if (tests.length === 0) return [];
   const result = combineResults(tests.map(getAirflowResult));
+  const unmeasuredDirections = tests
+    .filter(({ measuredLps }) => measuredLps === null)
+    .map(({ direction }) => direction);
   const summaries: Record<AirflowResult, string> = {
     pass: 'The background rates meet the whole-dwelling rate.',
     fail: 'The background rates add up to less than the whole-dwelling rate.',
-    incomplete: 'The whole-dwelling rate has not been checked.',
+    incomplete:
+      unmeasuredDirections.length > 0
+        ? `Background ${unmeasuredDirections.join(' and ')} rates are missing.`
+        : 'The whole-dwelling rate has not been set.',
   };
   return [{ result, summary: summaries[result] }];
 }

@@ -9,14 +9,14 @@ import {
   type Ventilation,
 } from './schema';
 
-/** `measuredLps` is the sum of the background rates, or null while one of them is blank. */
+/** `measuredLps` is the sum of the background rates, or null while one of them is missing. */
 export interface WholeDwellingTest extends AirflowTest {
   direction: AirflowDirection;
 }
 
 /**
- * Returns one test for each direction that has a continuous terminal. Supply and extract are the
- * same air, so each total must reach the rate and the two are never added together.
+ * Returns one test for each direction that has a continuous terminal, and both for heat recovery.
+ * Supply and extract are the same air, so each total must reach the rate and they are never added.
  */
 export function listWholeDwellingTests({
   fans,
@@ -25,6 +25,7 @@ export function listWholeDwellingTests({
   fans: Fan[];
   ventilation: Pick<Ventilation, 'wholeDwellingRateLps'>;
 }): WholeDwellingTest[] {
+  const hasHeatRecovery = fans.some(({ system }) => system === 'heatRecovery');
   const readings = fans
     .filter(({ system }) => isContinuousSystem(system))
     .flatMap(({ airflowReadings }) => airflowReadings);
@@ -33,10 +34,11 @@ export function listWholeDwellingTests({
     const ratesLps = readings
       .filter((reading) => reading.direction === direction)
       .map(({ backgroundLps }) => backgroundLps);
-    if (ratesLps.length === 0) return [];
+    if (ratesLps.length === 0 && !hasHeatRecovery) return [];
+    const isMeasured = ratesLps.length > 0 && ratesLps.every((rateLps) => rateLps !== null);
     return {
       direction,
-      measuredLps: ratesLps.every((rateLps) => rateLps !== null) ? sum(ratesLps) : null,
+      measuredLps: isMeasured ? sum(ratesLps) : null,
       requiredLps: ventilation.wholeDwellingRateLps,
     };
   });

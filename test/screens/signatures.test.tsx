@@ -78,7 +78,7 @@ describe('the customer', () => {
     await pressButton('Ask customer to sign');
 
     expect(await screen.findByText('£120.00')).toBeOnTheScreen();
-    expect(screen.getByText('Declaration')).toBeOnTheScreen();
+    expect(screen.getByText('Engineer’s declaration')).toBeOnTheScreen();
     expect(screen.getByText('Terms and conditions')).toBeOnTheScreen();
     expect(screen.queryAllByRole('tab')).toEqual([]);
   });

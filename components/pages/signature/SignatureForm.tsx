@@ -42,7 +42,7 @@ export function SignatureForm({ role, engineer, template }: SignatureFormProps):
   return (
     <SignaturePadScreen
       title={`${SIGNATURE_ROLE_LABELS[role]} signature`}
-      caption={isCustomer ? 'Read the details and terms, then sign here' : 'Sign here'}
+      caption={isCustomer ? 'Scroll to read the terms, then sign here' : 'Sign here'}
       hasTypedText={signerName !== defaultName}
       onAccept={signDocument}
       confirmation={isCustomer ? <SignedConfirmation engineerName={engineer.name} /> : undefined}

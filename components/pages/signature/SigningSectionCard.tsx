@@ -31,5 +31,5 @@ export function SigningSectionCard({ title, entries }: SigningSection): ReactEle
 const styles = StyleSheet.create({
   entry: { paddingVertical: SPACING.md },
   headingRow: { flexDirection: 'row', gap: SPACING.md },
-  heading: { flex: 1 },
+  heading: { flex: 1, minWidth: 0 },
 });

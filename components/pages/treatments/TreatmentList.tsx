@@ -12,7 +12,7 @@ import { useServices } from '@/components/hooks/useServices';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { formatLength } from '@/domain/plan/labels';
 import { createTreatment } from '@/domain/treatments/createTreatment';
-import { listUntreatedDampWalls, type DampWall } from '@/domain/treatments/dampWalls';
+import { listUntreatedAreas, type DampArea } from '@/domain/treatments/dampAreas';
 import type { Treatment } from '@/domain/treatments/schema';
 import { TreatmentRow } from './TreatmentRow';
 import { TreatmentSheet } from './TreatmentSheet';
@@ -23,10 +23,12 @@ export function TreatmentList(): ReactElement {
   const { rooms, treatments } = useDocument((document) => pick(document, ['rooms', 'treatments']));
   const isReadOnly = useIsReadOnly();
   const [editedTreatment, setEditedTreatment] = useState<Treatment | null>(null);
-  const offeredWalls = isReadOnly ? [] : listUntreatedDampWalls(rooms, treatments);
+  const offeredAreas = isReadOnly
+    ? []
+    : rooms.flatMap((room) => listUntreatedAreas(room, treatments));
 
-  function addTreatment(wall?: DampWall): void {
-    setEditedTreatment({ ...createTreatment(createId(), treatments.at(-1)), ...wall });
+  function addTreatment(dampArea?: DampArea): void {
+    setEditedTreatment({ ...createTreatment(createId(), treatments.at(-1)), ...dampArea });
   }
 
   const addAction: LabelledAction = {
@@ -42,7 +44,7 @@ export function TreatmentList(): ReactElement {
         isCompact
         icon="wall"
         title="No treatments yet"
-        message="List each area, with what was done there."
+        message="Record what was done in each area."
         action={addAction}
       />
     );
@@ -68,19 +70,19 @@ export function TreatmentList(): ReactElement {
           </>
         )}
       </Card>
-      {offeredWalls.length > 0 && (
+      {offeredAreas.length > 0 && (
         <Card title="Damp runs on the plan" subtitle="Tap one that you treated.">
           <RowList>
-            {offeredWalls.map((wall) => (
+            {offeredAreas.map((dampArea) => (
               <ListRow
-                key={`${wall.roomId} ${wall.area}`}
+                key={`${dampArea.roomId} ${dampArea.area}`}
                 icon="water-outline"
                 iconTone="error"
-                title={wall.area}
-                subtitle={formatLength(wall.lengthM)}
+                title={dampArea.area}
+                subtitle={formatLength(dampArea.lengthM)}
                 trailing={<Icon name="plus" color="accent" />}
                 hasChevron={false}
-                onPress={() => addTreatment(wall)}
+                onPress={() => addTreatment(dampArea)}
               />
             ))}
           </RowList>

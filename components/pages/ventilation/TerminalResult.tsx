@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginBottom: SPACING.xs,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

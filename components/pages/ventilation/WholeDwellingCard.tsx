@@ -75,7 +75,7 @@ export function WholeDwellingCard(): ReactElement | null {
   return (
     <Card
       title="Whole dwelling"
-      subtitle="Background rates, added up"
+      subtitle="Background rates"
       action={<ResultChip result={combineResults(tests.map(getAirflowResult))} />}
     >
       {tests.map((test) => (

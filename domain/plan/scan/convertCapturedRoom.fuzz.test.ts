@@ -1,5 +1,5 @@
 import { attempt, sortBy } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ZodError } from 'zod';
 import { getWallLength } from '@/domain/plan/measurements';
 import { planSchema } from '@/domain/plan/schema';
