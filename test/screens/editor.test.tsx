@@ -107,3 +107,14 @@ test('returns to an empty Home after deleting the only document', async () => {
 
   expect(await screen.findByText('No documents yet')).toBeOnTheScreen();
 });
+
+test('returns to an invalid field on another tab instead of issuing', async () => {
+  await renderDraft(ISSUABLE_CONTENT);
+  await typeText('Email', 'j.example.com');
+  await selectTab('Signatures');
+
+  await pressButton('Issue');
+
+  await waitFor(() => expect(screen.getByRole('tab', { name: 'Property' })).toBeSelected());
+  expect(screen.queryByText('Issue DS-0001?')).toBeNull();
+});

@@ -1,24 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { useValidateForm } from '@/components/common/Form';
 import { showToast } from '@/components/common/showToast';
 import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { listMissingRequirements } from '@/domain/document/issueRequirements';
 import { IssueSheet } from './IssueSheet';
 import { useDocument } from './useDocument';
+import { useDocumentActions } from './useDocumentActions';
 import { useOpenNewDraft } from './useOpenNewDraft';
 
 export function EditorActionBar(): ReactElement {
   const navigation = useAppNavigation();
   const { drafts, editorSession } = useServices();
   const { id, status } = useDocument(({ id, status }) => ({ id, status }));
+  const { getDocument } = useDocumentActions();
+  const validateForm = useValidateForm();
   const revision = useOpenNewDraft(drafts.reviseDocument);
   const [isIssueSheetOpen, setIsIssueSheetOpen] = useState(false);
 
   async function saveDraft(): Promise<void> {
     await editorSession.saveOpenDocument();
     showToast({ message: 'Draft saved', tone: 'success' });
+  }
+
+  /** A field with invalid text is stored as blank, so it must be corrected before it is printed. */
+  function openIssueSheet(): void {
+    const hasMissingRequirements = listMissingRequirements(getDocument()).length > 0;
+    if (hasMissingRequirements || validateForm()) setIsIssueSheetOpen(true);
   }
 
   function openPreview(): void {
@@ -37,11 +48,7 @@ export function EditorActionBar(): ReactElement {
             onPress={openPreview}
             style={styles.wideButton}
           />
-          <Button
-            label="Issue"
-            onPress={() => setIsIssueSheetOpen(true)}
-            style={styles.mainButton}
-          />
+          <Button label="Issue" onPress={openIssueSheet} style={styles.mainButton} />
         </>
       ) : (
         <>

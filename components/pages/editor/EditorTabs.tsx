@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/material-top-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { RevealFieldsContext } from '@/components/common/Form';
 import { PillTabBar } from '@/components/layout/PillTabBar';
 import type { EditorTabParams } from '@/components/navigation/routeParams';
 import { CostsTab } from '@/components/pages/costs/CostsTab';
@@ -46,6 +47,11 @@ export function EditorTabs(): ReactElement {
       backBehavior="none"
       initialLayout={{ width }}
       screenOptions={{ lazy: true }}
+      screenLayout={({ navigation, route, children }) => (
+        <RevealFieldsContext value={() => navigation.jumpTo(route.name)}>
+          {children}
+        </RevealFieldsContext>
+      )}
       tabBar={(props) => <EditorTabBar {...props} />}
     >
       {tabs.map((tab) => (
