@@ -8,7 +8,7 @@ import type { Services } from '@/services/createServices';
 import type { SyncStore } from '@/services/device/syncStore';
 import { writeSyncState } from '@/services/sync/stateRepository';
 import type { Scenario } from './scenario';
-import { seedDrafts, seedSyncConflicts } from './syncSeedData';
+import { addIncompleteDocument, seedDrafts, seedSyncConflicts } from './syncSeedData';
 
 const SLOW_WRITE_DELAY_MS = 300;
 
@@ -31,6 +31,12 @@ function createSlowStore(): SyncStore {
     ...store,
     writeText: (path, text) => delay(SLOW_WRITE_DELAY_MS).then(() => store.writeText(path, text)),
   };
+}
+
+function createIncompleteStore(): SyncStore {
+  const store = createFakeSyncStore();
+  addIncompleteDocument(store);
+  return store;
 }
 
 function defineScenario(
@@ -76,6 +82,11 @@ export const SYNC_SCENARIOS: Scenario[] = [
       { getTransferOutcome: ({ type }) => (type === 'download' ? 'delayed' : 'delivered') },
       { 'record.v1.document.sample.sample.json': '{}' },
     ),
+  ),
+  defineScenario(
+    'sync-incomplete',
+    'Another device was lost before it uploaded a photo.',
+    createIncompleteStore,
   ),
   defineScenario('sync-unreachable', 'iCloud cannot be reached.', () =>
     createStore({ fault: 'unreachable' }),

@@ -8,16 +8,22 @@ import {
 } from '@/dev/samples/jobs/conditionReports';
 import { TERRACE_SURVEY } from '@/dev/samples/jobs/terraceSurvey';
 import { HEAT_RECOVERY_CERTIFICATE } from '@/dev/samples/jobs/ventilationCertificates';
+import { buildFakePhoto } from '@/dev/fakes/fakePhoto';
 import { storePicture } from '@/dev/samples/sampleImages';
 import type { SampleJob } from '@/dev/samples/sampleJob';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
+import { createDraft } from '@/domain/document/createDraft';
 import type { Document } from '@/domain/document/schema';
 import type { StoredRecord } from '@/domain/records/schema';
 import { createServices, type Services } from '@/services/createServices';
 
 function storeDraft(services: Services, job: SampleJob): Promise<Document> {
-  const jobWithoutPhotos = { ...job, photos: [], content: { ...job.content, coverPhotoId: null } };
+  const jobWithoutPhotos: SampleJob = {
+    ...job,
+    photos: [],
+    content: { ...job.content, coverPhotoId: null },
+  };
   return storeSampleDraft(services, jobWithoutPhotos, (name) => storePicture(services, name));
 }
 
@@ -110,4 +116,19 @@ export async function seedSyncConflicts(seedServices: Services): Promise<void> {
   await sync.requestSync();
   // This service shares the app's database connection, so its timer must never start another run.
   void sync.runWithSyncSuspended(createPendingPromise);
+}
+
+/** Puts a survey in `store` without the files of its photo. */
+export function addIncompleteDocument(store: FakeSyncStore): void {
+  const id = 'lost-phone-survey';
+  const draft = createDraft({
+    id,
+    saveToken: id,
+    type: 'dampSurvey',
+    sequenceNumber: 10_001,
+    vatRatePercent: 20,
+    currentTime: new Date(),
+  });
+  const value = { ...draft, propertyLine1: '9 Sample Close', photos: [buildFakePhoto(id)] };
+  addConcurrentVersion(store, { kind: 'document', value });
 }

@@ -10,6 +10,8 @@ export type ConflictDetail =
   | { type: 'copied'; copyId: string }
   /** The user may choose `replacedRecord` over the current record. */
   | { type: 'replaced'; replacedRecord: SingletonRecord }
+  /** The record is what had arrived of a document whose upload never finished. */
+  | { type: 'recovered'; missingPhotoCount: number; isUnsigned: boolean }
   | { type: 'deletionReverted' }
   | { type: 'renumbered'; previousReference: string }
   | { type: 'duplicateReference'; otherId: string }

@@ -13,9 +13,9 @@ test('names a document by its reference and address', () => {
 });
 
 test.each([
-  ['draft', 'draft', 'Changed on two devices. Both are kept.'],
-  ['issued', 'draft', 'Unissued changes are kept as DS-0002.'],
-  ['issued', 'issued', 'Issued on two devices. Both are kept.'],
+  ['draft', 'draft', 'Changed on two devices'],
+  ['issued', 'draft', 'Its draft is kept as DS-0002'],
+  ['issued', 'issued', 'Issued on two devices'],
 ])(
   'describes an original with status %s and a copy with status %s',
   (originalStatus, copyStatus, expectedSummary) => {

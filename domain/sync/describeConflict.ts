@@ -1,6 +1,6 @@
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';
-import { joinParts } from '@/domain/format/text';
+import { formatCount, joinParts } from '@/domain/format/text';
 import type { ConflictSubject, ConflictView } from './conflicts';
 
 /** A conflict in the user's words. */
@@ -39,19 +39,19 @@ function isIssued(subject: ConflictSubject): boolean {
 function describeCopy([original, copy]: ConflictSubject[]): Omit<ConflictText, 'title'> {
   if (isIssued(copy)) {
     return {
-      summary: 'Issued on two devices. Both are kept.',
+      summary: 'Issued on two devices',
       explanation:
         'This was issued on two devices before they synced. Both PDFs are kept under the same reference. Void the one that no longer applies.',
     };
   }
   if (isIssued(original)) {
     return {
-      summary: `Unissued changes are kept as ${getSubjectName(copy)}.`,
+      summary: `Its draft is kept as ${getSubjectName(copy)}`,
       explanation: `This was issued on one device while another held a different draft of it. The issued document is unchanged, and that draft is now ${getSubjectName(copy)}.`,
     };
   }
   return {
-    summary: 'Changed on two devices. Both are kept.',
+    summary: 'Changed on two devices',
     explanation: `This was changed on two devices before they synced, so both versions are kept. Compare them, then ${original.kind === 'equipment' ? 'archive' : 'delete'} the one you don’t need.`,
   };
 }
@@ -62,29 +62,42 @@ function describeDetail({ detail, subjects }: ConflictView): Omit<ConflictText, 
       return describeCopy(subjects);
     case 'replaced':
       return {
-        summary: 'Differs between your devices.',
+        summary: 'Choose which version to use',
         explanation: 'Your devices had different versions. Choose the one to use on all of them.',
+      };
+    case 'recovered':
+      return {
+        summary: 'Recovered from an unfinished upload',
+        explanation: joinParts(
+          [
+            'Your other device didn’t finish uploading this, so it has been saved as a copy.',
+            detail.missingPhotoCount > 0 &&
+              `${formatCount(detail.missingPhotoCount, 'photo is', 'photos are')} missing.`,
+            detail.isUnsigned && 'It’s now a draft, and needs signing again.',
+          ],
+          ' ',
+        ),
       };
     case 'deletionReverted':
       return {
-        summary: 'Deleted on one device, but kept.',
+        summary: 'Deleted on one device, but kept',
         explanation:
           'This was deleted on one device, but changed or restored on another, so it has been kept. Delete it again if you don’t need it.',
       };
     case 'renumbered':
       return {
-        summary: `This draft was ${detail.previousReference}.`,
+        summary: `Renumbered from ${detail.previousReference}`,
         explanation: `Another of your devices had also used ${detail.previousReference}, so this draft has a new reference. Nothing else in it has changed.`,
       };
     case 'duplicateReference':
       return {
-        summary: 'Two issued documents share this reference.',
+        summary: 'Reference used twice',
         explanation:
           'These were issued on different devices before they synced. An issued reference never changes, so both are kept and marked in your list.',
       };
     case 'voidedTwice':
       return {
-        summary: 'Voided on two devices.',
+        summary: 'Voided on two devices',
         explanation: `This was voided on two devices, and it can show only one reason. The other reason was “${detail.otherReason}”.`,
       };
   }

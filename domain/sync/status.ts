@@ -15,6 +15,8 @@ export interface SyncOutcome {
   pause: SyncPause | null;
   /** The number of records that have a version in the store which could not be merged yet. */
   deferredRecordCount: number;
+  /** The deferred version files that name an attachment which the store does not have. */
+  incompleteVersionPaths: string[];
   hasPendingUploads: boolean;
 }
 

@@ -2,7 +2,7 @@ import { attempt, groupBy, orderBy } from 'es-toolkit';
 import { RECORD_SCHEMA_VERSION } from '@/domain/records/schema';
 import { recordVersionSchema, type RecordVersion } from '@/domain/sync/schema';
 import { getVersionPath, listVersionFiles, type VersionFile } from '@/domain/sync/storePaths';
-import { countChanges, type VersionVector } from '@/domain/sync/versionVector';
+import { countChanges } from '@/domain/sync/versionVector';
 import { importVersion } from './importVersion';
 import type { SyncRun } from './syncRun';
 import { listVersionKeys } from './versionRepository';
@@ -14,10 +14,10 @@ export type PulledFile = VersionFile &
   (
     | { result: ReadFailure | 'merged' }
     /** It lacks an attachment, or would change the open document. */
-    | { result: 'deferred'; vector: VersionVector }
+    | { result: 'deferred'; version: RecordVersion }
   );
 
-async function readVersion(
+export async function readVersion(
   { store }: SyncRun,
   { path, schemaVersion }: VersionFile,
 ): Promise<RecordVersion | ReadFailure> {
@@ -38,16 +38,11 @@ async function pullRecord(run: SyncRun, files: VersionFile[]): Promise<PulledFil
   }
 
   // Newest first, so that a version which another one supersedes never causes a conflict.
-  for (const { file, version } of orderBy(
-    readFiles,
-    [({ version }) => countChanges(version.vector)],
-    ['desc'],
-  )) {
+  const sortedFiles = orderBy(readFiles, [({ version }) => countChanges(version.vector)], ['desc']);
+  for (const { file, version } of sortedFiles) {
     const isMerged = await importVersion(run, version);
     pulledFiles.push(
-      isMerged
-        ? { ...file, result: 'merged' }
-        : { ...file, result: 'deferred', vector: version.vector },
+      isMerged ? { ...file, result: 'merged' } : { ...file, result: 'deferred', version },
     );
   }
   return pulledFiles;

@@ -24,7 +24,7 @@ async function listIncompleteKeys(orm: Orm, storePaths: Set<string>): Promise<Ve
 
 /** Returns true when `file` may be the reason that another device removed `version` from the store. */
 function maySupersede(file: PulledFile, version: RecordVersion): boolean {
-  if (file.result === 'deferred') return isNewerVector(file.vector, version.vector);
+  if (file.result === 'deferred') return isNewerVector(file.version.vector, version.vector);
   return file.result === 'notDownloaded' || file.result === 'newerSchema';
 }
 

@@ -1,4 +1,6 @@
+import { listRecordFilePaths } from '@/domain/records/filePaths';
 import { isUpToDate, type SyncOutcome, type SyncPause } from '@/domain/sync/status';
+import { getAttachmentPath } from '@/domain/sync/storePaths';
 import type { SyncListing } from '@/services/device/syncStore';
 import { claimBlocks } from './claimBlocks';
 import { deleteSettledConflicts } from './conflictViews';
@@ -22,11 +24,21 @@ function getPause({ uploadFault }: SyncListing, pulledFiles: PulledFile[]): Sync
   return pulledFiles.some(({ result }) => result === 'invalid') ? { reason: 'invalidFile' } : null;
 }
 
+function isIncomplete(file: PulledFile, storePaths: Set<string>): boolean {
+  if (file.result !== 'deferred' || file.version.record === null) return false;
+  return listRecordFilePaths(file.version.record).some(
+    (path) => !storePaths.has(getAttachmentPath(path)),
+  );
+}
+
 function getOutcome(listing: SyncListing, pulledFiles: PulledFile[]): SyncOutcome {
   const unmergedFiles = pulledFiles.filter(({ result }) => result !== 'merged');
+  const storePaths = new Set(listing.paths);
+  const incompleteFiles = unmergedFiles.filter((file) => isIncomplete(file, storePaths));
   return {
     pause: getPause(listing, pulledFiles),
     deferredRecordCount: new Set(unmergedFiles.map(({ recordName }) => recordName)).size,
+    incompleteVersionPaths: incompleteFiles.map(({ path }) => path),
     hasPendingUploads: listing.pendingUploadPaths.length > 0,
   };
 }

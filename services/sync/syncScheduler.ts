@@ -28,6 +28,7 @@ function getFailureOutcome(error: unknown): SyncOutcome {
         ? { reason: error.fault }
         : { reason: 'error', message: describeError(error) },
     deferredRecordCount: 0,
+    incompleteVersionPaths: [],
     hasPendingUploads: false,
   };
 }

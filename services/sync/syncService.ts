@@ -1,4 +1,4 @@
-import { intersection, invariant } from 'es-toolkit';
+import { intersection, invariant, noop } from 'es-toolkit';
 import debounce from 'es-toolkit/compat/debounce';
 import { RECORD_KINDS } from '@/domain/records/schema';
 import type { Conflict, ConflictView } from '@/domain/sync/conflicts';
@@ -11,8 +11,10 @@ import type { ServiceContext } from '@/services/serviceContext';
 import { deleteConflict, listConflicts } from './conflictRepository';
 import { listConflictViews } from './conflictViews';
 import { guardStore } from './guardStore';
+import { recoverIncompleteVersions } from './recoverIncompleteVersions';
 import { runSync } from './runSync';
 import { readSyncState, writeSyncState } from './stateRepository';
+import type { SyncRun } from './syncRun';
 import { createSyncScheduler, type SyncScheduler } from './syncScheduler';
 import { deleteAllVersions } from './versionRepository';
 
@@ -28,6 +30,8 @@ export interface SyncService extends SyncScheduler {
   dismissConflicts(conflicts: Conflict[]): Promise<void>;
   /** Makes the record that `conflict` replaced the current one, on every device. */
   restoreReplacedRecord(conflict: Conflict): Promise<void>;
+  /** Keeps what has arrived of the last outcome's `incompleteVersionPaths`. */
+  recoverIncompleteVersions(versionPaths: string[]): Promise<void>;
   /**
    * Discards the sync history, in the transaction of a restore. The restored records then become new
    * versions, and the records that the restore removed get no tombstones.
@@ -44,14 +48,16 @@ export function createSyncService(
   // Never stored, so a cloned or rolled-back database cannot repeat the counters of another launch.
   let replicaId = createId();
 
+  function createRun(signal: AbortSignal, reportProgress: SyncRun['reportProgress']): SyncRun {
+    invariant(syncStore, 'A sync run started although syncStore is null.');
+    const store = guardStore(syncStore, signal);
+    return { ...context, store, signal, replicaId, getOpenDocumentId, reportProgress };
+  }
+
   const scheduler = createSyncScheduler({
     isEnabled: async () =>
       syncStore !== null && (await database.runQuery(readSettings)).syncEnabled,
-    run(signal, reportProgress) {
-      invariant(syncStore, 'A sync run started although syncStore is null.');
-      const store = guardStore(syncStore, signal);
-      return runSync({ ...context, store, signal, replicaId, getOpenDocumentId, reportProgress });
-    },
+    run: (signal, reportProgress) => runSync(createRun(signal, reportProgress)),
   });
 
   if (syncStore) {
@@ -98,6 +104,10 @@ export function createSyncService(
       });
       await files.deleteReleasedFiles();
     },
+    recoverIncompleteVersions: (versionPaths) =>
+      scheduler.runWithSyncSuspended(() =>
+        recoverIncompleteVersions(createRun(new AbortController().signal, noop), versionPaths),
+      ),
     async startNewReplica(transaction) {
       // A new id is always safe, so it need not roll back with `transaction`.
       replicaId = createId();

@@ -4,6 +4,7 @@ import { addConcurrentVersion } from '@/dev/fakes/concurrentVersion';
 import { createFakeSyncStore } from '@/dev/fakes/fakeSyncStore';
 import { SYNC_DELAY_MS } from '@/services/sync/syncService';
 import { buildCompany } from '@/test/builders/catalogBuilders';
+import { buildPhoto } from '@/test/builders/documentBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import { createTestDevice } from '@/test/support/createTestDevice';
 import { pressButton, selectTab } from '@/test/support/editorActions';
@@ -188,4 +189,20 @@ test('switches to the other company profile when the user chooses it', async () 
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: /Sample Surveys/ })).toBeVisible();
+});
+
+test('keeps what has arrived of a document when the user stops waiting for its photo', async () => {
+  await renderWithSync({
+    buildOtherRecord: (draft) => ({
+      kind: 'document',
+      value: { ...draft, photos: [buildPhoto()] },
+    }),
+  });
+  await openSyncScreen();
+
+  await pressButton(/Lost the other device/);
+  await pressButton('Keep what has arrived');
+  await pressButton(/Recovered from an unfinished upload/);
+
+  expect(await screen.findByText(/1 photo is missing/)).toBeOnTheScreen();
 });

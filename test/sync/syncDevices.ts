@@ -123,6 +123,7 @@ export async function expectConvergence(...apps) {
     expect(getOutcome(app)).toEqual({
       pause: null,
       deferredRecordCount: 0,
+      incompleteVersionPaths: [],
       hasPendingUploads: false,
     });
   }

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { RowList } from '@/components/common/RowList';
 import { Sheet } from '@/components/common/Sheet';
 import { showToast } from '@/components/common/showToast';
 import { useServices } from '@/components/hooks/useServices';
+import { useColors } from '@/components/theme/useColors';
+import { RADII, SPACING } from '@/constants/theme';
 import { isSingletonRecord, type ConflictView } from '@/domain/sync/conflicts';
 import { describeConflict } from '@/domain/sync/describeConflict';
 import { listDifferences } from '@/domain/sync/listDifferences';
@@ -18,6 +21,7 @@ interface ConflictSheetProps {
 
 export function ConflictSheet({ conflict, onClose }: ConflictSheetProps): ReactElement {
   const { sync } = useServices();
+  const colors = useColors();
   const { detail, subjects } = conflict;
   const [currentRecord] = subjects;
   const { title, explanation } = describeConflict(conflict);
@@ -57,12 +61,18 @@ export function ConflictSheet({ conflict, onClose }: ConflictSheetProps): ReactE
       {isChoice ? (
         <DifferenceTable differences={listDifferences(currentRecord, detail.replacedRecord)} />
       ) : (
-        <RowList>
-          {subjects.map((subject) => (
-            <SubjectRow key={subject.value.id} subject={subject} onNavigate={onClose} />
-          ))}
-        </RowList>
+        <View style={[styles.subjects, { borderColor: colors.border }]}>
+          <RowList>
+            {subjects.map((subject) => (
+              <SubjectRow key={subject.value.id} subject={subject} onNavigate={onClose} />
+            ))}
+          </RowList>
+        </View>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  subjects: { padding: SPACING.md, borderWidth: 1, borderRadius: RADII.card },
+});

@@ -31,7 +31,7 @@ export function ConflictsCard(): ReactElement | null {
   return (
     <Card
       title={`${formatCount(conflicts.length, 'thing')} to check`}
-      subtitle="Nothing has been lost."
+      subtitle="Nothing has been lost"
       action={
         notices.length > 1 && (
           <Button

@@ -17,6 +17,7 @@ function FieldCell({
   columnTitle: string;
 }): ReactElement {
   const { files } = useServices();
+  const colors = useColors();
   const { label, text, color, imagePaths = [] } = field;
   const isEmpty = !text && !color && imagePaths.length === 0;
 
@@ -33,12 +34,9 @@ function FieldCell({
       {!!text && <AppText variant="detail">{text}</AppText>}
       {color !== undefined && <View style={[styles.swatch, { backgroundColor: color }]} />}
       {imagePaths.map((path) => (
-        <Image
-          key={path}
-          source={{ uri: files.getUri(path) }}
-          contentFit="contain"
-          style={styles.image}
-        />
+        <View key={path} style={[styles.imageFrame, { borderColor: colors.border }]}>
+          <Image source={{ uri: files.getUri(path) }} contentFit="contain" style={styles.image} />
+        </View>
       ))}
     </View>
   );
@@ -87,5 +85,13 @@ const styles = StyleSheet.create({
   cell: { flex: 1, gap: 2 },
   swatch: { width: 40, height: 20, borderRadius: RADII.chip },
   // White in both themes, like the page that the image prints on.
-  image: { width: 96, height: 44, borderRadius: RADII.chip, backgroundColor: FIXED_COLORS.white },
+  imageFrame: {
+    width: 96,
+    height: 52,
+    padding: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADII.chip,
+    backgroundColor: FIXED_COLORS.white,
+  },
+  image: { flex: 1 },
 });

@@ -10,7 +10,7 @@ export function SyncFactsCard({ isEnabled }: { isEnabled: boolean }): ReactEleme
   const referenceExample =
     isEnabled && nextNumbers
       ? `The next survey here is ${formatReference({ type: 'dampSurvey', sequenceNumber: nextNumbers.dampSurvey, revision: 0 })}.`
-      : 'The first to sync keeps its numbers, so start with your main one. The next begins at DS-10001.';
+      : 'The first to sync keeps its numbers, so start with your main one.';
 
   return (
     <Card>

@@ -5,12 +5,12 @@ import { formatCount } from '@/domain/format/text';
 import type { SyncPause } from '@/domain/sync/status';
 import { useListSyncConflictsQuery } from '@/services/redux/syncQueries';
 import { getPauseDisplay, PAUSED_TITLE } from './syncDisplay';
-import { useSyncActivity } from './useSyncActivity';
+import { useSyncOutcome } from './useSyncActivity';
 
 /** Shows unchecked conflicts, or else a pause until the user dismisses it for this launch. */
 export function SyncNoticeBanner(): ReactElement | null {
   const navigation = useAppNavigation();
-  const pause = useSyncActivity().lastOutcome?.pause;
+  const pause = useSyncOutcome()?.pause;
   const { data: conflicts = [] } = useListSyncConflictsQuery();
   const [dismissedReason, setDismissedReason] = useState<SyncPause['reason'] | null>(null);
   const openSyncScreen = (): void => navigation.navigate('Sync');

@@ -12,6 +12,7 @@ import { QueryScreen } from '@/components/layout/QueryScreen';
 import type { StoredSyncStatus } from '@/domain/sync/status';
 import { useGetStoredSyncStatusQuery } from '@/services/redux/syncQueries';
 import { ConflictsCard } from './ConflictsCard';
+import { IncompleteRecordsCard } from './IncompleteRecordsCard';
 import { getPause } from './syncDisplay';
 import { SyncFactsCard } from './SyncFactsCard';
 import { SyncStatusHeading } from './SyncStatusHeading';
@@ -52,7 +53,6 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
   return (
     <DetailScreen title={TITLE} footer={status.isEnabled && <ActionBar>{mainButton}</ActionBar>}>
       <SyncStatusHeading status={status} />
-      <ConflictsCard />
       <Card>
         <RowList>
           <SwitchRow
@@ -63,6 +63,8 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
           />
         </RowList>
       </Card>
+      <IncompleteRecordsCard />
+      <ConflictsCard />
       <SyncFactsCard isEnabled={status.isEnabled} />
     </DetailScreen>
   );

@@ -9,7 +9,13 @@ function createStore(nativeModule) {
 }
 
 function listFiles(overrides) {
-  const listing = { localPaths: [], uploadedPaths: [], uploadErrorCodes: [], ...overrides };
+  const listing = {
+    localPaths: [],
+    queryPaths: [],
+    notUploadedPaths: [],
+    uploadErrorCodes: [],
+    ...overrides,
+  };
   return createStore({ listFiles: async () => listing }).listFiles();
 }
 
@@ -19,12 +25,22 @@ test('is null where the native module does not exist', () => {
 
 test('lists a file that the metadata query has not reported as a pending upload', async () => {
   expect(
-    await listFiles({ localPaths: ['new', 'shared'], uploadedPaths: ['shared', 'remote'] }),
+    await listFiles({ localPaths: ['new', 'shared'], queryPaths: ['shared', 'remote'] }),
   ).toEqual({
     paths: ['new', 'shared', 'remote'],
     pendingUploadPaths: ['new'],
     uploadFault: null,
   });
+});
+
+test('lists a file that the metadata query reports as not uploaded as a pending upload', async () => {
+  const listing = await listFiles({
+    localPaths: ['new'],
+    queryPaths: ['new'],
+    notUploadedPaths: ['new'],
+  });
+
+  expect(listing.pendingUploadPaths).toEqual(['new']);
 });
 
 test.each([

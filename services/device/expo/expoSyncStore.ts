@@ -7,7 +7,9 @@ interface NativeListing {
   /** From the directory, which has this device's writes before `NSMetadataQuery` reports them. */
   localPaths: string[];
   /** From `NSMetadataQuery`, which has the files of other devices. */
-  uploadedPaths: string[];
+  queryPaths: string[];
+  /** The members of `queryPaths` that iCloud does not report as uploaded. */
+  notUploadedPaths: string[];
   uploadErrorCodes: number[];
 }
 
@@ -35,15 +37,12 @@ function getUploadFault(errorCodes: number[]): SyncStoreFault | null {
   return errorCodes.includes(QUOTA_ERROR_CODE) ? 'full' : 'unreachable';
 }
 
-function convertListing({
-  localPaths,
-  uploadedPaths,
-  uploadErrorCodes,
-}: NativeListing): SyncListing {
+function convertListing(listing: NativeListing): SyncListing {
+  const uploadedPaths = difference(listing.queryPaths, listing.notUploadedPaths);
   return {
-    paths: union(localPaths, uploadedPaths),
-    pendingUploadPaths: difference(localPaths, uploadedPaths),
-    uploadFault: getUploadFault(uploadErrorCodes),
+    paths: union(listing.localPaths, listing.queryPaths),
+    pendingUploadPaths: difference(listing.localPaths, uploadedPaths),
+    uploadFault: getUploadFault(listing.uploadErrorCodes),
   };
 }
 
