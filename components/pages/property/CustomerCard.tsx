@@ -22,7 +22,7 @@ export function CustomerCard(): ReactElement {
         label="Phone"
         keyboardType="phone-pad"
         nextName="customerEmail"
-        getError={getPhoneError}
+        getWarning={getPhoneError}
         onType={hideSuggestions}
       />
       <PropertyField

@@ -14,6 +14,7 @@ interface PropertyFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeTex
   /** The field that the return key moves to. */
   nextName?: FieldName;
   getError?(text: string): string | null;
+  getWarning?(text: string): string | null;
   onType?(): void;
 }
 
@@ -22,6 +23,7 @@ export function PropertyField({
   name,
   nextName,
   getError,
+  getWarning,
   onType,
   ...fieldProps
 }: PropertyFieldProps): ReactElement {
@@ -45,6 +47,7 @@ export function PropertyField({
       ref={(handle) => void fieldHandles.set(name, handle)}
       value={typedPostcode ?? storedText}
       error={getError?.(storedText)}
+      warning={getWarning?.(storedText)}
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType={nextName ? 'next' : 'done'}
