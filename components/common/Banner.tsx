@@ -9,6 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
 import type { LabelledAction } from './types';
+import { useColumnStyle } from './useColumnStyle';
 import { usePressHandler } from './usePressHandler';
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -18,6 +19,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
   warning: 'alert-outline',
   error: 'alert-circle-outline',
 };
+
+const MIN_TEXT_WIDTH = 120;
 
 interface BannerProps {
   title: string;
@@ -39,6 +42,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
   const { isPending, handlePress } = usePressHandler(action?.onPress);
   const { foreground, background } = TONE_COLORS[tone];
 
@@ -53,7 +57,7 @@ export function Banner({
     >
       <Icon name={icon} size={22} color={foreground} />
       <View style={styles.body}>
-        <View accessible style={styles.texts}>
+        <View accessible style={[styles.texts, textColumnStyle]}>
           <AppText variant="label" color={foreground}>
             {title}
           </AppText>
@@ -105,7 +109,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     marginLeft: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: 10 },
+  texts: { paddingVertical: 10 },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

@@ -6,6 +6,9 @@ import { RADII, SHADOWS, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IsOnSurfaceContext } from './contexts';
+import { useColumnStyle } from './useColumnStyle';
+
+const MIN_TEXT_WIDTH = 96;
 
 interface CardProps {
   title?: string;
@@ -18,13 +21,14 @@ interface CardProps {
 
 export function Card({ title, subtitle, action, children, style }: CardProps): ReactElement {
   const colors = useColors();
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
 
   return (
     <IsOnSurfaceContext value>
       <View style={[styles.card, { backgroundColor: colors.surface }, style]}>
         {title !== undefined && (
           <View style={styles.header}>
-            <View style={styles.titles}>
+            <View style={textColumnStyle}>
               <AppText role="heading" variant="bodyStrong" numberOfLines={3}>
                 {title}
               </AppText>
@@ -46,5 +50,4 @@ export function Card({ title, subtitle, action, children, style }: CardProps): R
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg, gap: SPACING.md, borderRadius: RADII.card, boxShadow: SHADOWS.card },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });

@@ -1,7 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+
+import { useColumnStyle } from './useColumnStyle';
 
 interface ColumnsProps {
   children: ReactNode;
@@ -10,19 +12,15 @@ interface ColumnsProps {
 
 /** Sets fields or buttons side by side at equal widths, and wraps them when the text is large. */
 export function Columns({ children, minColumnWidth = 120 }: ColumnsProps): ReactElement {
-  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  const columnStyle = useColumnStyle(minColumnWidth);
 
   return (
     <View style={styles.row}>
-      {Children.map(
-        children,
-        (child) => child && <View style={[styles.column, { flexBasis }]}>{child}</View>,
-      )}
+      {Children.map(children, (child) => child && <View style={columnStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,7 +7,10 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
+import { useColumnStyle } from './useColumnStyle';
 import { usePressHandler } from './usePressHandler';
+
+const MIN_TEXT_WIDTH = 80;
 
 interface ListRowProps {
   title: string;
@@ -47,22 +50,25 @@ export function ListRow({
   hasChevron = onPress !== undefined && isSelected === undefined,
 }: ListRowProps): ReactElement {
   const { handlePress } = usePressHandler(onPress);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
 
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={iconTone} />)}
-      <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="detail" color="textSecondary" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={textColumnStyle}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+            {title}
           </AppText>
-        )}
-        {children}
+          {!!subtitle && (
+            <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
       {isSelected && <Icon name="check" color="accent" />}
       {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
     </>
@@ -93,5 +99,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
 });

@@ -34,7 +34,7 @@ function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={{ app: renderToast }} topOffset={insets.top + SPACING.xs} />;
+  return <Toast type="app" config={{ app: renderToast }} topOffset={insets.top + SPACING.xs} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { preventLineBreaks } from '@/components/common/preventLineBreaks';
 import { StatusChip } from '@/components/common/StatusChip';
 import { Touchable } from '@/components/common/Touchable';
+import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { STATUS_LABELS } from '@/domain/document/schema';
@@ -15,6 +16,7 @@ import type { DocumentSummary } from '@/services/database/documentListRepository
 
 import { DOCUMENT_ICONS, STATUS_TONES } from './documentDisplay';
 
+const MIN_TITLE_WIDTH = 120;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Duplicate or delete' }];
 
 interface DocumentCardProps {
@@ -31,6 +33,7 @@ export const DocumentCard = memo(function DocumentCard({
   onOpenMenu,
 }: DocumentCardProps): ReactElement {
   const { type, status, isSuperseded, hasDuplicateReference } = document;
+  const titleStyle = useColumnStyle(MIN_TITLE_WIDTH);
   const street = joinParts([document.propertyLine1, document.propertyLine2], ', ');
   const details = joinParts(
     [document.customerName, joinParts([document.town, preventLineBreaks(document.postcode)], ' ')],
@@ -47,12 +50,12 @@ export const DocumentCard = memo(function DocumentCard({
       <Card style={styles.card}>
         <IconTile icon={DOCUMENT_ICONS[type]} />
         <View style={styles.texts}>
-          <View style={styles.line}>
+          <View style={styles.heading}>
             <AppText
               variant="bodyStrong"
               color={street ? 'text' : 'textSecondary'}
               numberOfLines={2}
-              style={styles.lineText}
+              style={titleStyle}
             >
               {street || 'No address yet'}
             </AppText>
@@ -88,8 +91,8 @@ export const DocumentCard = memo(function DocumentCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   texts: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  lineText: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.sm },
+
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
