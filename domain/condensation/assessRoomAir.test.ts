@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { assessRoomAir, hasAirMeasurement } from './assessRoomAir';
 
 const NO_OUTSIDE_AIR = { temperatureC: null, relativeHumidityPercent: null };

@@ -3,9 +3,12 @@ import { hasAirMeasurement } from '@/domain/condensation/assessRoomAir';
 import { DOCUMENT_TYPES, type DocumentType, type EditorTab } from '@/domain/document/documentTypes';
 import type { Document, Room } from '@/domain/document/schema';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
+import type { Defect } from '@/domain/findings/schema';
 import { formatCount, joinParts } from '@/domain/format/text';
 
-export type RoomContents = Pick<Document, 'type' | 'readings' | 'defects' | 'photos'>;
+export interface RoomContents extends Pick<Document, 'type' | 'readings' | 'photos'> {
+  defects: Pick<Defect, 'roomId'>[];
+}
 
 export function hasTab(type: DocumentType, tab: EditorTab): boolean {
   return DOCUMENT_TYPES[type].tabs.includes(tab);

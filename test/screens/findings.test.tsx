@@ -103,7 +103,7 @@ test('hides the sheet of a finding while its photo is viewed', async () => {
   await renderTab('Findings', FINDING_WITH_PHOTO);
   await pressButton(/Blown plaster/);
 
-  await pressButton('Photo 1');
+  await pressButton(/^Photo 1/);
 
   expect(screen.queryByLabelText('What was seen')).toBeNull();
 });
@@ -116,7 +116,7 @@ test('restores a removed finding and its photo with Undo', async () => {
 
   await pressButton('Undo');
 
-  expect(await screen.findByRole('button', { name: 'Photo 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Photo 1/ })).toBeOnTheScreen();
 });
 
 test('counts the defects of a condition report by severity', async () => {

@@ -155,6 +155,7 @@ describe('the room screen', () => {
     expect(await screen.findByText('Front wall')).toBeOnTheScreen();
     expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
       'Back',
+      'View plan',
       'Next room',
     ]);
   });

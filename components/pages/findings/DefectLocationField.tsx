@@ -12,7 +12,11 @@ import {
 import { EXTERIOR_ELEMENT_LABELS, type Defect } from '@/domain/findings/schema';
 import { listOptions } from '@/domain/primitives';
 
-export function DefectLocationField({ defect }: { defect: Defect }): ReactElement {
+interface DefectLocationFieldProps {
+  defect: Pick<Defect, 'id'> & DefectLocation;
+}
+
+export function DefectLocationField({ defect }: DefectLocationFieldProps): ReactElement {
   const rooms = useDocument((document) => document.rooms);
   const { getDocument, updateItem } = useDocumentActions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetButtonRow } from '@/components/common/SheetButtonRow';
@@ -14,7 +14,10 @@ interface DefectSheetProps {
   onClose(): void;
 }
 
-export function DefectSheet({ defectId, onClose }: DefectSheetProps): ReactElement {
+export const DefectSheet = memo(function DefectSheet({
+  defectId,
+  onClose,
+}: DefectSheetProps): ReactElement {
   // Sheets draw above the navigator, so this one hides while one of its photos is being viewed.
   const isFocused = useIsFocused();
   const { noun } = useDocument(({ type }) => getDefectTerms(type));
@@ -43,4 +46,4 @@ export function DefectSheet({ defectId, onClose }: DefectSheetProps): ReactEleme
       <DefectForm defectId={defectId} />
     </Sheet>
   );
-}
+});

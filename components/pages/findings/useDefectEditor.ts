@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useServices } from '@/components/hooks/useServices';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { createDefect, isDefectEmpty } from '@/domain/findings/createDefect';
@@ -25,7 +25,7 @@ export function useDefectEditor(): DefectEditor {
     if (openDefectId === null && saveItem('defects', defect)) setOpenDefectId(defect.id);
   }
 
-  function closeDefect(): void {
+  const closeDefect = useCallback((): void => {
     const document = getDocument();
     const defect = document.defects.find(({ id }) => id === openDefectId);
     setOpenDefectId(null);
@@ -36,7 +36,7 @@ export function useDefectEditor(): DefectEditor {
         id: defect.id,
       });
     }
-  }
+  }, [editorSession, getDocument, openDefectId]);
 
   return { openDefectId, openDefect: setOpenDefectId, addDefect, closeDefect };
 }

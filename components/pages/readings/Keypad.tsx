@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -31,7 +31,7 @@ interface KeypadProps {
   onKeyPress(key: KeypadKey): void;
 }
 
-export function Keypad({ isCompact, onKeyPress }: KeypadProps): ReactElement {
+export const Keypad = memo(function Keypad({ isCompact, onKeyPress }: KeypadProps): ReactElement {
   const colors = useColors();
   const keyStyle = {
     minHeight: isCompact ? SIZES.touchTarget : SIZES.button,
@@ -66,7 +66,7 @@ export function Keypad({ isCompact, onKeyPress }: KeypadProps): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   keypad: { gap: SPACING.sm },

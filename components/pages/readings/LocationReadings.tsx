@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
@@ -10,6 +11,7 @@ import type { Reading } from '@/domain/moisture/schema';
 import { formatLocationName, SCALE_UNITS } from '@/domain/readings/formatReading';
 import { buildProfileChart } from '@/domain/readings/profileChart';
 import { MarkerBadge } from './MarkerBadge';
+import type { MeasurementSheet } from './MeasurementSheets';
 import { PERCENT_PLOT_SIZE } from './ProfilePlot';
 import { ProfileRows } from './ProfileRows';
 import { ReadingRow } from './ReadingRow';
@@ -18,23 +20,22 @@ interface LocationReadingsProps {
   location: ReadingLocation;
   equipment: Equipment[];
   isReadOnly: boolean;
-  onReadingPress(reading: Reading): void;
-  onMenuPress(): void;
+  onOpenSheet(sheet: MeasurementSheet): void;
 }
 
 /** The moisture profile of `location`, if it has one, then each reading that is not part of it. */
-export function LocationReadings({
+export const LocationReadings = memo(function LocationReadings({
   location,
   equipment,
   isReadOnly,
-  onReadingPress,
-  onMenuPress,
+  onOpenSheet,
 }: LocationReadingsProps): ReactElement {
   const name = formatLocationName(location);
   const chart = buildProfileChart(location.readings, equipment, PERCENT_PLOT_SIZE);
   const otherReadings = location.readings.filter(
     (reading) => !chart?.points.some((point) => point.reading === reading),
   );
+  const editReading = (reading: Reading): void => onOpenSheet({ kind: 'editReading', reading });
 
   return (
     <>
@@ -53,7 +54,7 @@ export function LocationReadings({
                 icon="dots-horizontal"
                 color="textSecondary"
                 accessibilityLabel={`Actions for ${name}`}
-                onPress={onMenuPress}
+                onPress={() => onOpenSheet({ kind: 'locationMenu', location })}
                 style={styles.menuButton}
               />
             )}
@@ -62,7 +63,7 @@ export function LocationReadings({
             location={location}
             chart={chart}
             isReadOnly={isReadOnly}
-            onReadingPress={onReadingPress}
+            onReadingPress={editReading}
           />
         </>
       )}
@@ -73,12 +74,12 @@ export function LocationReadings({
           band={getReadingBand(reading, equipment)}
           location={location}
           isReadOnly={isReadOnly}
-          onPress={() => onReadingPress(reading)}
+          onPress={() => editReading(reading)}
         />
       ))}
     </>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

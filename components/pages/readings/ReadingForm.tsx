@@ -1,4 +1,4 @@
-import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useCallback, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Reading } from '@/domain/moisture/schema';
@@ -32,10 +32,13 @@ export function ReadingForm({ draft, roomReadings, onChange }: ReadingFormProps)
     onChange((current) => ({ ...current, ...changes }));
   }
 
-  function pressKey(key: KeypadKey): void {
-    Keyboard.dismiss();
-    onChange((current) => applyDraftKey(current, key));
-  }
+  const pressKey = useCallback(
+    (key: KeypadKey): void => {
+      Keyboard.dismiss();
+      onChange((current) => applyDraftKey(current, key));
+    },
+    [onChange],
+  );
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { CardList } from '@/components/layout/CardList';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { DocumentEquipmentCard } from '@/components/pages/equipment/DocumentEquipmentCard';
@@ -10,22 +10,36 @@ import { OutsideAirCard } from './OutsideAirCard';
 import { RoomMeasurements } from './RoomMeasurements';
 import { useReadingLocations } from './useReadingLocations';
 
+const ListHeader = memo(function ListHeader(): ReactElement {
+  const hasRooms = useDocument(({ rooms }) => rooms.length > 0);
+
+  return (
+    <>
+      <DocumentEquipmentCard slot="meterId" />
+      {!hasRooms && <NoRoomsCard />}
+    </>
+  );
+});
+
+const ListFooter = memo(function ListFooter(): ReactElement {
+  const type = useDocument((document) => document.type);
+
+  return (
+    <>
+      <OutsideAirCard />
+      {DOCUMENT_TYPES[type].reportSections.includes('ventilation') && <FanList />}
+    </>
+  );
+});
+
 export function ReadingsTab(): ReactElement {
   const rooms = useDocument((document) => document.rooms);
-  const hasFanTests = useDocument(({ type }) =>
-    DOCUMENT_TYPES[type].reportSections.includes('ventilation'),
-  );
   const locationsByRoomId = groupBy(useReadingLocations(), ({ roomId }) => roomId);
 
   return (
     <CardList
       items={rooms}
-      header={
-        <>
-          <DocumentEquipmentCard slot="meterId" />
-          {rooms.length === 0 && <NoRoomsCard />}
-        </>
-      }
+      header={<ListHeader />}
       renderItem={(room) => (
         <RoomMeasurements
           room={room}
@@ -34,12 +48,7 @@ export function ReadingsTab(): ReactElement {
           airTitle={`${room.name} air`}
         />
       )}
-      footer={
-        <>
-          <OutsideAirCard />
-          {hasFanTests && <FanList />}
-        </>
-      }
+      footer={<ListFooter />}
     />
   );
 }

@@ -64,8 +64,7 @@ export function RoomReadingsCard({
               location={location}
               equipment={equipment}
               isReadOnly={isReadOnly}
-              onReadingPress={(reading) => onOpenSheet({ kind: 'editReading', reading })}
-              onMenuPress={() => onOpenSheet({ kind: 'locationMenu', location })}
+              onOpenSheet={onOpenSheet}
             />
           ))}
         </RowList>

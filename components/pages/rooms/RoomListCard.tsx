@@ -15,9 +15,12 @@ import { RoomRow } from './RoomRow';
 
 export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const { rooms, equipment, outsideAir, ...allContents } = useDocument((document) =>
-    pick(document, ['rooms', 'equipment', 'outsideAir', 'type', 'readings', 'defects', 'photos']),
+  const { rooms, equipment, outsideAir, type, readings, photos } = useDocument((document) =>
+    pick(document, ['rooms', 'equipment', 'outsideAir', 'type', 'readings', 'photos']),
   );
+  // Selecting only the links keeps the list from rendering on each keystroke in a finding.
+  const defectRoomIds = useDocument(({ defects }) => defects.map(({ roomId }) => roomId));
+  const defects = defectRoomIds.map((roomId) => ({ roomId }));
   const hasSeveralStoreys = rooms.some(({ storey }) => storey !== rooms[0].storey);
 
   return (
@@ -38,7 +41,7 @@ export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement
     >
       <RowList>
         {rooms.map((room, index) => {
-          const contents = selectRoomContents(allContents, room.id);
+          const contents = selectRoomContents({ type, readings, defects, photos }, room.id);
           return (
             <Fragment key={room.id}>
               {hasSeveralStoreys && room.storey !== rooms[index - 1]?.storey && (

@@ -14,7 +14,9 @@ import { RoomPlanCard } from './RoomPlanCard';
 export function RoomSections({ room }: { room: Room }): ReactElement {
   const type = useDocument((document) => document.type);
   const isReadOnly = useIsReadOnly();
-  const hasPhotos = useDocument(({ photos }) => photos.some(({ roomId }) => roomId === room.id));
+  const hasPhotos = useDocument(({ photos }) =>
+    photos.some(({ roomId, defectId }) => roomId === room.id && defectId === null),
+  );
   const locations = useReadingLocations().filter(({ roomId }) => roomId === room.id);
 
   return (

@@ -11,16 +11,17 @@ import { StoreyCard } from './StoreyCard';
 
 export function RoomsTab(): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const rooms = useDocument((document) => document.rooms);
+  const hasRooms = useDocument(({ rooms }) => rooms.length > 0);
+  const storeys = useDocument(({ rooms }) => listPlannedStoreys(rooms));
   const [isAdding, setIsAdding] = useState(false);
   const addRoom = (): void => setIsAdding(true);
 
-  if (isReadOnly && rooms.length === 0)
+  if (isReadOnly && !hasRooms)
     return <EmptyState icon="floor-plan" tone="neutral" title="No rooms were recorded" />;
 
   return (
     <ScrollContent>
-      {rooms.length === 0 && (
+      {!hasRooms && (
         <EmptyState
           icon="floor-plan"
           title="No rooms yet"
@@ -28,7 +29,7 @@ export function RoomsTab(): ReactElement {
           action={{ label: 'Add room', icon: 'plus', onPress: addRoom }}
         />
       )}
-      {listPlannedStoreys(rooms).map((storey) => (
+      {storeys.map((storey) => (
         <StoreyCard key={storey} storey={storey} />
       ))}
       {!isReadOnly && (
@@ -36,7 +37,7 @@ export function RoomsTab(): ReactElement {
           <DrawPlanButton />
         </ScanRoomButton>
       )}
-      {rooms.length > 0 && <RoomListCard onAddRoom={addRoom} />}
+      {hasRooms && <RoomListCard onAddRoom={addRoom} />}
       {isAdding && <AddRoomSheet onClose={() => setIsAdding(false)} />}
     </ScrollContent>
   );
