@@ -1,3 +1,4 @@
+import type { NumberRules } from '@/domain/input/validateNumberText';
 import type { Point } from '@/domain/primitives';
 import { listCorners } from './geometry/bounds';
 import { listEdges } from './geometry/polygons';
@@ -6,6 +7,13 @@ import type { Plan } from './schema';
 
 export const MIN_WALL_LENGTH_M = 0.05;
 export const MAX_WALL_LENGTH_M = 100;
+
+/** The rules of a length field. A laser measure shows millimetres, hence three decimal places. */
+export const LENGTH_RULES: NumberRules = {
+  decimalPlaces: 3,
+  min: MIN_WALL_LENGTH_M,
+  max: MAX_WALL_LENGTH_M,
+};
 
 export const EMPTY_PLAN: Plan = { walls: [], openings: [], markers: [], dampSegments: [] };
 

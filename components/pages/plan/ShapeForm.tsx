@@ -16,7 +16,7 @@ import {
   type ShapeKind,
   type ShapeLengths,
 } from '@/domain/plan/shapeInput';
-import { MAX_WALL_LENGTH_M, MIN_WALL_LENGTH_M } from '@/domain/plan/shapes';
+import { LENGTH_RULES } from '@/domain/plan/shapes';
 import { listOptions } from '@/domain/primitives';
 import { FittedDrawing } from './FittedDrawing';
 
@@ -72,9 +72,7 @@ export function ShapeForm({
                 }}
                 label={SHAPE_FIELD_LABELS[field]}
                 suffix="m"
-                decimalPlaces={3}
-                min={MIN_WALL_LENGTH_M}
-                max={MAX_WALL_LENGTH_M}
+                {...LENGTH_RULES}
                 isRequired={isRequired || hasAnyInput(shape, lengths)}
                 value={lengths[field] ?? null}
                 error={getShapeFieldError(field, lengths)}

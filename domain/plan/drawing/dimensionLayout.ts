@@ -5,9 +5,9 @@ import {
   createBounds,
   doBoundsOverlap,
   doesSegmentCrossBounds,
-  getBounds,
   type Size,
 } from '@/domain/plan/geometry/bounds';
+import { listEdges } from '@/domain/plan/geometry/polygons';
 import {
   getDirection,
   getLength,
@@ -58,7 +58,7 @@ function listCandidates(
 ): DimensionLayout[] {
   const isVertical = Math.abs(normal.x) > 0.9 && width > height;
   const size = isVertical ? { width: height, height: width } : { width, height };
-  const distance = gapPx + Math.hypot(normal.x * size.width, normal.y * size.height) / 2;
+  const distance = gapPx + (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
   return SHIFT_FRACTIONS.map((fraction) => {
     const anchor = translatePoint(
       getMidpoint(line),
@@ -95,12 +95,13 @@ export function layOutDimensions(
   options: DimensionOptions,
 ): DimensionLayouts {
   const walls = scene.walls.map((wall) => projectSegment(wall, viewport));
-  const obstacles = [...options.obstacles, ...listDampPolygons(scene, viewport).map(getBounds)];
+  const lines = [...walls, ...listDampPolygons(scene, viewport).flatMap(listEdges)];
+  const obstacles = [...options.obstacles];
   const reserveFirstFree = (candidates: DimensionLayout[]): DimensionLayout | null => {
     const layout = candidates.find(
       ({ bounds }) =>
         !obstacles.some((obstacle) => doBoundsOverlap(obstacle, bounds, LABEL_SPACING_PX)) &&
-        !walls.some((wall) => doesSegmentCrossBounds(wall, bounds)),
+        !lines.some((line) => doesSegmentCrossBounds(line, bounds)),
     );
     if (layout) obstacles.push(layout.bounds);
     return layout ?? null;

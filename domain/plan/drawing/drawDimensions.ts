@@ -57,18 +57,21 @@ export function drawDimensions(
     wallGapPx: getWallWidthPx(viewport.scale) / 2 + 3,
     obstacles: [...space.occupiedBounds, ...listOutsideBounds(space.size)],
   });
+  const dampLabels = dampSegments.flatMap((layout, index) =>
+    drawLabel(dampTexts[index], layout, DAMP_STYLE),
+  );
+  // Labelling only some segments would understate the damp, so the total replaces them all.
+  const isDampLabelled = dampLabels.length === dampTexts.length;
   return {
     primitives: [
       ...walls.flatMap((layout, index) =>
         drawLabel(layout?.isCompact ? letters[index] : wallTexts[index], layout, WALL_STYLE),
       ),
-      ...dampSegments.flatMap((layout, index) => drawLabel(dampTexts[index], layout, DAMP_STYLE)),
+      ...(isDampLabelled ? dampLabels : []),
     ],
     notes: [
       ...wallTexts.filter((_text, index) => walls[index] === null || walls[index].isCompact),
-      ...(dampSegments.includes(null)
-        ? [`Damp along ${formatLength(sumLengths(dampLines))} of wall`]
-        : []),
+      ...(isDampLabelled ? [] : [`Damp along ${formatLength(sumLengths(dampLines))} of wall`]),
     ],
   };
 }

@@ -5,9 +5,11 @@ import {
   doBoundsOverlap,
   doesSegmentCrossBounds,
   getBounds,
+  getCenter,
   getSize,
   listCorners,
 } from '@/domain/plan/geometry/bounds';
+import { isPointInside } from '@/domain/plan/geometry/polygons';
 import { listEndpoints, type Segment } from '@/domain/plan/geometry/segments';
 import type { Point } from '@/domain/primitives';
 import { NOTE_STYLE } from './drawFooter';
@@ -19,7 +21,7 @@ import type { Primitive, TextStyle } from './primitives';
 import type { RoomScene, Scene } from './scene';
 import { drawTextBlock, measureTextBlock, type TextBlock } from './textBlock';
 import { truncateText, wrapParts } from './textMetrics';
-import { projectPoint, projectSegment, type Viewport } from './viewport';
+import { projectPoint, projectSegment, unprojectPoint, type Viewport } from './viewport';
 
 const NAME_STYLE: TextStyle = { fontSize: 12, color: 'text', isBold: true };
 const SMALL_NAME_STYLE: TextStyle = { ...NAME_STYLE, fontSize: 10 };
@@ -92,6 +94,10 @@ function isClearOfWalls(
   return !walls.some((wall) => doesSegmentCrossBounds(wall, outerBounds));
 }
 
+function isInOtherRoom(point: Point, room: RoomScene, storey: Scene): boolean {
+  return !isPointInside(room.outlines, point) && isPointInside(storey.outlines, point);
+}
+
 /** Draws each room's name and area inside it. A room too small for them gets a key and a note. */
 export function drawRoomNames(
   rooms: NamedRoom[],
@@ -135,7 +141,12 @@ export function drawRoomNames(
     const key = isOwnKey ? room.name : `R${keyCount}`;
     const keyBlock = { lines: [{ text: key, style: SMALL_NAME_STYLE }] };
     const keySize = measureTextBlock(keyBlock);
-    const center = reserveNearestSpace(space, anchors[0], keySize, isLegible);
+    const center = reserveNearestSpace(space, anchors[0], keySize, [
+      (bounds) =>
+        isLegible(bounds) &&
+        !isInOtherRoom(unprojectPoint(getCenter(bounds), viewport), room.scene, scene),
+      isLegible,
+    ]);
     primitives.push(
       ...drawLeaderLine(anchors[0], center, keySize.width / 2),
       ...drawTextBlock(keyBlock, center),

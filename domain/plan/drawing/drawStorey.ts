@@ -12,7 +12,7 @@ import { buildRoomScene, buildScene, placeRoomScene } from './scene';
 
 const MARGIN_PX = 10;
 
-export function buildNamedRoom({ room, plan, placement }: PlacedRoom): NamedRoom {
+function buildNamedRoom({ room, plan, placement }: PlacedRoom): NamedRoom {
   const areaM2 = calculateArea(plan);
   return {
     name: room.name.trim(),

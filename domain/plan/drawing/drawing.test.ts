@@ -130,6 +130,12 @@ test('states the length of a wall that is too short for its label', () => {
   );
 });
 
+test('labels a damp segment with its length', () => {
+  const plan = buildPlan({ dampSegments: [{ wallIndex: 1, offset: 0, length: 2.35 }] });
+
+  expect(listTexts(drawRoom(buildDocument(), { plan }, PAGE_SIZE))).toContain('2.35 m');
+});
+
 test('sizes the scale bar to a round length', () => {
   expect(getScaleBar(18)).toEqual({ label: '5 m', widthPx: 90 });
 });

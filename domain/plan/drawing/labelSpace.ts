@@ -42,17 +42,23 @@ export function isSpaceFree({ size, occupiedBounds }: LabelSpace, bounds: Bounds
   );
 }
 
-/** Occupies the free rectangle of `size` nearest to `anchor` that `isAllowed`, and returns its centre. */
+/**
+ * Occupies the free rectangle of `size` nearest to `anchor`, and returns its centre. The rectangle
+ * meets the first of `conditions` that any can.
+ */
 export function reserveNearestSpace(
   space: LabelSpace,
   anchor: Point,
   size: Size,
-  isAllowed: (bounds: Bounds) => boolean = () => true,
+  conditions: ((bounds: Bounds) => boolean)[] = [() => true],
 ): Point {
-  const offset = SEARCH_OFFSETS.find((candidate) => {
-    const bounds = createBounds(translatePoint(anchor, candidate), size);
-    return isSpaceFree(space, bounds) && isAllowed(bounds);
-  });
+  let offset: Point | undefined;
+  for (const isAllowed of conditions) {
+    offset ??= SEARCH_OFFSETS.find((candidate) => {
+      const bounds = createBounds(translatePoint(anchor, candidate), size);
+      return isSpaceFree(space, bounds) && isAllowed(bounds);
+    });
+  }
   const center = translatePoint(anchor, offset ?? ORIGIN);
   space.occupiedBounds.push(createBounds(center, size));
   return center;

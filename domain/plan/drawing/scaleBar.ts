@@ -6,8 +6,7 @@ import { tracePolyline } from './pathData';
 const LENGTHS_M = [1000, 500, 200, 100, 50, 20, 10, 5, 2, 1, 0.5, 0.2];
 const MIN_LENGTH_M = 0.1;
 const TICK_HEIGHT_PX = 5;
-
-export const MAX_SCALE_BAR_WIDTH_PX = 96;
+const MAX_SCALE_BAR_WIDTH_PX = 96;
 
 /** Returns the longest round length that fits the bar at `scale` pixels per metre. */
 export function getScaleBar(scale: number): { label: string; widthPx: number } {

@@ -42,7 +42,7 @@ function findNewWallTarget(
   if (wallStart && getDistance(wallStart, point) * scale <= TOUCH_RADIUS_PX)
     return { kind: 'newWall', start: wallStart };
   const isFirstWall = walls.length === 0 && wallStart === null;
-  if (!isFirstWall && findWallAt(walls, point, scale) < 0) return null;
+  if (!isFirstWall && findWallAt(walls, point, TOUCH_RADIUS_PX / scale) < 0) return null;
   return { kind: 'newWall', start: snapNewWallPoint(point, null, walls, scale).point };
 }
 
@@ -55,7 +55,7 @@ export function findDragTarget(
 ): DragTarget | null {
   if (mode.tool === 'select') return findSelectTarget(scene, mode.selection, point, scale);
   if (mode.tool === 'wall') return findNewWallTarget(scene, mode.wallStart, point, scale);
-  if (mode.tool === 'damp' && findWallAt(scene.walls, point, scale) >= 0)
+  if (mode.tool === 'damp' && findWallAt(scene.walls, point, TOUCH_RADIUS_PX / scale) >= 0)
     return { kind: 'newDampSegment' };
   const element = findElementAt(scene, point, scale);
   return element?.kind === 'marker' ? element : null;

@@ -36,11 +36,11 @@ export function getDampCenterLine(
   );
 }
 
-/** Returns the index of the wall under a finger at `point`, or -1. */
-export function findWallAt(walls: Wall[], point: Point, scale: number): number {
+/** Returns the index of the nearest wall within `maxDistanceM` of `point`, or -1. */
+export function findWallAt(walls: Wall[], point: Point, maxDistanceM: number): number {
   return findNearestIndex(
     walls.map((wall) => getDistanceToSegment(wall, point)),
-    TOUCH_RADIUS_PX / scale,
+    maxDistanceM,
   );
 }
 

@@ -1,4 +1,5 @@
 import { buildRoomScene } from '@/domain/plan/drawing/scene';
+import { isPointInside } from '@/domain/plan/geometry/polygons';
 import {
   getLength,
   getMidpoint,
@@ -8,9 +9,12 @@ import {
 import type { Plan } from '@/domain/plan/schema';
 import type { Point } from '@/domain/primitives';
 import { createMode, type EditorMode } from './editorMode';
-import { findElementAt, findWallAt } from './hitTesting';
+import { findElementAt, findWallAt, TOUCH_RADIUS_PX } from './hitTesting';
 import type { PlanEdit } from './planEdit';
 import { snapNewWallPoint, snapPointToGrid, snapToGrid } from './snapping';
+
+/** The depth of the strip outside a wall that holds its length label. */
+const LABEL_STRIP_DEPTH_PX = 56;
 
 export type WallItemTool = 'door' | 'window' | 'damp';
 
@@ -18,6 +22,7 @@ export type TapResult =
   | { kind: 'edit'; edit: PlanEdit }
   | { kind: 'setMode'; mode: EditorMode }
   | { kind: 'openMarker'; index: number }
+  | { kind: 'editWallLength'; index: number }
   | { kind: 'placeReading'; position: Point };
 
 /** Returns the edit that adds an opening at `point` on a wall, or marks the whole wall as damp. */
@@ -65,7 +70,13 @@ export function resolveTap(plan: Plan, mode: EditorMode, point: Point, scale: nu
   const { tool } = mode;
   if (tool === 'wall') return resolveWallToolTap(plan, mode, point, scale);
 
-  const element = findElementAt(buildRoomScene(plan), point, scale);
+  const scene = buildRoomScene(plan);
+  const element = findElementAt(scene, point, scale);
+  if (tool === 'select' && element === null && !isPointInside(scene.outlines, point)) {
+    const index = findWallAt(plan.walls, point, LABEL_STRIP_DEPTH_PX / scale);
+    if (index >= 0) return { kind: 'editWallLength', index };
+  }
+
   const markerKind = element?.kind === 'marker' ? plan.markers[element.index].kind : null;
   const selectElement: TapResult = { kind: 'setMode', mode: createMode('select', element) };
   if (tool === 'select' || tool === 'reading') {
@@ -77,7 +88,7 @@ export function resolveTap(plan: Plan, mode: EditorMode, point: Point, scale: nu
   if (tool === 'damp' && (markerKind === 'damp' || element?.kind === 'dampSegment'))
     return selectElement;
 
-  const wallIndex = findWallAt(plan.walls, point, scale);
+  const wallIndex = findWallAt(plan.walls, point, TOUCH_RADIUS_PX / scale);
   if (wallIndex >= 0)
     return { kind: 'edit', edit: createWallItemEdit(plan, tool, wallIndex, point) };
   return tool === 'damp'

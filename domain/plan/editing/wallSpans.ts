@@ -32,7 +32,7 @@ export function listSiblingSpans(spans: WallSpan[], index: number): WallSpan[] {
 }
 
 /** Returns the offset nearest to that of `span` at which it lies inside `gap`. */
-export function clampOffset({ offset, length }: Span, gap: Span): number {
+function clampOffset({ offset, length }: Span, gap: Span): number {
   return roundMetres(
     clampNumber(offset, gap.offset, Math.max(gap.offset, getSpanEnd(gap) - length)),
   );

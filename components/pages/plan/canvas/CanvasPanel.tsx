@@ -36,6 +36,7 @@ export function CanvasPanel({
   return (
     <KeyboardStickyView
       offset={{ opened: toolbarHeight }}
+      pointerEvents="box-none"
       style={styles.dock}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
@@ -61,7 +62,7 @@ export function CanvasPanel({
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  dock: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   panel: {
     width: '100%',
     maxWidth: SIZES.maxContentWidth,

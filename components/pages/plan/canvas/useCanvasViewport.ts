@@ -37,8 +37,15 @@ function getFrame({ width, height }: Size, coveredHeight: number, margin: number
   };
 }
 
-/** Keeps `contentBounds`, which the caller memoises, in view with `margin` points around it. */
-export function useCanvasViewport(contentBounds: Bounds, margin: number): CanvasViewport {
+/**
+ * Fits `contentBounds`, which the caller memoises, with `margin` points around it. Afterwards the
+ * viewport moves only to keep `minMargin` points around it.
+ */
+export function useCanvasViewport(
+  contentBounds: Bounds,
+  margin: number,
+  minMargin = margin,
+): CanvasViewport {
   const { width, height } = useWindowDimensions();
   const [size, setSize] = useState<Size>({ width, height });
   const [coveredHeight, setCoveredHeight] = useState(0);
@@ -51,11 +58,20 @@ export function useCanvasViewport(contentBounds: Bounds, margin: number): Canvas
     const fittedViewport = fitViewport(fittedBounds, getFrame(size, 0, margin));
     viewport.set(
       withTiming(
-        revealBounds(fittedViewport, contentBounds, getFrame(size, coveredHeight, margin)),
+        revealBounds(fittedViewport, contentBounds, getFrame(size, coveredHeight, minMargin)),
         TIMING,
       ),
     );
-  }, [contentBounds, coveredHeight, fittedBounds, isUserControlled, margin, size, viewport]);
+  }, [
+    contentBounds,
+    coveredHeight,
+    fittedBounds,
+    isUserControlled,
+    margin,
+    minMargin,
+    size,
+    viewport,
+  ]);
 
   return {
     viewport,

@@ -9,7 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { LiveText } from '@/components/pages/plan/canvas/LiveText';
 import { useColors } from '@/components/theme/useColors';
-import { RADII, SIZES } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import type { DimensionLayouts } from '@/domain/plan/drawing/dimensionLayout';
 import type { Scene } from '@/domain/plan/drawing/scene';
 import { getLength } from '@/domain/plan/geometry/segments';
@@ -19,9 +19,6 @@ import { getLabelTransform } from './getLabelTransform';
 
 export const DIMENSION_LABEL_SIZE = { width: 72, height: 26 };
 export const COMPACT_LABEL_SIZE = { width: 36, height: 22 };
-
-/** The touch target extends away from the wall, so that it does not cover a door or a window. */
-const TARGET_SHIFT = (SIZES.touchTarget - DIMENSION_LABEL_SIZE.height) / 2;
 
 interface DimensionLabelProps {
   wallIndex: number;
@@ -34,6 +31,10 @@ interface DimensionLabelProps {
   onPress?(): void;
 }
 
+/**
+ * The button has no hit slop, which would cover neighbouring labels and openings. A tap that just
+ * misses it reaches the canvas, where `resolveTap` gives the same result.
+ */
 export function DimensionLabel({
   wallIndex,
   scene,
@@ -49,20 +50,12 @@ export function DimensionLabel({
     if (!wall) return '';
     return isCompact.get() ? getLength(wall).toFixed(2) : formatLength(getLength(wall));
   });
-  const targetShift = useDerivedValue(() => {
-    const layout = layouts.get().walls[wallIndex];
-    if (!layout) return 0;
-    return TARGET_SHIFT * Math.sign(layout.isVertical ? layout.normal.x : layout.normal.y);
-  });
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      ...getLabelTransform(layouts.get().walls[wallIndex]),
-      { translateY: targetShift.get() },
-    ],
+    transform: getLabelTransform(layouts.get().walls[wallIndex]),
   }));
   const sizeStyle = useAnimatedStyle(() => {
     const { width, height } = isCompact.get() ? COMPACT_LABEL_SIZE : DIMENSION_LABEL_SIZE;
-    return { width, height, transform: [{ translateY: -targetShift.get() }] };
+    return { width, height };
   });
   const letterStyle = useAnimatedStyle(() => ({ display: isCompact.get() ? 'none' : 'flex' }));
   const colorStyle = {
@@ -86,14 +79,12 @@ export function DimensionLabel({
   );
 
   return (
-    <Animated.View style={[styles.container, !onPress && styles.inert, positionStyle]}>
+    <Animated.View
+      pointerEvents={onPress ? 'box-none' : 'none'}
+      style={[styles.container, positionStyle]}
+    >
       {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          aria-selected={isSelected}
-          onPress={onPress}
-          style={styles.button}
-        >
+        <Touchable aria-label={accessibilityLabel} aria-selected={isSelected} onPress={onPress}>
           {label}
         </Touchable>
       ) : (
@@ -109,20 +100,10 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     left: -DIMENSION_LABEL_SIZE.width / 2,
-    top: -SIZES.touchTarget / 2,
-    width: DIMENSION_LABEL_SIZE.width,
-    height: SIZES.touchTarget,
+    top: -DIMENSION_LABEL_SIZE.height / 2,
+    ...DIMENSION_LABEL_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-  inert: { pointerEvents: 'none' },
-  button: {
-    minWidth: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'box-only',
   },
   label: {
     flexDirection: 'row',

@@ -32,6 +32,8 @@ import { useReadingPlacement } from './useReadingPlacement';
 
 /** Leaves space for a dimension label on each side of the plan. */
 const PLAN_MARGIN = 50;
+/** Small, so that the plan does not shift between two taps of the wall tool. */
+const WALL_TOOL_MARGIN = 16;
 const BLANK_CANVAS_BOUNDS: Bounds = { left: 0, top: 0, right: 5, bottom: 5 };
 
 interface PlanWorkspaceProps {
@@ -68,6 +70,7 @@ export function PlanWorkspace({
   const canvas = useCanvasViewport(
     useMemo(() => getPlanBounds(plan), [plan]),
     PLAN_MARGIN,
+    editor.mode.tool === 'wall' ? WALL_TOOL_MARGIN : PLAN_MARGIN,
   );
   const [openMarker, setOpenMarker] = useState<{ index: number; location: ReadingLocation } | null>(
     null,
@@ -87,6 +90,7 @@ export function PlanWorkspace({
     }
     if (isReadOnly) return;
     if (result.kind === 'edit') editor.submitEdit(result.edit);
+    if (result.kind === 'editWallLength') editWallLength(result.index);
     if (result.kind === 'setMode') editor.setMode(result.mode);
     if (result.kind === 'placeReading') placement.startPlacement(result.position);
   }

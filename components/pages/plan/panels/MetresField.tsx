@@ -1,6 +1,6 @@
 import { type ReactElement, useId, useState } from 'react';
 import { NumberField, type NumberFieldProps } from '@/components/common/NumberField';
-import { MAX_WALL_LENGTH_M } from '@/domain/plan/shapes';
+import { LENGTH_RULES } from '@/domain/plan/shapes';
 
 interface MetresFieldProps extends Pick<NumberFieldProps, 'label' | 'min' | 'isSigned' | 'ref'> {
   value: number;
@@ -36,8 +36,7 @@ export function MetresField({
     <NumberField
       isRequired
       suffix="m"
-      decimalPlaces={3}
-      max={MAX_WALL_LENGTH_M}
+      {...LENGTH_RULES}
       {...fieldProps}
       value={currentInput ? currentInput.value : value}
       error={currentInput?.refusal}

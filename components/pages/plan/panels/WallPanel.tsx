@@ -5,7 +5,6 @@ import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import type { PlanElement } from '@/domain/plan/editing/planEdit';
 import { formatWallName } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
-import { MIN_WALL_LENGTH_M } from '@/domain/plan/shapes';
 import { DeleteButton } from './DeleteButton';
 import { MetresField } from './MetresField';
 import { PanelRow } from './PanelRow';
@@ -43,7 +42,7 @@ export function WallPanel({ editor, index, focusedElement }: WallPanelProps): Re
       <MetresField
         ref={fieldRef}
         label={`${formatWallName(index)} length`}
-        min={MIN_WALL_LENGTH_M}
+
         value={getWallLength(plan.walls[index])}
         revision={history.revision}
         onType={(lengthM, mergeKey) =>

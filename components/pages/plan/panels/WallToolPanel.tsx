@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useValidateForm } from '@/components/common/Form';
 import { IconButton } from '@/components/common/IconButton';
 import { NumberField } from '@/components/common/NumberField';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
@@ -8,7 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { listEndpoints } from '@/domain/plan/geometry/segments';
 import { ORIGIN, translatePoint } from '@/domain/plan/geometry/vectors';
 import { formatWallName } from '@/domain/plan/labels';
-import { MAX_WALL_LENGTH_M, MIN_WALL_LENGTH_M } from '@/domain/plan/shapes';
+import { LENGTH_RULES } from '@/domain/plan/shapes';
 import { listKeys, type Point } from '@/domain/primitives';
 import { PanelHint } from './PanelHint';
 
@@ -25,11 +24,12 @@ export function WallToolPanel({
 }: {
   editor: PlanEditor;
 }): ReactElement {
-  const validateForm = useValidateForm();
+  const [isLengthMissing, setIsLengthMissing] = useState(false);
   const [lengthM, setLengthM] = useState<number | null>(null);
 
   function addWall(direction: Point): void {
-    if (!validateForm() || lengthM === null) return;
+    setIsLengthMissing(lengthM === null);
+    if (lengthM === null) return;
     const start = mode.wallStart ?? listEndpoints(plan.walls).at(-1) ?? ORIGIN;
     if (!submitEdit({ kind: 'addWall', start, end: translatePoint(start, direction, lengthM) }))
       return;
@@ -45,16 +45,18 @@ export function WallToolPanel({
       />
       <View style={styles.row}>
         <NumberField
-          isRequired
           isLabelHidden
           label="New wall length"
           placeholder="0.00"
           suffix="m"
-          decimalPlaces={3}
-          min={MIN_WALL_LENGTH_M}
-          max={MAX_WALL_LENGTH_M}
+          {...LENGTH_RULES}
           value={lengthM}
-          onChange={setLengthM}
+          error={isLengthMissing ? 'Enter a length' : null}
+          isErrorImmediate={isLengthMissing}
+          onChange={(value) => {
+            setLengthM(value);
+            setIsLengthMissing(false);
+          }}
           style={styles.field}
         />
         <View style={styles.buttons}>

@@ -1,0 +1,160 @@
+import { expect, test } from '@playwright/test';
+import { downloadFile, waitForPdfPreview } from './appActions';
+import {
+  createPlanTouch,
+  installCommitCounter,
+  measureWalls,
+  moveFingers,
+  selectTool,
+} from './planActions';
+import { readPdfText } from './readPdfText';
+import { createSurveySteps } from './surveySteps';
+
+const getButton = (page, name) => page.getByRole('button', { name, exact: true });
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
+
+async function addRoom(page, name, { storey = null, lengths = {} } = {}) {
+  await getButton(page, 'Add room').tap();
+  await getOption(page, name).tap();
+  if (storey) {
+    await getButton(page, /^Floor/).tap();
+    await getOption(page, storey).tap();
+  }
+  for (const [label, text] of Object.entries(lengths)) await getField(page, label).fill(text);
+  await getButton(page, 'Save room').tap();
+}
+
+async function openPlanEditor(page, roomName) {
+  await getButton(page, 'Draw/edit plan').tap();
+  await page.getByRole('dialog').getByRole('button', { name: roomName }).tap();
+}
+
+async function openRectangularPlan(page) {
+  await createSurveySteps(page).startSurvey('14 Example Terrace');
+  await page.getByRole('tab', { name: 'Rooms' }).tap();
+  await addRoom(page, 'Living room', { lengths: { Width: '4', Length: '3' } });
+  await openPlanEditor(page, 'Living room');
+  return createPlanTouch(page, 4);
+}
+
+test('draws and arranges a two-storey house by touch, and prints it', async ({ page }) => {
+  test.slow();
+
+  await test.step('shape the living room and mark its damp', async () => {
+    const { tapAt, dragBetween } = await openRectangularPlan(page);
+    await dragBetween([1, 3], [1, 3.5]);
+    await expect(page.getByText('14.0 m² · perimeter 15.0 m')).toBeVisible();
+
+    await selectTool(page, 'Door');
+    await tapAt([2, 3.5]);
+    await dragBetween([2, 3.45], [3, 3.45]);
+    await expect(getField(page, 'From right')).toHaveValue('0.6');
+
+    await selectTool(page, 'Window');
+    await tapAt([0, 1.75]);
+    await expect(getField(page, 'Window width')).toHaveValue('1.2');
+
+    await selectTool(page, 'Damp');
+    await dragBetween([0, 0], [2.35, 0.1]);
+    await expect(getField(page, 'Damp length')).toHaveValue('2.35');
+
+    await selectTool(page, 'Reading');
+    await tapAt([2.2, 0.6]);
+    for (const name of ['2', '8', 'Done']) await getButton(page, name).tap();
+    await getButton(page, 'Save').tap();
+  });
+
+  await test.step('rotate the kitchen and drag it beneath the living room', async () => {
+    await addRoom(page, 'Kitchen', { lengths: { Width: '2', Length: '3' } });
+    await getButton(page, 'Arrange Ground floor').tap();
+    await createPlanTouch(page, 6).tapAt([5, 1.5]);
+    await getButton(page, 'Rotate').tap();
+    await createPlanTouch(page, 7).dragBetween([5.5, 1], [1.65, 4.65]);
+
+    await expect(getField(page, 'From left')).toHaveValue('0');
+    await expect(getField(page, 'From top')).toHaveValue('3.5');
+    await getButton(page, 'Save').tap();
+  });
+
+  await test.step('draw the bedroom corner by corner, then type its lengths', async () => {
+    await addRoom(page, 'Bedroom', { storey: 'First floor' });
+    await openPlanEditor(page, 'Bedroom');
+    await getButton(page, 'Draw walls').tap();
+    for (const [x, y] of [
+      [90, 280],
+      [290, 284],
+      [286, 450],
+      [94, 446],
+      [93, 284],
+    ]) {
+      await measureWalls(page);
+      await page.touchscreen.tap(x, y);
+    }
+    await getButton(page, /^Wall A/).tap();
+    await getField(page, 'Wall A length').fill('3.6');
+    await getButton(page, /^Wall B/).tap();
+    await getField(page, 'Wall B length').fill('3');
+
+    await expect(page.getByText('10.8 m² · perimeter 13.2 m')).toBeVisible();
+    await getButton(page, 'Save').tap();
+  });
+
+  await getButton(page, 'Preview PDF').tap();
+  await waitForPdfPreview(page);
+  const pdfText = await readPdfText((await downloadFile(getButton(page, 'Share'))).bytes);
+
+  for (const expectedText of [
+    'Ground floor plan',
+    'Living room 14.0 m²',
+    'Kitchen 6.0 m²',
+    'Damp area',
+    '2.35 m',
+    'First floor plan',
+    'Bedroom 10.8 m²',
+    'A: 3.60 m',
+  ]) {
+    expect(pdfText).toContain(expectedText);
+  }
+});
+
+test('moves a dragged wall without a React commit', async ({ page }) => {
+  const getCommitCount = await installCommitCounter(page);
+  const { convertPoints } = await openRectangularPlan(page);
+  const [start, end] = await convertPoints([
+    [0.75, 2.9],
+    [0.75, 1.9],
+  ]);
+  expect(await getCommitCount()).toBeGreaterThan(0);
+
+  // A late autosave can commit during one attempt. A commit that the drag causes fails them all.
+  await expect(async () => {
+    const initialCommitCount = await getCommitCount();
+    const liftFinger = await moveFingers(page, [start], [end]);
+    const { width, height } = await measureWalls(page);
+    const dragCommitCount = (await getCommitCount()) - initialCommitCount;
+    await liftFinger();
+    await getButton(page, 'Undo').tap();
+    await measureWalls(page);
+
+    expect(height / width).toBeCloseTo(0.5);
+    expect(dragCommitCount).toBe(0);
+  }).toPass({ timeout: 60_000 });
+});
+
+test('zooms without editing when a pinch starts on two walls', async ({ page }) => {
+  const { convertPoints } = await openRectangularPlan(page);
+  const initialWalls = await measureWalls(page);
+  const points = await convertPoints([
+    [0.1, 0.6],
+    [3.9, 0.6],
+    [1.2, 0.6],
+    [2.8, 0.6],
+  ]);
+
+  const liftFingers = await moveFingers(page, points.slice(0, 2), points.slice(2));
+  await liftFingers();
+
+  expect((await measureWalls(page)).width).toBeLessThan(initialWalls.width * 0.7);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});

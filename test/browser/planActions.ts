@@ -1,0 +1,84 @@
+import { expect, type Page } from '@playwright/test';
+import type { Point } from '@/domain/primitives';
+
+const STABLE_FRAME_COUNT = 20;
+const TOUCH_MOVE_COUNT = 10;
+
+export function getLayer(page: Page, name: string) {
+  return page.getByTestId(`plan-layer-${name}`).first();
+}
+
+/** Returns the page rectangle of the walls' centre lines, once the viewport has stopped moving. */
+export function measureWalls(page: Page) {
+  return getLayer(page, 'walls').evaluate(async (path: SVGPathElement, frameCount) => {
+    for (let stableCount = 0; stableCount < frameCount;) {
+      const pathData = path.getAttribute('d');
+      await new Promise(requestAnimationFrame);
+      stableCount = pathData === path.getAttribute('d') ? stableCount + 1 : 0;
+    }
+    const { x, y, width, height } = path.getBBox();
+    const { left, top } = path.ownerSVGElement!.getBoundingClientRect();
+    return { x: x + left, y: y + top, width, height };
+  }, STABLE_FRAME_COUNT);
+}
+
+/** Returns touch actions in metres from the top left of the walls, which span `widthM` across. */
+export function createPlanTouch(page: Page, widthM: number) {
+  async function convertPoints(points: number[][]) {
+    const walls = await measureWalls(page);
+    const scale = walls.width / widthM;
+    return points.map(([x, y]) => ({ x: walls.x + x * scale, y: walls.y + y * scale }));
+  }
+
+  return {
+    convertPoints,
+    async tapAt(point: number[]) {
+      const [{ x, y }] = await convertPoints([point]);
+      await page.touchscreen.tap(x, y);
+    },
+    async dragBetween(from: number[], to: number[]) {
+      const [start, end] = await convertPoints([from, to]);
+      const liftFinger = await moveFingers(page, [start], [end]);
+      // Lifting a moving finger starts a fling, and Chromium drops the tap that interrupts it.
+      await measureWalls(page);
+      await liftFinger();
+    },
+  };
+}
+
+export async function selectTool(page: Page, name: string) {
+  const tool = page.getByRole('radiogroup', { name: 'Tool' }).getByRole('radio', { name });
+  await tool.tap();
+  await expect(tool).toBeChecked();
+}
+
+/** Puts a finger on each of `starts` and moves it to its `ends` entry. Returns a function that lifts them. */
+export async function moveFingers(page: Page, starts: Point[], ends: Point[]) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= TOUCH_MOVE_COUNT; step += 1) {
+    const touchPoints = starts.map(({ x, y }, id) => ({
+      id,
+      x: x + ((ends[id].x - x) * step) / TOUCH_MOVE_COUNT,
+      y: y + ((ends[id].y - y) * step) / TOUCH_MOVE_COUNT,
+    }));
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints,
+    });
+  }
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Counts React commits through the hook that React DevTools uses. Call it before the app loads. */
+export async function installCommitCounter(page: Page) {
+  await page.addInitScript(`
+    window.commitCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      renderers: new Map(),
+      inject: () => 1,
+      onCommitFiberRoot: () => window.commitCount++,
+    };
+  `);
+  return () => page.evaluate<number>('window.commitCount');
+}
