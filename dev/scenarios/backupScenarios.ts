@@ -10,6 +10,7 @@ import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { createFakeSecureStore } from '@/dev/fakes/fakeSecureStore';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
+import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
 import { DEFAULT_SETTINGS } from '@/domain/settings/schema';
 import { listRecordKeys } from '@/services/backup/backupRepository';
@@ -61,17 +62,19 @@ const seedNewPhone: Seeder = async (services) => {
 };
 
 function createDamagedBackupSeeder(damageBytes: (bytes: Uint8Array) => Uint8Array): Seeder {
-  return async ({ device }) => {
-    await seedBackup(device);
-    const uri = getPickedUri(device);
-    await device.fileStore.writeBytes(uri, damageBytes(await device.fileStore.readBytes(uri)));
+  return async (services) => {
+    const { device } = services;
+    await setUpSampleCompany(services);
+    const bytes = await device.fileStore.readBytes((await createSampleBackup(services)).uri);
+    await device.fileStore.writeBytes(getPickedUri(device), damageBytes(bytes));
   };
 }
 
 function createCraftedBackupSeeder(jsonEntries: unknown[]): Seeder {
-  return async ({ device }) => {
-    await seedBackup(device);
-    await writeCraftedBackup(device, getPickedUri(device), jsonEntries);
+  return async (services) => {
+    await setUpSampleCompany(services);
+    await services.backup.confirmRecoveryCode(SAMPLE_RECOVERY_CODE);
+    await writeCraftedBackup(services.device, getPickedUri(services.device), jsonEntries);
   };
 }
 
@@ -147,7 +150,7 @@ const SCENARIOS: Scenario[] = [
   {
     name: 'restore-unreadable',
     description: 'The picked file cannot be opened.',
-    seedData: seedSampleData,
+    seedData: setUpSampleCompany,
   },
   {
     name: 'restore-wrong-format',

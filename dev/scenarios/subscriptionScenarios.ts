@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { createFakeEntitlements, type FakeStoreState } from '@/dev/fakes/fakeEntitlements';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
+import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import type { EntitlementStatus } from '@/domain/subscription/subscriptionStatus';
 import type { Scenario } from './scenario';
 
@@ -9,14 +10,21 @@ interface SubscriptionState extends Pick<Scenario, 'name' | 'description'> {
   trialAgeDays?: number;
   /** The last entitlement that the store confirmed. */
   entitlement?: EntitlementStatus;
+  hasDocuments?: boolean;
   store?: Partial<FakeStoreState>;
 }
 
 const STATES: SubscriptionState[] = [
-  { name: 'trial-ending', description: 'Two days of the trial are left.', trialAgeDays: 12 },
+  {
+    name: 'trial-ending',
+    description: 'Two days of the trial are left.',
+    trialAgeDays: 12,
+    hasDocuments: true,
+  },
   {
     name: 'trial-expired',
     description: 'The trial has ended. A purchase succeeds, and there is nothing to restore.',
+    hasDocuments: true,
   },
   {
     name: 'purchase-pending',
@@ -64,12 +72,12 @@ const STATES: SubscriptionState[] = [
 ];
 
 export const SUBSCRIPTION_SCENARIOS: Scenario[] = STATES.map(
-  ({ name, description, trialAgeDays = 15, entitlement = 'trial', store }) => ({
+  ({ name, description, trialAgeDays = 15, entitlement = 'trial', hasDocuments, store }) => ({
     name,
     description,
     overrideAdapters: () => ({ entitlements: createFakeEntitlements(store) }),
     async seedData(services, { clock }) {
-      await seedSampleData(services);
+      await (hasDocuments ? seedSampleData(services) : setUpSampleCompany(services));
       const trialStartedAt = subDays(clock.getCurrentTime(), trialAgeDays).toISOString();
       await services.settings.updateSettings({ trialStartedAt, entitlement });
     },

@@ -8,15 +8,14 @@ import { buildCompany } from '@/test/builders/catalogBuilders';
 
 const hashText = (text) => createHash('sha256').update(text).digest();
 
-function decodeEntries(bytes) {
+function decodeBackup(bytes) {
   const key = hashText(`tidemark-key:${SAMPLE_RECOVERY_CODE}`);
-  const entries = [];
   let offset = 44;
   let chunkIndex = 0;
   const readBytes = (byteCount) => bytes.subarray(offset, (offset += byteCount));
+  const readJson = () => JSON.parse(readEntry(readBytes(4).readUInt32BE()));
 
-  while (offset < bytes.length) {
-    const entrySize = readBytes(4).readUInt32BE();
+  function readEntry(entrySize) {
     const parts = [];
     for (let remainingSize = entrySize; remainingSize > 0; remainingSize -= 1_048_576) {
       const additionalData = Buffer.concat([bytes.subarray(0, 44), Buffer.alloc(8)]);
@@ -26,9 +25,15 @@ function decodeEntries(bytes) {
       parts.push(decipher.update(readBytes(Math.min(remainingSize, 1_048_576))));
       decipher.setAuthTag(readBytes(16)).final();
     }
-    entries.push(Buffer.concat(parts));
+    return Buffer.concat(parts);
   }
-  return entries;
+
+  const manifest = readJson();
+  const fileIndex = readJson();
+  const files = fileIndex.map(({ sizeBytes }) => readEntry(sizeBytes));
+  const records = [];
+  while (offset < bytes.length) records.push(readJson());
+  return { manifest, fileIndex, files, records };
 }
 
 const LOGO_BYTES = randomBytes(1_500_000);
@@ -53,7 +58,7 @@ test('starts with the magic text, the version and the key fingerprint', () => {
 });
 
 test('has the manifest as its first entry', () => {
-  expect(JSON.parse(decodeEntries(bytes)[0])).toEqual({
+  expect(decodeBackup(bytes).manifest).toEqual({
     recordSchemaVersion: 1,
     createdAt: '2027-01-08T09:00:00.000Z',
     summary: {
@@ -73,16 +78,16 @@ test('has the manifest as its first entry', () => {
 });
 
 test('has the file index and then each file', () => {
-  const [, fileIndex, file] = decodeEntries(bytes);
+  const { fileIndex, files } = decodeBackup(bytes);
 
-  expect(JSON.parse(fileIndex)).toEqual([{ path: 'branding/logo.png', sizeBytes: 1_500_000 }]);
-  expect(file.equals(LOGO_BYTES)).toBe(true);
+  expect(fileIndex).toEqual([{ path: 'branding/logo.png', sizeBytes: 1_500_000 }]);
+  expect(files[0].equals(LOGO_BYTES)).toBe(true);
 });
 
 test('ends with one entry per record', () => {
-  const records = decodeEntries(bytes).slice(3);
+  const { records } = decodeBackup(bytes);
 
-  expect(records.map((entry) => JSON.parse(entry).kind)).toEqual(['company', 'engineer']);
+  expect(records.map(({ kind }) => kind)).toEqual(['company', 'engineer']);
 });
 
 test.each(['Example Damp', 'logo.png'])('does not hold "%s" in plain text', (text) => {

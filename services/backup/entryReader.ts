@@ -17,7 +17,7 @@ type ChunkConsumer = (plaintext: Uint8Array) => unknown;
 /** Each method rejects with `BackupRefusedError` when the file is not as it was written. */
 export interface EntryReader {
   /** Awaits `consumeChunk` with each authenticated part of the next entry. */
-  readEntry(expectedSizeBytes: number, consumeChunk: ChunkConsumer): Promise<void>;
+  readEntry(entrySizeBytes: number, consumeChunk: ChunkConsumer): Promise<void>;
   readJson<Value>(schema: z.ZodType<Value>): Promise<Value>;
   assertEndOfFile(): Promise<void>;
 }
@@ -53,7 +53,7 @@ export function createEntryReader(
     }
   }
 
-  async function readChunks(entrySizeBytes: number, consumeChunk: ChunkConsumer): Promise<void> {
+  async function readEntry(entrySizeBytes: number, consumeChunk: ChunkConsumer): Promise<void> {
     for (const byteCount of listChunkSizes(entrySizeBytes)) {
       const sealedData = await readExactBytes(byteCount + CHUNK_OVERHEAD_BYTES);
       await consumeChunk(await decryptChunk(sealedData, entrySizeBytes));
@@ -62,19 +62,10 @@ export function createEntryReader(
   }
 
   return {
-    async readEntry(expectedSizeBytes, consumeChunk) {
-      const sizeBytes = await readEntrySize();
-      if (sizeBytes !== expectedSizeBytes) {
-        throw new BackupRefusedError(
-          'corrupt',
-          `An entry declares ${sizeBytes} bytes, but expectedSizeBytes is ${expectedSizeBytes}.`,
-        );
-      }
-      await readChunks(sizeBytes, consumeChunk);
-    },
+    readEntry,
     async readJson(schema) {
       const chunks: Uint8Array[] = [];
-      await readChunks(await readEntrySize(), (plaintext) => chunks.push(plaintext));
+      await readEntry(await readEntrySize(), (plaintext) => chunks.push(plaintext));
       try {
         return schema.parse(JSON.parse(new TextDecoder().decode(concatBytes(chunks))));
       } catch (cause) {

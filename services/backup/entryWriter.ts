@@ -14,6 +14,7 @@ type ChunkSource = (byteCount: number, offset: number) => Promise<Uint8Array>;
 export interface EntryWriter {
   /** Calls `readChunk` for each consecutive part of the entry. */
   writeEntry(sizeBytes: number, readChunk: ChunkSource): Promise<void>;
+  /** Writes the size of the entry first, because no index lists it. */
   writeJson(value: unknown): Promise<void>;
 }
 
@@ -30,7 +31,6 @@ export async function createEntryWriter(
       sizeBytes <= LIMITS.backupEntrySizeBytes,
       `sizeBytes ${sizeBytes} is over the limit.`,
     );
-    await output.writeBytes(encodeUint32(sizeBytes));
     for (const [index, byteCount] of listChunkSizes(sizeBytes).entries()) {
       const plaintext = await readChunk(byteCount, index * CHUNK_SIZE_BYTES);
       invariant(plaintext.length === byteCount, `Read ${plaintext.length} of ${byteCount} bytes.`);
@@ -43,9 +43,10 @@ export async function createEntryWriter(
   await output.writeBytes(header);
   return {
     writeEntry,
-    writeJson(value) {
+    async writeJson(value) {
       const bytes = new TextEncoder().encode(JSON.stringify(value));
-      return writeEntry(bytes.length, async (byteCount, offset) =>
+      await output.writeBytes(encodeUint32(bytes.length));
+      await writeEntry(bytes.length, async (byteCount, offset) =>
         bytes.slice(offset, offset + byteCount),
       );
     },

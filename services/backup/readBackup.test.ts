@@ -43,7 +43,7 @@ async function createBackupBytes(fileSizeBytes = 2_000) {
 async function createBackupParts() {
   const bytes = await createBackupBytes(2 * 1_048_576);
   const skipEntry = (offset) => offset + 4 + bytes.readUInt32BE(offset) + 28;
-  const start = skipEntry(skipEntry(44)) + 4;
+  const start = skipEntry(skipEntry(44));
   const offsets = [0, start, start + SEALED_CHUNK_SIZE_BYTES, start + 2 * SEALED_CHUNK_SIZE_BYTES];
   return offsets.map((offset, index) => bytes.subarray(offset, offsets[index + 1]));
 }
@@ -172,6 +172,13 @@ describe('a damaged file', () => {
     const [prefix, first, , suffix] = await createBackupParts();
 
     expect((await expectRefusalOfBytes(prefix, first, suffix)).reason).toBe('truncated');
+  });
+
+  test('refuses an absurd entry size before it reads the entry', async () => {
+    const bytes = await createBackupBytes();
+    bytes.writeUInt32BE(0xffffffff, 44);
+
+    expect((await expectRefusalOfBytes(bytes)).reason).toBe('oversized');
   });
 
   test('refuses bytes after the last entry', async () => {

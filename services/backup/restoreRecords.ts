@@ -38,13 +38,13 @@ export async function replaceRecords(
 /** No counter is lowered, and the trial never starts later than it did. */
 export async function mergeSettings(
   transaction: Transaction,
-  { counters, settings }: Manifest,
+  { counters, createdAt, settings }: Manifest,
   confirmedKeyFingerprint: string,
 ): Promise<void> {
   for (const { name, value } of counters) await raiseCounter(transaction, name, value);
 
   const { trialStartedAt } = await readSettings(transaction.orm);
-  const trialStarts = compact([trialStartedAt, settings.trialStartedAt]);
+  const trialStarts = compact([trialStartedAt, settings.trialStartedAt ?? createdAt]);
   await writeSettings(transaction, {
     trialStartedAt: minBy(trialStarts, (instant) => Date.parse(instant)) ?? null,
     lastBackupAt: settings.lastBackupAt,

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
@@ -16,6 +15,7 @@ import { useGetBackupStatusQuery } from '@/services/redux/backupQueries';
 import { AutomaticBackupsCard } from './AutomaticBackupsCard';
 import { BackupNowButton } from './BackupNowButton';
 import { BackupStatusHeading } from './BackupStatusHeading';
+import { DataSummaryCard } from './DataSummaryCard';
 import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 
 const TITLE = 'Backup and restore';
@@ -44,27 +44,30 @@ function BackupDetails({ status }: { status: BackupStatus }): ReactElement {
       }
     >
       <BackupStatusHeading status={status} />
+      {status.summary && (
+        <DataSummaryCard
+          title="Everything in one encrypted file"
+          subtitle="With your signatures, PDFs and settings"
+          summary={status.summary}
+        />
+      )}
       <Card>
         <RowList>
           <ListRow
             icon="key-outline"
             title="Recovery code"
-            subtitle="Opens backups on a new phone"
+            subtitle="Needed on a new phone"
             onPress={() => backup.getRecoveryCode().then(setCodeStatus)}
           />
           <ListRow
             icon="backup-restore"
             title="Restore from a backup"
-            subtitle="Replaces what’s on this phone"
+            subtitle="From iPhone or Android"
             onPress={() => navigation.navigate('Restore', {})}
           />
         </RowList>
       </Card>
       <AutomaticBackupsCard />
-      <AppText variant="detail" color="textSecondary" align="center">
-        A backup is one encrypted file with all your documents, photos, signatures, PDFs and
-        settings. It works on iPhone and Android.
-      </AppText>
       {codeStatus && (
         <RecoveryCodeSheet status={codeStatus} onClose={hideCode} onConfirmed={hideCode} />
       )}

@@ -22,7 +22,7 @@ export function ChooseBackupStep({ onPickFile }: { onPickFile(): Promise<void> }
       <StatusHeading
         icon="backup-restore"
         title="Bring your work back"
-        message="Use a backup from any iPhone or Android phone."
+        message="Use a backup from iPhone or Android."
       />
       <Card>
         <RowList>

@@ -9,11 +9,17 @@ import { formatThousands } from '@/domain/format/text';
 
 interface DataSummaryCardProps {
   title: string;
+  subtitle: string;
   summary: DataSummary;
-  chip: ReactNode;
+  chip?: ReactNode;
 }
 
-export function DataSummaryCard({ title, summary, chip }: DataSummaryCardProps): ReactElement {
+export function DataSummaryCard({
+  title,
+  subtitle,
+  summary,
+  chip,
+}: DataSummaryCardProps): ReactElement {
   const counts = [
     { label: 'Documents', count: summary.documentCount },
     { label: 'Photos', count: summary.photoCount },
@@ -21,7 +27,7 @@ export function DataSummaryCard({ title, summary, chip }: DataSummaryCardProps):
   ];
 
   return (
-    <Card title={title} subtitle={summary.companyName} action={chip}>
+    <Card title={title} subtitle={subtitle} action={chip}>
       <View style={styles.counts}>
         {counts.map(({ label, count }) => (
           <View

@@ -47,7 +47,7 @@ export function RestoreCompleteStep({
         <ActionBar>
           <Button
             label="Done"
-            isLoading={!profile}
+            isDisabled={!profile}
             onPress={() => navigation.reset({ routes: [{ name: 'Main' }] })}
           />
         </ActionBar>

@@ -35,6 +35,13 @@ export function RestorePreviewStep({
     return onRestore();
   }
 
+  const newerDocumentsWarning = newerDocumentCount > 0 && (
+    <Banner
+      tone="warning"
+      title={`${formatCount(newerDocumentCount, 'document')} on this phone changed after this backup was made`}
+    />
+  );
+
   return (
     <DetailScreen
       title="Restore"
@@ -55,22 +62,19 @@ export function RestorePreviewStep({
       />
       <DataSummaryCard
         title="In this backup"
+        subtitle={manifest.summary.companyName}
         summary={manifest.summary}
         chip={<StatusChip tone="accent" label={formatFileSize(sizeBytes)} />}
       />
       {presentSummary && (
         <DataSummaryCard
           title="On this phone"
+          subtitle={presentSummary.companyName}
           summary={presentSummary}
           chip={<StatusChip tone="warning" label="Will be replaced" />}
         />
       )}
-      {newerDocumentCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(newerDocumentCount, 'document')} on this phone changed after this backup was made`}
-        />
-      )}
+      {newerDocumentsWarning}
       <AppText variant="detail" color="textSecondary" align="center">
         Your company details, wording, phrases, prices and issued PDFs are restored too.
       </AppText>
@@ -80,10 +84,11 @@ export function RestorePreviewStep({
           isOpen={isConfirming}
           onClose={() => setIsConfirming(false)}
           title="Replace what’s in Tidemark?"
-          message={`Your settings and ${formatCount(presentSummary.documentCount, 'document')} will be replaced. An automatic backup of them is made first, so you can go back from Backup and restore.`}
+          message={`Your settings and ${formatCount(presentSummary.documentCount, 'document')} will be replaced. An automatic backup of them is made first, so you can undo this.`}
           confirmLabel="Replace and restore"
           onConfirm={startRestore}
         >
+          {newerDocumentsWarning}
           {settings?.syncEnabled && (
             <Banner
               icon="cloud-outline"

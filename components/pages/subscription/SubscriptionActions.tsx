@@ -36,12 +36,12 @@ export function SubscriptionActions({
     void subscription.refreshEntitlement();
   }
 
-  if (isActive) {
+  // A pending purchase leaves nothing to do here either, and Subscribe would invite a second one.
+  if (isActive || outcome === 'pending') {
+    const isOutcomeCurrent = !isActive || outcome === 'purchased' || outcome === 'restored';
     return (
       <ActionBar>
-        {(outcome === 'purchased' || outcome === 'restored') && (
-          <BillingOutcomeBanner outcome={outcome} />
-        )}
+        {outcome && isOutcomeCurrent && <BillingOutcomeBanner outcome={outcome} />}
         <Button label="Done" onPress={navigation.goBack} />
       </ActionBar>
     );

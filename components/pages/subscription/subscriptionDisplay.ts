@@ -46,7 +46,7 @@ export function getSubscriptionDisplay(status: SubscriptionStatus): Subscription
         icon: 'check',
         tone: 'success',
         title: 'You’re subscribed',
-        message: 'Create and issue as many documents as you need.',
+        message: 'Create and issue without limits.',
         summary: 'Active',
       };
   }
