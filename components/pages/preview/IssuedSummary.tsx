@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   confirmation: {
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingTop: SPACING.xl + SPACING.md,
+    paddingTop: SPACING.xl,
     paddingBottom: SPACING.lg,
   },
   title: { marginTop: SPACING.md },

@@ -52,14 +52,14 @@ export const TERRACE_SURVEY: SampleJob = {
     {
       picture: 'raisedPath',
       defectId: 'raised-paving',
-      caption: 'Paving laid over the damp-proof course',
+      caption: 'Paving over the air brick',
       annotations: [{ shape: 'circle', start: { x: 0.36, y: 0.6 }, end: { x: 0.65, y: 0.6 } }],
     },
     {
       picture: 'tideMark',
       roomId: 'living-room',
       defectId: 'bridged-course',
-      caption: 'Tide mark and blown plaster in the bay',
+      caption: 'Tide mark in the bay',
       annotations: [{ shape: 'arrow', start: { x: 0.76, y: 0.1 }, end: { x: 0.6, y: 0.3 } }],
     },
     {

@@ -41,7 +41,7 @@ export function renderPhotoRow(
     return html`<figure style="flex-grow: ${Math.round(100 * getAspectRatio(photo))}">
       ${renderPhotoImage(photo, imagePath)}
       <figcaption>
-        ${!isBlank(photo.caption) && renderTypedText(` · ${photo.caption.trim()}`)}
+        ${!isBlank(photo.caption) && html` · ${renderTypedText(photo.caption.trim())}`}
       </figcaption>
     </figure>`;
   });

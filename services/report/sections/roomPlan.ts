@@ -2,16 +2,15 @@ import type { Document, Room } from '@/domain/document/schema';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
 import { renderSvg } from '@/domain/plan/drawing/renderSvg';
 import { formatLength, formatWallLetter } from '@/domain/plan/labels';
-import { calculateDampLength } from '@/domain/plan/measurements';
 import type { Plan } from '@/domain/plan/schema';
 import { html, trustMarkup, type Html } from '../html/html';
 
-/** Returns, for example, "Damp along 3.50 m (A 2.00 m, D 1.50 m)". */
+/** Returns, for example, "Damp by wall: A 2.00 m, D 1.50 m". The drawing states the total. */
 function describeDampSegments(plan: Plan): string {
   const segments = plan.dampSegments.map(({ wallIndex, length }) =>
     `${formatWallLetter(wallIndex)} ${formatLength(length)}`.replace(/ /g, '\u00A0'),
   );
-  return `Damp along ${formatLength(calculateDampLength(plan))} (${segments.join(', ')})`;
+  return `Damp by wall: ${segments.join(', ')}`;
 }
 
 export function renderRoomPlan(
@@ -23,6 +22,6 @@ export function renderRoomPlan(
   if (plan === null || plan.walls.length === 0) return null;
   return html`<div class="figure">
     ${trustMarkup(renderSvg(drawRoom(document, room, sizePx)))}
-    ${plan.dampSegments.length > 0 && html`<small>${describeDampSegments(plan)}</small>`}
+    ${plan.dampSegments.length > 1 && html`<small>${describeDampSegments(plan)}</small>`}
   </div>`;
 }

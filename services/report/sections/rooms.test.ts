@@ -24,6 +24,12 @@ test('prints the dimensions of a room that has only a plan', () => {
   expect(getReportText({ rooms: [buildRoom({ plan: buildPlan() })] })).toContain('4.00 m');
 });
 
+test('prints the length of a lone damp segment', () => {
+  const plan = buildPlan({ dampSegments: [{ wallIndex: 0, offset: 0, length: 2.35 }] });
+
+  expect(getReportText({ rooms: [buildRoom({ plan })] })).toContain('2.35 m');
+});
+
 test('prints the length of each damp segment', () => {
   const dampSegments = [
     { wallIndex: 0, offset: 0, length: 2 },
@@ -31,7 +37,7 @@ test('prints the length of each damp segment', () => {
   ];
 
   expect(getReportText({ rooms: [buildRoom({ plan: buildPlan({ dampSegments }) })] })).toContain(
-    'Damp along 3.50 m (A 2.00 m, D 1.50 m)',
+    'Damp by wall: A 2.00 m, D 1.50 m',
   );
 });
 
