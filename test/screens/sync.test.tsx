@@ -202,6 +202,7 @@ test('keeps what has arrived of a document when the user stops waiting for its p
 
   await pressButton(/Lost the other device/);
   await pressButton('Keep what has arrived');
+  await screen.findByRole('heading', { name: 'Up to date' });
   await pressButton(/Recovered from an unfinished upload/);
 
   expect(await screen.findByText(/1 photo is missing/)).toBeOnTheScreen();

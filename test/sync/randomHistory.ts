@@ -112,8 +112,11 @@ const STEPS = {
   async relaunch(history, app) {
     history.apps[history.apps.indexOf(app)] = await launchApp(app.testDevice);
   },
+  // A backup or a restore ends by starting a sync, which must not overlap the next step.
   async backUp(history, app) {
-    history.backup = await createBackup(app);
+    await closeEditor(app);
+    history.backup = { facts: await listAllFacts(app), source: await createBackup(app) };
+    await runSync(app);
   },
   /** A restore discards, by the user's choice, what no other device holds. */
   async restore(history, app) {
@@ -124,8 +127,9 @@ const STEPS = {
       (await listAllFacts(otherApp)).forEach((fact) => discardedFacts.delete(fact));
     discardedFacts.forEach((fact) => history.expectedFacts.delete(fact));
 
-    await restoreBackup(app, history.backup);
-    (await listAllFacts(app)).forEach((fact) => history.expectedFacts.add(fact));
+    await restoreBackup(app, history.backup.source);
+    history.backup.facts.forEach((fact) => history.expectedFacts.add(fact));
+    await runSync(app);
   },
 };
 

@@ -223,3 +223,30 @@ test('syncs other records when this device has lost a file', async () => {
 
   expect(await listDocuments(tablet)).toMatchObject([{ photos: [] }, { findings: 'Second job' }]);
 });
+
+test('uploads an edit that is saved while the previous version is uploading', async () => {
+  const { phone, tablet, id } = await createAppsWithDraft();
+  await setFindings(phone, id, 'First');
+  const { writeText } = phone.syncStore;
+  jest.spyOn(phone.syncStore, 'writeText').mockImplementationOnce(async (path, text) => {
+    await setFindings(phone, id, 'Second');
+    await writeText(path, text);
+  });
+
+  expect(await expectConvergence(phone, tablet)).toMatchObject([{ findings: 'Second' }]);
+});
+
+test('keeps an edit that is saved while the photo of another edit is downloading', async () => {
+  const { phone, tablet, id } = await createAppsWithDraft();
+  const photo = await addPhoto(phone, id);
+  const { readBytes } = tablet.syncStore;
+  jest.spyOn(tablet.syncStore, 'readBytes').mockImplementationOnce(async (path) => {
+    await setFindings(tablet, id, 'Edited');
+    return readBytes(path);
+  });
+
+  expect(await expectConvergence(phone, tablet)).toMatchObject([
+    { photos: [photo] },
+    { findings: 'Edited' },
+  ]);
+});

@@ -31,7 +31,6 @@ export function ConflictsCard(): ReactElement | null {
   return (
     <Card
       title={`${formatCount(conflicts.length, 'thing')} to check`}
-      subtitle="Nothing has been lost"
       action={
         notices.length > 1 && (
           <Button

@@ -13,6 +13,7 @@ export function IncompleteRecordsCard(): ReactElement | null {
 
   async function recoverRecords(): Promise<void> {
     await sync.recoverIncompleteVersions(versionPaths);
+    await sync.requestSync();
     setIsConfirming(false);
   }
 

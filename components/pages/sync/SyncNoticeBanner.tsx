@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { formatCount } from '@/domain/format/text';
+import { describeConflict } from '@/domain/sync/describeConflict';
 import type { SyncPause } from '@/domain/sync/status';
 import { useListSyncConflictsQuery } from '@/services/redux/syncQueries';
 import { getPauseDisplay, PAUSED_TITLE } from './syncDisplay';
@@ -16,12 +17,14 @@ export function SyncNoticeBanner(): ReactElement | null {
   const openSyncScreen = (): void => navigation.navigate('Sync');
 
   if (conflicts.length > 0) {
+    const { title } = describeConflict(conflicts[0]);
+    const otherCount = conflicts.length - 1;
     return (
       <Banner
         tone="warning"
         icon="cloud-sync-outline"
         title={`${formatCount(conflicts.length, 'thing')} to check after syncing`}
-        detail="Nothing has been lost"
+        detail={otherCount > 0 ? `${title} and ${otherCount} more` : title}
         action={{ label: 'Review', onPress: openSyncScreen }}
       />
     );

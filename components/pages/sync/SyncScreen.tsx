@@ -9,11 +9,12 @@ import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
+import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
 import type { StoredSyncStatus } from '@/domain/sync/status';
 import { useGetStoredSyncStatusQuery } from '@/services/redux/syncQueries';
 import { ConflictsCard } from './ConflictsCard';
 import { IncompleteRecordsCard } from './IncompleteRecordsCard';
-import { getPause } from './syncDisplay';
+import { formatLastSync, getPause } from './syncDisplay';
 import { SyncFactsCard } from './SyncFactsCard';
 import { SyncStatusHeading } from './SyncStatusHeading';
 import { useSyncActivity } from './useSyncActivity';
@@ -30,6 +31,7 @@ export function SyncScreen(): ReactElement {
 
 function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): ReactElement {
   const { sync } = useServices();
+  const currentTime = useCurrentTime();
   const status = { ...storedStatus, ...useSyncActivity() };
 
   const setEnabled = useAsyncAction(async (isEnabled: boolean) => {
@@ -58,6 +60,9 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
           <SwitchRow
             icon="cloud-outline"
             label="Sync with iCloud"
+            description={
+              status.isEnabled ? formatLastSync(status.lastSyncedAt, currentTime) : undefined
+            }
             value={status.isEnabled}
             onChange={setEnabled.run}
           />

@@ -59,7 +59,7 @@ const PAUSE_DISPLAYS: Record<Exclude<SyncPause['reason'], 'error'>, PauseDisplay
     icon: 'file-alert-outline',
     summary: 'A change was unreadable',
     message:
-      'A change in iCloud couldn’t be read. Open Tidemark on your other device, and it will send that change again.',
+      'A change in iCloud couldn’t be read. Open Tidemark on your other device to send it again.',
   },
 };
 
@@ -87,7 +87,7 @@ function describeWait({ deferredRecordCount }: SyncOutcome): string {
   if (deferredRecordCount === 0)
     return 'iCloud is uploading your changes. It carries on after you leave the app.';
   const changes = formatCount(deferredRecordCount, 'change is', 'changes are');
-  return `${changes} on the way. If this takes long, open Tidemark on your other device.`;
+  return `${changes} on the way. If it takes a while, open Tidemark on your other device.`;
 }
 
 export function getSyncDisplay(status: SyncStatus, currentTime: Date): SyncDisplay {
@@ -130,12 +130,11 @@ export function getSyncDisplay(status: SyncStatus, currentTime: Date): SyncDispl
     };
   }
 
-  const message = formatLastSync(lastSyncedAt, currentTime);
   return {
     icon: 'cloud-check-outline',
     tone: 'success',
     title: 'Up to date',
-    summary: message,
-    message,
+    summary: formatLastSync(lastSyncedAt, currentTime),
+    message: 'Everything on this device is in iCloud.',
   };
 }
