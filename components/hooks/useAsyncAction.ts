@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@/components/common/showToast';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { describeError, SubscriptionRequiredError } from '@/services/errors';
@@ -20,13 +20,19 @@ export function useAsyncAction<Arguments extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   // State updates only on the next render, which is too late to stop a double tap.
   const isRunningRef = useRef(false);
+  // Retry outlives the render that failed, and must act on the current props and state.
+  const actionRef = useRef(action);
+
+  useEffect(() => {
+    actionRef.current = action;
+  });
 
   async function run(...actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
     try {
-      await action(...actionArguments);
+      await actionRef.current(...actionArguments);
     } catch (error) {
       if (error instanceof SubscriptionRequiredError) {
         navigation.navigate('Subscription');
