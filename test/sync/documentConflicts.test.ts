@@ -7,11 +7,11 @@ import {
   runSync,
   setTransferOutcome,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 describe('when two devices edit one draft', () => {
   async function editOnBothDevices() {

@@ -10,7 +10,7 @@ import {
   listMissingFiles,
   runSync,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
 
@@ -19,7 +19,7 @@ const SQL_STRIDE = Number(process.env.SYNC_FAULT_STRIDE ?? 37);
 const SQL_OPERATION_NAMES = ['executeScript', 'queryRows'];
 const TIMEOUT_MS = 1_800_000;
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 // `deleteReleasedFiles` logs an injected fault instead of rejecting.
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());

@@ -4,11 +4,11 @@ import {
   getOutcome,
   runSync,
   setTransferOutcome,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 /** Issues a document with two photos on the phone, which uploads all but one of its files. */
 async function interruptUpload(selectMissingPath) {

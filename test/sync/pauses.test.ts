@@ -10,11 +10,11 @@ import {
   listStorePaths,
   runSync,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { addPhoto, createAppsWithDraft, setFindings } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 /** Makes the next listing hang. Resolves once a run is waiting for it. */
 function stallNextListing(app) {

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { closeEditor, listAllFacts, runHistory, stepArbitrary } from './randomHistory';
 import {
   createSyncApp,
@@ -7,14 +7,14 @@ import {
   expectConvergence,
   getOutcome,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 
 const RUN_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 6);
 const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
 const TIMEOUT_PER_RUN_MS = 60_000;
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 function listCollidingDrafts(documents) {
   return documents.filter(

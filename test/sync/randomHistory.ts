@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createNodeCryptoProvider } from '@/dev/node/nodeCryptoProvider';
 import { createRandom } from '@/dev/samples/createRandom';
 import { buildCompany, buildEquipment } from '@/test/builders/catalogBuilders';

@@ -8,11 +8,11 @@ import {
   listDocuments,
   runSync,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { createAppsWithDraft, issueDocument, setFindings } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 const getNextNumber = async ({ settings }) => (await settings.getNextSequenceNumbers()).dampSurvey;
 

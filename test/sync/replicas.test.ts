@@ -5,7 +5,7 @@ import {
   expectConvergence,
   listConflictTypes,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import {
   addPhoto,
@@ -16,7 +16,7 @@ import {
   setFindings,
 } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 describe('when one device restores an old backup', () => {
   test('an old tombstone does not delete the restored document again', async () => {

@@ -8,11 +8,11 @@ import {
   launchApp,
   listConflictTypes,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import { storeFile } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 const getCompany = async ({ profile }) => (await profile.getProfile()).company;
 

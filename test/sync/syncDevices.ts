@@ -13,7 +13,7 @@ import { createTestDevice } from '@/test/support/createTestDevice';
 const MAX_ROUND_COUNT = 12;
 
 /** Stops the timer that syncs after a save, so that a test decides when each device syncs. */
-export function useManualSyncTimer() {
+export function setUpFakeTimers() {
   beforeEach(() =>
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
   );

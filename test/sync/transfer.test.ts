@@ -16,7 +16,7 @@ import {
   runSync,
   setTransferOutcome,
   syncUntilStable,
-  useManualSyncTimer,
+  setUpFakeTimers,
 } from './syncDevices';
 import {
   addPhoto,
@@ -26,7 +26,7 @@ import {
   storeFile,
 } from './userActions';
 
-useManualSyncTimer();
+setUpFakeTimers();
 
 test('copies every kind of record to the other device', async () => {
   const [phone, tablet] = await createJoinedApps();
