@@ -22,7 +22,13 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        textProps.adjustsFontSizeToFit && styles.fitted,
+        style,
+      ]}
       {...textProps}
     />
   );
@@ -30,4 +36,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   text: { minWidth: 0, fontVariant: ['tabular-nums'] },
+  // iOS does not scale `lineHeight`, so a frame that is rounded below it shrinks the text to 4 points.
+  fitted: { lineHeight: undefined },
 });

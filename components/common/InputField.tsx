@@ -63,6 +63,8 @@ export function InputField({
   suffix,
   trailing,
   minLineCount = 3,
+  selectTextOnFocus,
+  onChangeText,
   onFocus,
   onBlur,
   style,
@@ -70,6 +72,7 @@ export function InputField({
 }: InputFieldProps): ReactElement {
   const inputRef = useRef<TextInputInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const [hasTyped, setHasTyped] = useState(false);
   const [isErrorShown, setIsErrorShown] = useState(false);
   // Once corrected, a field waits for the next blur before it shows another error.
   if (isErrorShown && !error) setIsErrorShown(false);
@@ -107,12 +110,20 @@ export function InputField({
           returnKeyType={inputProps.multiline ? undefined : 'done'}
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...inputProps}
+          // Android selects the text again when the focused input is next laid out, for example when
+          // a banner appears above it. The next keystroke would then replace the earlier ones.
+          selectTextOnFocus={selectTextOnFocus && !hasTyped}
+          onChangeText={(text) => {
+            setHasTyped(true);
+            onChangeText?.(text);
+          }}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();
           }}
           onBlur={() => {
             setIsFocused(false);
+            setHasTyped(false);
             setIsErrorShown(true);
             onBlur?.();
           }}

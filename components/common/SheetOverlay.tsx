@@ -48,6 +48,8 @@ export function SheetOverlay({
   return (
     <View
       role="dialog"
+      // A flattened view has no native view to receive VoiceOver's escape gesture.
+      collapsable={false}
       aria-hidden={isCovered}
       onAccessibilityEscape={onRequestClose}
       style={styles.overlay}

@@ -1,8 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Form } from '@/components/common/Form';
 import { MoneyField } from '@/components/common/MoneyField';
@@ -50,7 +51,32 @@ function OpenSheet(sheetProps) {
   );
 }
 
+describe('AppText', () => {
+  test('has no fixed line height when it shrinks to fit', async () => {
+    await renderComponent(<AppText adjustsFontSizeToFit>K7QM</AppText>);
+
+    expect(StyleSheet.flatten(screen.getByText('K7QM').props.style).lineHeight).toBeUndefined();
+  });
+});
+
 describe('NumberField', () => {
+  test('stops selecting its text after the first keystroke', async () => {
+    await renderComponent(<NumberForm />);
+
+    await typeText('Value', '1');
+
+    expect(screen.getByLabelText('Value')).toHaveProp('selectTextOnFocus', false);
+  });
+
+  test('selects its text again on the next focus', async () => {
+    await renderComponent(<NumberForm />);
+    await typeText('Value', '1');
+
+    await fireEvent(screen.getByLabelText('Value'), 'blur');
+
+    expect(screen.getByLabelText('Value')).toHaveProp('selectTextOnFocus', true);
+  });
+
   test('blocks a submit while its text is invalid', async () => {
     const onSubmit = jest.fn();
     await renderComponent(<NumberForm onSubmit={onSubmit} />);
