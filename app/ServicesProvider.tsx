@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Provider as ReduxProvider } from 'react-redux';
@@ -16,11 +17,20 @@ interface ServicesProviderProps {
 
 type LaunchResult = { services: Services } | { error: unknown };
 
-function launchServices(device: DeviceAdapters): Promise<LaunchResult> {
-  return createServices(device).then(
-    (services) => ({ services }),
-    (error: unknown) => ({ error }),
-  );
+/**
+ * Android mounts the app again in the same process when it recreates the activity, as it does after
+ * a change of font size. A second set of services would share the first one's SQLite connection
+ * without sharing its queue.
+ */
+const getServices = memoize(createServices);
+
+async function launchServices(device: DeviceAdapters): Promise<LaunchResult> {
+  try {
+    return { services: await getServices(device) };
+  } catch (error) {
+    getServices.cache.delete(device);
+    return { error };
+  }
 }
 
 /** Builds the services behind the splash screen. A failure shows an error and changes no data. */

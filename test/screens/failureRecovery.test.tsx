@@ -20,6 +20,25 @@ test('keeps the text of a focused field when the app is swiped away', async () =
   expect(await screen.findByLabelText('Town')).toHaveDisplayValue('Ripon');
 });
 
+test('opens no second database connection when Android recreates the activity', async () => {
+  const { device, remountApp } = await renderDraft();
+  const openSqlConnection = jest.spyOn(device, 'openSqlConnection');
+
+  await remountApp();
+  await openDocument('DS-0001');
+
+  expect(openSqlConnection).not.toHaveBeenCalled();
+});
+
+test('keeps typed text when Android recreates the activity', async () => {
+  const { remountApp } = await renderDraft();
+  await typeText('Address', '14 Albion Terrace');
+
+  await remountApp();
+
+  expect(await screen.findByText('14 Albion Terrace')).toBeOnTheScreen();
+});
+
 test('saves on Retry after a full disk', async () => {
   const { device, relaunchApp } = await renderDraft();
   device.isDiskFull = true;

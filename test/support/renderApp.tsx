@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import { App } from '@/app/App';
 import { createServices, type Services } from '@/services/createServices';
@@ -26,9 +27,18 @@ export async function renderApp<Seed = undefined>({
   device = createTestDevice(),
   seedData,
 }: RenderAppOptions<Seed> = {}) {
+  let appElement: ReactElement;
+
   async function launchApp() {
     runningDevices.add(device);
-    await render(<App device={device.startProcess()} views={FAKE_VIEWS} />);
+    appElement = <App device={device.startProcess()} views={FAKE_VIEWS} />;
+    await render(appElement);
+  }
+
+  /** Mounts the app again in the same process, as Android does when it recreates the activity. */
+  async function remountApp() {
+    await screen.unmount();
+    await render(appElement);
   }
 
   /** Ends the app without warning: no unmount effect or timer can save afterwards. */
@@ -44,5 +54,5 @@ export async function renderApp<Seed = undefined>({
 
   const seed = (await seedData?.(await createServices(device.startProcess()), device)) as Seed;
   await launchApp();
-  return { device, seed, killApp, relaunchApp };
+  return { device, seed, killApp, relaunchApp, remountApp };
 }
