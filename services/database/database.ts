@@ -5,7 +5,10 @@ import { createTaskQueue } from '@/services/taskQueue';
 import { applyMigrations } from './applyMigrations';
 import { runAtomically } from './runAtomically';
 
-export type Orm = SqliteRemoteDatabase;
+export interface Orm extends SqliteRemoteDatabase {
+  /** For statements with too many values for the query builder. */
+  connection: SqlConnection;
+}
 
 export type ChangeTopic = RecordKind | 'autosave' | 'counter' | 'settings' | 'sync';
 
@@ -29,7 +32,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await applyMigrations(connection);
   await connection.executeScript('PRAGMA foreign_keys = ON;');
 
-  const orm = drizzle(
+  const queryBuilder = drizzle(
     async (sql, parameters, method) => {
       const rows = await connection.queryRows(sql, parameters);
       return { rows: method === 'get' ? rows[0] : rows };
@@ -38,6 +41,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     undefined,
     { casing: 'snake_case' },
   );
+  const orm: Orm = Object.assign(queryBuilder, { connection });
   const enqueueTask = createTaskQueue();
   const listeners = new Set<(topics: ChangeTopic[]) => void>();
 

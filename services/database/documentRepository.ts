@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { chunk, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
 import { buildSearchText } from '@/domain/document/search';
 import { listKeys } from '@/domain/primitives';
+import { readChildRows, replaceChildRows } from './childRows';
 import type { Orm } from './database';
 import * as childTables from './schema/documentChildren';
 import { documents } from './schema/documents';
@@ -20,42 +21,29 @@ const CHILD_TABLES = {
   equipment: childTables.documentEquipment,
 };
 
-type ChildRows = {
+type ChildLists = {
   [Name in keyof typeof CHILD_TABLES]: Omit<
     (typeof CHILD_TABLES)[Name]['$inferSelect'],
     'documentId' | 'position'
   >[];
 };
 
-/** Keeps one statement well under SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 200;
-
-async function readChildRows(orm: Orm, documentId: string): Promise<ChildRows> {
+async function readChildLists(orm: Orm, documentId: string): Promise<ChildLists> {
   const entries = [];
-  for (const [name, table] of Object.entries(CHILD_TABLES)) {
-    const rows = await orm
-      .select()
-      .from(table)
-      .where(eq(table.documentId, documentId))
-      .orderBy(table.position);
-    entries.push([name, rows.map((row) => omit(row, ['documentId', 'position']))]);
-  }
+  for (const [name, table] of Object.entries(CHILD_TABLES))
+    entries.push([name, await readChildRows(orm, table, documentId)]);
   return Object.fromEntries(entries);
 }
 
-async function replaceChildRows(orm: Orm, documentId: string, childRows: ChildRows): Promise<void> {
-  for (const name of listKeys(CHILD_TABLES)) {
-    const table = CHILD_TABLES[name];
-    const rows = childRows[name].map((row, position) => ({ ...row, documentId, position }));
-    await orm.delete(table).where(eq(table.documentId, documentId));
-    for (const batch of chunk(rows, ROWS_PER_INSERT)) await orm.insert(table).values(batch);
-  }
+async function replaceChildLists(orm: Orm, documentId: string, lists: ChildLists): Promise<void> {
+  for (const name of listKeys(CHILD_TABLES))
+    await replaceChildRows(orm, CHILD_TABLES[name], documentId, lists[name]);
 }
 
 export async function readDocument(orm: Orm, id: string): Promise<Document | null> {
   const [row] = await orm.select().from(documents).where(eq(documents.id, id));
   if (!row) return null;
-  const { airflowReadings, fans, ...collections } = await readChildRows(orm, id);
+  const { airflowReadings, fans, ...collections } = await readChildLists(orm, id);
   return {
     ...omit(row, ['searchText']),
     ...collections,
@@ -87,5 +75,5 @@ export async function upsertDocumentRows(orm: Orm, document: Document): Promise<
   const airflowReadings = document.fans.flatMap((fan) =>
     fan.airflowReadings.map((reading) => ({ ...reading, fanId: fan.id })),
   );
-  await replaceChildRows(orm, document.id, { ...document, airflowReadings });
+  await replaceChildLists(orm, document.id, { ...document, airflowReadings });
 }
