@@ -15,7 +15,7 @@ import { MaterialChips } from './MaterialChips';
 import { ValueDisplay } from './ValueDisplay';
 
 /** The safe-area height that the sheet needs to show the four-row keypad without scrolling. */
-const MIN_STANDARD_LAYOUT_HEIGHT = 640;
+const MIN_STANDARD_LAYOUT_HEIGHT = 645;
 
 interface ReadingFormProps {
   draft: ReadingDraft;
