@@ -1,5 +1,5 @@
 import { noop } from 'es-toolkit';
-import { Appearance, BackHandler, TextInput } from 'react-native';
+import { Appearance, BackHandler, Dimensions, TextInput } from 'react-native';
 import type { DevHost } from '@/dev/devHost';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserPdfViewer } from './BrowserPdfViewer';
@@ -11,6 +11,11 @@ function installPolyfills(): void {
   Object.assign(Appearance, { setColorScheme: noop });
   Object.assign(BackHandler, { addEventListener: () => ({ remove: noop }) });
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // The screenshot command simulates a larger text size through this attribute.
+  Dimensions.addEventListener('change', () => {
+    const fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
+    Object.assign(Dimensions.get('window'), { fontScale });
+  });
   // A multiline field grows with its text.
   document.head.insertAdjacentHTML(
     'beforeend',

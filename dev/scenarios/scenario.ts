@@ -1,6 +1,9 @@
 import type { Services } from '@/services/createServices';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 
+/** The storage key for the name of the scenario whose data the database holds. */
+export const SEEDED_NAME_KEY = 'dev.seededScenarioName';
+
 /** A named starting state. It runs on a separate database and directory. */
 export interface Scenario {
   /** Kebab-case value of the `?scenario=` parameter. */

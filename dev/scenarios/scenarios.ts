@@ -2,11 +2,13 @@ import { BACKUP_SCENARIOS } from './backupScenarios';
 import { DEVICE_SCENARIOS } from './deviceScenarios';
 import { SCAN_SCENARIOS } from './scanScenarios';
 import type { Scenario } from './scenario';
+import { STATE_SCENARIOS } from './stateScenarios';
 import { SUBSCRIPTION_SCENARIOS } from './subscriptionScenarios';
 import { SYNC_SCENARIOS } from './syncScenarios';
 
 export const SCENARIOS: Scenario[] = [
   ...DEVICE_SCENARIOS,
+  ...STATE_SCENARIOS,
   ...SCAN_SCENARIOS,
   ...BACKUP_SCENARIOS,
   ...SUBSCRIPTION_SCENARIOS,

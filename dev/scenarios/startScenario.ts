@@ -6,12 +6,11 @@ import { createServices } from '@/services/createServices';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import { openExpoSqlConnection } from '@/services/device/expo/expoSqlConnection';
 import type { FileStore } from '@/services/device/fileStore';
-import type { Scenario } from './scenario';
+import { SEEDED_NAME_KEY, type Scenario } from './scenario';
 
 // Scenarios take turns on one database, because SQLite in a browser has room for only six files.
 const DATABASE_NAME = 'scenario.db';
 const DIRECTORY_NAME = 'scenario';
-const SEEDED_NAME_KEY = 'dev.seededScenarioName';
 
 /** Returns `device` with a database, files and keys that are apart from the developer's own. */
 function isolateStorage(device: DeviceAdapters): DeviceAdapters {

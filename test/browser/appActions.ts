@@ -14,7 +14,11 @@ export async function openApp(page: Page, scenarioName?: string) {
   await page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/', {
     timeout: LAUNCH_TIMEOUT_MS,
   });
-  await page.getByRole('button').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  await page
+    .getByRole('button')
+    .or(page.getByRole('tab'))
+    .first()
+    .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
 /** Drags one finger through `points`, which are in page coordinates. */
