@@ -16,11 +16,15 @@ beforeEach(async () => {
   target = { documentId, roomId: 'room-1', defectId: null };
 });
 
-async function relaunchBehindCamera(pickTarget) {
+async function interruptPick(pickTarget) {
   await queuePhoto(device);
   device.imagePicker.isNextPickInterrupted = true;
   void services.media.pickImages('camera', { target: pickTarget, selectionLimit: 1 });
   while (device.imagePicker.isNextPickInterrupted) await delay(1);
+}
+
+async function relaunchBehindCamera(pickTarget) {
+  await interruptPick(pickTarget);
   services = await relaunch();
 }
 
@@ -45,6 +49,15 @@ test('saves typed text before it opens the camera', async () => {
   await relaunchBehindCamera(target);
 
   expect((await loadDraft()).findings).toBe('Tide mark at 600 mm');
+});
+
+test('recovers a later photo when Android destroys only the activity', async () => {
+  await relaunchBehindCamera(target);
+  await services.media.recoverPendingPhotos();
+
+  await interruptPick(target);
+
+  expect(await services.media.recoverPendingPhotos()).toBe(1);
 });
 
 test('recovers a photo only once', async () => {

@@ -61,7 +61,7 @@ export function createMediaService(
         : device.imagePicker.pickImages(selectionLimit);
     },
     async recoverPendingPhotos() {
-      interruptedPick ??= await readInterruptedPick();
+      if (!interruptedPick?.images.length) interruptedPick = await readInterruptedPick();
       if (interruptedPick === null) return 0;
 
       const images = interruptedPick.images.splice(0);
