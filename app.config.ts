@@ -2,8 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 /** The theme's light `primary` colour, which the images in assets/ are drawn on. */
 const NAVY = '#134686';
+/** The theme's dark `primary` colour. */
+const PALE_BLUE = '#8DBDFA';
 
-// A release sets these four. docs/development.md describes them.
+// A release sets these four. docs/releasing.md describes them.
 const APP_ID = process.env.TIDEMARK_APP_ID ?? 'uk.tidemark.app';
 const PRODUCT_ID = process.env.TIDEMARK_PRODUCT_ID ?? 'tidemark_subscription';
 const TERMS_URL = process.env.TIDEMARK_TERMS_URL ?? 'https://example.com/tidemark/terms';
@@ -20,6 +22,7 @@ const config: ExpoConfig = {
   primaryColor: NAVY,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     supportsTablet: true,
     // The expo-document-picker plugin turns this into the iCloud Documents entitlements.
     usesIcloudStorage: true,
@@ -27,6 +30,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -65,6 +69,7 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: NAVY },
     ],
+    ['./plugins/withAndroidAccentColor', { light: NAVY, dark: PALE_BLUE }],
     './plugins/withAndroidBackupRules',
     './plugins/withLegacyStorageLimit',
   ],
