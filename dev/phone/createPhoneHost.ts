@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
-import { DevSettings } from 'react-native';
+import { DevSettings, LogBox } from 'react-native';
 import { NATIVE_VIEWS } from '@/components/native/nativeViews';
 import { createExpoGoDevice, type DevHost } from '@/dev/devHost';
 
 const SCENARIO_NAME_KEY = 'dev.scenarioName';
 
 export function createPhoneHost(): DevHost {
+  // The bottom sheet causes this harmless Reanimated warning, whose notice covers a sheet's buttons.
+  LogBox.ignoreLogs(['Dependencies should only be used on the web']);
+
   return {
     views: NATIVE_VIEWS,
     createDevice: async () => createExpoGoDevice(),
