@@ -60,6 +60,16 @@ describe('the recovery code', () => {
   });
 });
 
+test('deletes the copy of a picked backup at the next launch', async () => {
+  const { services, device } = await createInstall();
+  const uri = device.fileStore.getCacheUri('picked/January.tidemark');
+  await device.fileStore.writeBytes(uri, new Uint8Array(1));
+
+  await services.backup.deleteTemporaryFiles();
+
+  expect(await device.fileStore.getSizeBytes(uri)).toBeNull();
+});
+
 describe('createBackup', () => {
   let services;
   let device;

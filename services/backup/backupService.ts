@@ -2,6 +2,7 @@ import { formatBackupFileName } from '@/domain/backup/fileNames';
 import type { DataSummary, Manifest } from '@/domain/backup/schema';
 import type { Settings } from '@/domain/settings/schema';
 import { writeSettings } from '@/services/database/settingsRepository';
+import { PICKED_FILE_DIRECTORY } from '@/services/device/filePicker';
 import type { EditorSession } from '@/services/documents/editorSession';
 import { AppError } from '@/services/errors';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -46,7 +47,7 @@ export interface BackupService extends Pick<Keyring, 'getRecoveryCode' | 'confir
   getStatus(): Promise<BackupStatus>;
   isReminderDue(): Promise<boolean>;
   dismissReminder(): Promise<void>;
-  /** Deletes what an earlier process exported or left unfinished. Never rejects. */
+  /** Deletes what an earlier process exported, picked or left unfinished. Never rejects. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -133,6 +134,7 @@ export function createBackupService(
       enqueueTask(async () => {
         await deleteDirectory(fileStore.getCacheUri(EXPORT_DIRECTORY));
         await deleteDirectory(fileStore.getCacheUri(RECOVERY_CODE_DIRECTORY));
+        await deleteDirectory(fileStore.getCacheUri(PICKED_FILE_DIRECTORY));
         await deleteDirectory(fileStore.getDocumentUri(STAGING_DIRECTORY));
       }),
   };

@@ -1,3 +1,6 @@
+/** In the cache directory: the copy of a picked file, on a system that makes one. */
+export const PICKED_FILE_DIRECTORY = 'picked';
+
 export interface FilePicker {
   /** Returns a URI that `FileStore.openReader` accepts, or null on cancel. */
   pickFile(): Promise<{ uri: string; name: string } | null>;

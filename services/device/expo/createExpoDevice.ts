@@ -18,12 +18,14 @@ export function createExpoDevice(): Omit<
   DeviceAdapters,
   'entitlements' | 'roomScan' | 'syncStore'
 > {
+  const fileStore = createExpoFileStore();
+
   return {
     openSqlConnection: openExpoSqlConnection,
     clock: { getCurrentTime: () => new Date() },
     cryptoProvider: createExpoCryptoProvider(),
-    filePicker: createExpoFilePicker(),
-    fileStore: createExpoFileStore(),
+    filePicker: createExpoFilePicker(fileStore),
+    fileStore,
     haptics: createExpoHaptics(),
     imagePicker: createExpoImagePicker(),
     imageProcessor: createExpoImageProcessor(),

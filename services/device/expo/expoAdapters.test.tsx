@@ -1,13 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
 import { printToFileAsync } from 'expo-print';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
+import { createExpoFilePicker } from './expoFilePicker';
 import { createExpoImagePicker } from './expoImagePicker';
 import { createExpoLocationProvider } from './expoLocationProvider';
 import { createExpoPrinter } from './expoPrinter';
 import { openExpoSqlConnection } from './expoSqlConnection';
 
+jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 jest.mock('expo-location');
 jest.mock('expo-print');
@@ -30,6 +33,23 @@ test('gives the printer A4 and only the margins that this system reads', async (
       },
     }),
   });
+});
+
+test('moves a picked file to the cache on iOS only', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///Inbox/a', name: 'a' }] });
+  const fileStore = { getCacheUri: (path) => `file:///cache/${path}`, moveFile: jest.fn() };
+
+  const { uri } = await createExpoFilePicker(fileStore).pickFile();
+
+  expect({ uri, moves: fileStore.moveFile.mock.calls }).toEqual(
+    Platform.select({
+      ios: {
+        uri: 'file:///cache/picked/a',
+        moves: [['file:///Inbox/a', 'file:///cache/picked/a']],
+      },
+      android: { uri: 'file:///Inbox/a', moves: [] },
+    }),
+  );
 });
 
 test('does not open the camera without permission', async () => {
