@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildRoom } from '@/test/builders/documentBuilders';
 import { moveRoom, rotateRoom, setRoomPosition } from './arranging/arrangeRooms';
 import { listPlannedStoreys, placeRooms } from './placement';

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { createContext, runInContext } from 'node:vm';
 import { memoize } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { editChoiceArbitrary, planArbitrary, selectEdit } from '@/test/builders/planArbitraries';
 import { applyPlanEdit } from './editing/applyPlanEdit';
 

@@ -125,21 +125,17 @@ test('moves a dragged wall without a React commit', async ({ page }) => {
     [0.75, 2.9],
     [0.75, 1.9],
   ]);
-  expect(await getCommitCount()).toBeGreaterThan(0);
+  // A label that slid under the mouse pointer would commit its hover state.
+  await page.mouse.move(0, 0);
+  await measureWalls(page);
+  const initialCommitCount = await getCommitCount();
 
-  // A late autosave can commit during one attempt. A commit that the drag causes fails them all.
-  await expect(async () => {
-    const initialCommitCount = await getCommitCount();
-    const liftFinger = await moveFingers(page, [start], [end]);
-    const { width, height } = await measureWalls(page);
-    const dragCommitCount = (await getCommitCount()) - initialCommitCount;
-    await liftFinger();
-    await getButton(page, 'Undo').tap();
-    await measureWalls(page);
+  await moveFingers(page, [start], [end]);
 
-    expect(height / width).toBeCloseTo(0.5);
-    expect(dragCommitCount).toBe(0);
-  }).toPass({ timeout: 60_000 });
+  const { width, height } = await measureWalls(page);
+  expect(height / width).toBeCloseTo(0.5);
+  expect(initialCommitCount).toBeGreaterThan(0);
+  expect(await getCommitCount()).toBe(initialCommitCount);
 });
 
 test('zooms without editing when a pinch starts on two walls', async ({ page }) => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { resolveDrag } from '@/domain/plan/editing/resolveDrag';
 import { listEndpoints } from '@/domain/plan/geometry/segments';
 import { createBayPlan, createLShapePlan, EMPTY_PLAN } from '@/domain/plan/shapes';

@@ -1,5 +1,5 @@
 import { freeze } from '@reduxjs/toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
 import { renderSvg } from '@/domain/plan/drawing/renderSvg';
 import { calculateArea, getWallLength } from '@/domain/plan/measurements';
