@@ -25,7 +25,8 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npx expo export dev --platform web && npx tsx dev/scripts/serveStaticPreview.ts dev/dist ${STATIC_PREVIEW_PORT}`,
+        cwd: 'dev',
+        command: `npx expo export --platform web && npx tsx scripts/serveStaticPreview.ts dist ${STATIC_PREVIEW_PORT}`,
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: STATIC_PREVIEW_PORT,
         timeout: 900_000,

@@ -28,7 +28,9 @@ export function interceptOperations<Adapter extends object>(
       await interceptor({ name, target });
       const result = await Reflect.apply(method, adapter, parameters);
       if (!STREAM_METHOD_NAMES.includes(name)) return result;
-      return interceptOperations(result, (operation) => interceptor({ ...operation, target }));
+      return interceptOperations(result as object, (operation) =>
+        interceptor({ ...operation, target }),
+      );
     };
   }) as Adapter;
 }
