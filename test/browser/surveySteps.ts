@@ -3,20 +3,28 @@ import { chooseFiles, downloadFile, drawSignature, openApp } from './appActions'
 import { createPhotoFile } from './createPhotoFile';
 import { readPdfPages } from './readPdfText';
 
+interface FindingInput {
+  cause: string;
+  evidencePhrase: string;
+  actionPhrase: string;
+  priority: string;
+}
+
 /** Returns the steps with which a surveyor enters a damp survey on `page`. */
 export function createSurveySteps(page: Page) {
-  const getControl = (role, name) => page.getByRole(role, { name, exact: true });
-  const pressButton = (name) => getControl('button', name).click();
-  const selectOption = (name) => getControl('radio', name).click();
-  const selectTab = (name) => getControl('tab', name).click();
-  const toggleCheckbox = (name) => getControl('checkbox', name).click();
+  const getControl = (role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
+    page.getByRole(role, { name, exact: true });
+  const pressButton = (name: string | RegExp) => getControl('button', name).click();
+  const selectOption = (name: string | RegExp) => getControl('radio', name).click();
+  const selectTab = (name: string | RegExp) => getControl('tab', name).click();
+  const toggleCheckbox = (name: string | RegExp) => getControl('checkbox', name).click();
 
   async function fillFields(textsByLabel: Record<string, string>) {
     for (const [label, text] of Object.entries(textsByLabel))
       await getControl('textbox', label).fill(text);
   }
 
-  async function startSurvey(address) {
+  async function startSurvey(address: string) {
     await openApp(page);
     await fillFields({ 'Company name': 'Example Damp Ltd', 'Engineer name': 'S. Sample' });
     await selectOption('No');
@@ -31,14 +39,14 @@ export function createSurveySteps(page: Page) {
     });
   }
 
-  async function saveRoom(name, widthText, lengthText) {
+  async function saveRoom(name: string, widthText: string, lengthText: string) {
     await selectOption(name);
     await fillFields({ Width: widthText, Length: lengthText });
     await pressButton('Save room');
   }
 
   /** Records `valueTexts` from 150 mm upwards, each with its digits and one tap. */
-  async function recordProfile(location, valueTexts) {
+  async function recordProfile(location: string, valueTexts: string[]) {
     await pressButton(/^Add reading/);
     await pressButton('Choose a location');
     await selectOption(location);
@@ -51,7 +59,7 @@ export function createSurveySteps(page: Page) {
     await pressButton('Done');
   }
 
-  async function recordAir(buttonName, textsByLabel) {
+  async function recordAir(buttonName: string, textsByLabel: Record<string, string>) {
     await pressButton(buttonName);
     await fillFields(textsByLabel);
     await pressButton('Done');
@@ -63,7 +71,7 @@ export function createSurveySteps(page: Page) {
     await pressButton(new RegExp(searchText));
   }
 
-  async function completeFinding({ cause, evidencePhrase, actionPhrase, priority }) {
+  async function completeFinding({ cause, evidencePhrase, actionPhrase, priority }: FindingInput) {
     await pressButton('Cause');
     await selectOption(cause);
     await insertPhrase('What was seen', evidencePhrase);
