@@ -68,7 +68,7 @@ export function PhotoAnnotationScreen({ photoId }: { photoId: string }): ReactEl
       }
       footer={
         <ActionBar isRow>
-          <SegmentedControl
+          <SegmentedControl<Annotation['shape']>
             label="Shape"
             isLabelHidden
             options={SHAPE_OPTIONS}

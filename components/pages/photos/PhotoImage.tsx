@@ -26,7 +26,10 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): React
   const thumbnailSource = { uri: files.getUri(photo.thumbnailPath) };
 
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceVariant }, style]}>
+    <View
+      aria-hidden
+      style={[styles.frame, !isFullSize && { backgroundColor: colors.surfaceVariant }, style]}
+    >
       <Image
         source={isFullSize ? { uri: files.getUri(photo.filePath) } : thumbnailSource}
         placeholder={isFullSize ? thumbnailSource : undefined}

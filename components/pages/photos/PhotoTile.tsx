@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     backgroundColor: PHOTO_COLORS.scrim,
   },
   badgeText: { color: PHOTO_COLORS.onScrim },
-  details: { paddingTop: 6, paddingBottom: SPACING.xs },
+  details: { paddingTop: 6, paddingRight: SPACING.xs, paddingBottom: SPACING.xs },
 });
