@@ -65,7 +65,7 @@ export function createSurveySteps(page: Page) {
     await pressButton('Done');
   }
 
-  async function insertPhrase(fieldLabel, searchText) {
+  async function insertPhrase(fieldLabel: string, searchText: string) {
     await pressButton(`Insert phrase: ${fieldLabel}`);
     await getControl('searchbox', 'Search phrases').fill(searchText);
     await pressButton(new RegExp(searchText));
