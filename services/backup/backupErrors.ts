@@ -3,7 +3,8 @@ import { AppError } from '@/services/errors';
 const REFUSAL_MESSAGES = {
   unreadable:
     'This file couldn’t be opened. If it’s in cloud storage, download it to this phone and choose it again.',
-  wrongFormat: 'This file isn’t a Tidemark backup. Choose a file whose name ends in .tidemark.',
+  wrongFormat:
+    'This file isn’t a Tidemark backup. Look for one named “Tidemark backup” with a date.',
   newerVersion:
     'This backup was made by a newer version of Tidemark. Update the app to restore it.',
   recoveryCodeRequired: 'Enter the recovery code for this backup.',
@@ -12,8 +13,7 @@ const REFUSAL_MESSAGES = {
   corrupt: 'This backup is damaged. Try another copy of it, or an earlier backup.',
   unsafePath:
     'This backup tries to put a file outside Tidemark’s folders, so it isn’t safe to use.',
-  oversized:
-    'This backup claims to hold something impossibly large, so it is damaged. Try another.',
+  oversized: 'This backup is damaged: it lists an item that is impossibly large. Try another copy.',
 } as const;
 
 export type RefusalReason = keyof typeof REFUSAL_MESSAGES;

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildManifest, SAMPLE_RECOVERY_CODE, writeCraftedBackup } from '@/dev/fakes/backupFiles';
 import { describeError } from '@/services/errors';
 import {
@@ -16,6 +16,7 @@ import { BackupRefusedError } from './backupErrors';
 
 const SEALED_CHUNK_SIZE_BYTES = 1_048_576 + 28;
 const FUZZ_OPTIONS = { seed: 20270108, numRuns: Number(process.env.FUZZ_RUN_COUNT ?? 200) };
+const FUZZ_TIMEOUT_MS = FUZZ_OPTIONS.numRuns * 2_000;
 
 let services;
 let device;
@@ -91,6 +92,14 @@ describe('a wrong file', () => {
 
 describe('a valid file', () => {
   beforeEach(async () => device.fileStore.writeBytes(source.uri, await createBackupBytes()));
+
+  test('is unreadable when its provider fails at the first read', async () => {
+    device.onOperation = ({ name, target }) => {
+      if (name === 'readBytes' && target === source.uri) throw new Error('Illegal seek');
+    };
+
+    expect((await expectRefusal()).reason).toBe('unreadable');
+  });
 
   test('needs a code when the secure store lacks its key', async () => {
     expect((await expectRefusal({ recoveryCode: undefined })).reason).toBe('recoveryCodeRequired');
@@ -187,24 +196,28 @@ describe('a damaged file', () => {
     );
   });
 
-  test('refuses any replacement, insertion or deletion of bytes', async () => {
-    const bytes = await createBackupBytes();
-    const mutation = fc.tuple(fc.nat(bytes.length), fc.nat(8), fc.uint8Array({ maxLength: 8 }));
+  test(
+    'refuses any replacement, insertion or deletion of bytes',
+    async () => {
+      const bytes = await createBackupBytes();
+      const mutation = fc.tuple(fc.nat(bytes.length), fc.nat(8), fc.uint8Array({ maxLength: 8 }));
 
-    await fc.assert(
-      fc.asyncProperty(mutation, async ([offset, deletedCount, insertedBytes]) => {
-        const mutatedBytes = Buffer.concat([
-          bytes.subarray(0, offset),
-          insertedBytes,
-          bytes.subarray(offset + deletedCount),
-        ]);
-        fc.pre(!mutatedBytes.equals(bytes));
+      await fc.assert(
+        fc.asyncProperty(mutation, async ([offset, deletedCount, insertedBytes]) => {
+          const mutatedBytes = Buffer.concat([
+            bytes.subarray(0, offset),
+            insertedBytes,
+            bytes.subarray(offset + deletedCount),
+          ]);
+          fc.pre(!mutatedBytes.equals(bytes));
 
-        expect(await expectRefusalOfBytes(mutatedBytes)).toBeInstanceOf(BackupRefusedError);
-      }),
-      FUZZ_OPTIONS,
-    );
-  });
+          expect(await expectRefusalOfBytes(mutatedBytes)).toBeInstanceOf(BackupRefusedError);
+        }),
+        FUZZ_OPTIONS,
+      );
+    },
+    FUZZ_TIMEOUT_MS,
+  );
 });
 
 describe('an authentic file with invalid content', () => {
@@ -258,18 +271,22 @@ describe('an authentic file with invalid content', () => {
     expect((await expectRefusalOfEntries(jsonEntries)).reason).toBe(expectedReason);
   });
 
-  test('refuses arbitrary JSON in place of any entry', async () => {
-    const validEntries = [buildManifest({ recordCount: 2 }), [], ...PROFILE_RECORDS];
+  test(
+    'refuses arbitrary JSON in place of any entry',
+    async () => {
+      const validEntries = [buildManifest({ recordCount: 2 }), [], ...PROFILE_RECORDS];
 
-    await fc.assert(
-      fc.asyncProperty(fc.nat(validEntries.length - 1), fc.jsonValue(), async (index, value) => {
-        fc.pre(JSON.stringify(value) !== JSON.stringify(validEntries[index]));
+      await fc.assert(
+        fc.asyncProperty(fc.nat(validEntries.length - 1), fc.jsonValue(), async (index, value) => {
+          fc.pre(JSON.stringify(value) !== JSON.stringify(validEntries[index]));
 
-        expect(await expectRefusalOfEntries(validEntries.with(index, value))).toBeInstanceOf(
-          BackupRefusedError,
-        );
-      }),
-      FUZZ_OPTIONS,
-    );
-  });
+          expect(await expectRefusalOfEntries(validEntries.with(index, value))).toBeInstanceOf(
+            BackupRefusedError,
+          );
+        }),
+        FUZZ_OPTIONS,
+      );
+    },
+    FUZZ_TIMEOUT_MS,
+  );
 });

@@ -9,7 +9,7 @@ import {
 } from '@/domain/backup/schema';
 import { filePathSchema } from '@/domain/primitives';
 import { RECORD_SCHEMA_VERSION } from '@/domain/records/schema';
-import type { ByteReader, FileStore } from '@/services/device/fileStore';
+import type { FileStore } from '@/services/device/fileStore';
 import { BackupRefusedError } from './backupErrors';
 import { HEADER_SIZE_BYTES, parseHeader } from './backupFormat';
 import type { BackupKey } from './backupKey';
@@ -32,12 +32,8 @@ export interface OpenBackup {
   entries: EntryReader;
 }
 
-async function openInput(fileStore: FileStore, uri: string): Promise<ByteReader> {
-  try {
-    return await fileStore.openReader(uri);
-  } catch (cause) {
-    throw new BackupRefusedError('unreadable', `Opening ${uri} failed.`, { cause });
-  }
+function refuseUnreadableFile(cause: unknown): never {
+  throw new BackupRefusedError('unreadable', 'The start of the file cannot be read.', { cause });
 }
 
 async function readManifest(entries: EntryReader): Promise<Manifest> {
@@ -81,9 +77,10 @@ export async function readBackup<Result>(
   source: BackupSource,
   operation: (backup: OpenBackup) => Promise<Result>,
 ): Promise<Result> {
-  const input = await openInput(fileStore, source.uri);
+  const input = await fileStore.openReader(source.uri).catch(refuseUnreadableFile);
   try {
-    const header = await input.readBytes(HEADER_SIZE_BYTES);
+    // An Android provider that streams through a pipe can open and then fail at the first read.
+    const header = await input.readBytes(HEADER_SIZE_BYTES).catch(refuseUnreadableFile);
     const key = await keyring.resolveKey(parseHeader(header).keyFingerprint, source.recoveryCode);
     const entries = createEntryReader(input, header, key.cipher);
     const manifest = await readManifest(entries);
