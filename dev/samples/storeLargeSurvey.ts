@@ -8,6 +8,7 @@ import { storeSampleDraft } from './storeSampleJob';
 export function storeLargeSurvey(
   services: Services,
   overrides: Partial<SurveyParameters> = {},
+  noiseAmplitude?: number,
 ): Promise<Document> {
   const parameters = { ...LARGEST_SURVEY, ...overrides };
   const { fileStore } = services.device;
@@ -15,7 +16,7 @@ export function storeLargeSurvey(
 
   return storeSampleDraft(services, buildLargeSurvey(parameters), async (picture) => {
     const uri = fileStore.getCacheUri(`samples/${picture}.jpg`);
-    await fileStore.writeBytes(uri, await generateCameraImage(imageSeed));
+    await fileStore.writeBytes(uri, await generateCameraImage(imageSeed, noiseAmplitude));
     imageSeed += 1;
     return services.media.storePhoto({ uri, takenAt: null });
   });

@@ -9,7 +9,7 @@ import { documents } from './schema/documents';
 
 export const DOCUMENT_PAGE_SIZE = 30;
 
-const SUMMARY_FIELDS = [
+export const SUMMARY_FIELDS = [
   'id',
   'type',
   'status',

@@ -14,7 +14,7 @@ const SHRUNK_EDGES_PX = [800, 640, 480, 320, 200, 100, 48];
 const SHRUNK_QUALITY = 0.5;
 
 /** User text cannot match, because its quotation marks are escaped. */
-const IMAGE_SOURCE_PATTERN = /src="([^"]+)"/g;
+export const IMAGE_SOURCE_PATTERN = /src="([^"]+)"/g;
 
 /** By the directory of the image's path. */
 const IMAGE_SUBJECTS: Record<string, string> = {

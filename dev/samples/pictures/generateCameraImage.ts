@@ -8,7 +8,10 @@ const NOISE_AMPLITUDE = 22;
 const JPEG_QUALITY = 80;
 
 /** Returns a 2000 px JPEG, portrait for every third `seed`. Each `seed` gives a distinct image. Node only. */
-export async function generateCameraImage(seed: number): Promise<Uint8Array> {
+export async function generateCameraImage(
+  seed: number,
+  noiseAmplitude = NOISE_AMPLITUDE,
+): Promise<Uint8Array> {
   const getRandom = createRandom(seed);
   const pictures = Object.values(images.pictures);
   const edgesPx = [LIMITS.photoEdgePx, (LIMITS.photoEdgePx * 3) / 4];
@@ -27,7 +30,7 @@ export async function generateCameraImage(seed: number): Promise<Uint8Array> {
 
   const pixels = new Uint8ClampedArray(data);
   for (let offset = 0; offset < pixels.length; offset += info.channels) {
-    const noise = (getRandom() - 0.5) * NOISE_AMPLITUDE;
+    const noise = (getRandom() - 0.5) * noiseAmplitude;
     for (let channel = 0; channel < info.channels; channel += 1) pixels[offset + channel] += noise;
   }
   return sharp(pixels, { raw: info }).jpeg({ quality: JPEG_QUALITY }).toBuffer();
