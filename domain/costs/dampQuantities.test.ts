@@ -1,5 +1,5 @@
-import { buildDampRoom } from '@/test/builders/dampRoom';
 import { buildRoom } from '@/test/builders/documentBuilders';
+import { buildDampRoom } from '@/test/builders/planBuilders';
 import { listDampQuantities } from './dampQuantities';
 
 test('offers nothing when no damp is marked', () => {

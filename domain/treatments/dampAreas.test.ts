@@ -1,5 +1,5 @@
-import { buildDampRoom } from '@/test/builders/dampRoom';
 import { buildPlan, buildRoom, buildTreatment } from '@/test/builders/documentBuilders';
+import { buildDampRoom } from '@/test/builders/planBuilders';
 import { listDampAreas, listUntreatedAreas } from './dampAreas';
 
 function listOfferedNames(wallLengthsM, treatment) {

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseOption } from '@/test/screens/officeActions';
-import { pressButton, typeText } from '@/test/support/editorActions';
+import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 
 test('a fresh install opens company setup, then Home with no documents', async () => {
@@ -10,7 +9,7 @@ test('a fresh install opens company setup, then Home with no documents', async (
 
   await typeText('Company name', 'Example Damp Ltd');
   await typeText('Engineer name', 'S. Sample');
-  await chooseOption('No');
+  await selectOption('No');
   await pressButton('Save and start');
 
   expect(await screen.findByText('No documents yet')).toBeOnTheScreen();

@@ -1,13 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildProfile } from '@/test/builders/catalogBuilders';
-import { pressButton, selectTab, typeText } from '@/test/support/editorActions';
+import { pressButton, selectTab, submitSignature, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { queuePhoto } from '@/test/support/testImages';
-
-async function drawAndAcceptSignature() {
-  await fireEvent.press(await screen.findByTestId('signature-pad'));
-  await pressButton('Accept');
-}
 
 test('creates, issues and shares a damp survey without a network request', async () => {
   const fetchSpy = jest
@@ -41,9 +36,9 @@ test('creates, issues and shares a damp survey without a network request', async
 
   await selectTab('Signatures');
   await pressButton('Sign as engineer');
-  await drawAndAcceptSignature();
+  await submitSignature();
   await pressButton('Ask customer to sign');
-  await drawAndAcceptSignature();
+  await submitSignature();
   await pressButton('Done');
 
   await pressButton('Issue');

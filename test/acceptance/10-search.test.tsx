@@ -1,5 +1,5 @@
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { expectListedReferences } from '@/test/screens/officeActions';
+import { expectListedReferences } from '@/test/support/mainTabActions';
 import { typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 

@@ -1,5 +1,6 @@
 import { applyPlanEdit } from '@/domain/plan/editing/applyPlanEdit';
 import { getWallLength } from '@/domain/plan/measurements';
+import { buildPlan, buildRoom } from './documentBuilders';
 
 /** Returns one wall between each consecutive pair of `[x, y]` points. */
 export function buildWalls(...points) {
@@ -24,4 +25,10 @@ export function editPlan(plan, ...edits) {
 
 export function listWallLengths({ walls }) {
   return walls.map((wall) => Number(getWallLength(wall).toFixed(3)));
+}
+
+/** Returns a room whose wall `n` has one damp segment of `lengthsM[n]`. */
+export function buildDampRoom(lengthsM, overrides = {}) {
+  const dampSegments = lengthsM.map((length, wallIndex) => ({ wallIndex, offset: 0, length }));
+  return buildRoom({ plan: buildPlan({ dampSegments }), ...overrides });
 }

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRoom } from '@/test/builders/documentBuilders';
-import { pressButton, typeText } from '@/test/support/editorActions';
-import { renderTab } from './surveyActions';
+import { pressButton, renderTab, typeText } from '@/test/support/editorActions';
 
 const ROOM_AIR = { temperatureC: 20, relativeHumidityPercent: 65, surfaceTemperatureC: 16.5 };
 

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
 import { buildPhoto } from '@/test/builders/documentBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { pressButton, selectTab } from '@/test/support/editorActions';
+import { pressButton, selectTab, toggleCheckbox } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { setAppState } from '@/test/support/systemEvents';
 
@@ -32,7 +32,7 @@ describe('the recovery code', () => {
     await renderBackupScreen({ isCodeConfirmed: false });
     await pressButton('Backup now');
 
-    await fireEvent.press(await screen.findByRole('checkbox', { name: 'I’ve saved this code' }));
+    await toggleCheckbox('I’ve saved this code');
     await pressButton('Continue');
 
     expect(await screen.findByText('1 document · 1 photo')).toBeOnTheScreen();

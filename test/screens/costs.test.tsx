@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
-import { buildDampRoom } from '@/test/builders/dampRoom';
 import { buildCostLine } from '@/test/builders/documentBuilders';
+import { buildDampRoom } from '@/test/builders/planBuilders';
 import {
   openDocument,
   pressButton,
   renderIssuedDocument,
+  renderTab,
+  selectOption,
   selectTab,
+  toggleCheckbox,
   typeText,
 } from '@/test/support/editorActions';
-import { renderTab, selectOption, toggleCheckbox } from './surveyActions';
 
 function renderOneLine(content = {}) {
   return renderTab('Costs', { costLines: [buildCostLine()], ...content });

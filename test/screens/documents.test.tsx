@@ -3,9 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { writeRecord } from '@/services/database/recordRepository';
 import { buildSignature } from '@/test/builders/documentBuilders';
 import { storeDraft, storeIssuedDocument } from '@/test/builders/storedDocuments';
-import { pressButton, typeText } from '@/test/support/editorActions';
+import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
 
-import { chooseOption, expectListedReferences, renderMainTab } from './officeActions';
+import { expectListedReferences, renderMainTab } from '@/test/support/mainTabActions';
 
 /** Lists the drafts VC-0001 and DS-0002, and the issued DS-0001, in that order. */
 function renderThreeDocuments() {
@@ -39,9 +39,9 @@ test.each(["o'brien sian", 'sw1a1aa', 'ds-2'])('finds a document by %j', async (
 test('filters by status and type together', async () => {
   await renderThreeDocuments();
 
-  await chooseOption('Drafts');
+  await selectOption('Drafts');
   await pressButton('Type');
-  await chooseOption(/Damp survey/);
+  await selectOption(/Damp survey/);
 
   await expectListedReferences(['DS-0002']);
 });
@@ -91,7 +91,7 @@ test('loads the next page at the end of the list', async () => {
 
 test('lists a new draft although a filter was active when it was created', async () => {
   await renderThreeDocuments();
-  await chooseOption('Issued');
+  await selectOption('Issued');
   await pressButton('New');
   await pressButton(/Condition report/);
   await screen.findByRole('tab', { name: 'Property' });

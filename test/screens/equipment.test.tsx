@@ -2,9 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEquipment } from '@/test/builders/catalogBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { openDocument, pressButton, selectTab, typeText } from '@/test/support/editorActions';
+import {
+  openDocument,
+  pressButton,
+  selectOption,
+  selectTab,
+  typeText,
+} from '@/test/support/editorActions';
 
-import { chooseOption, renderMainTab, reopenServices } from './officeActions';
+import { renderMainTab, reopenServices } from '@/test/support/mainTabActions';
 
 function storeEquipment(services, overrides) {
   return services.catalog.saveItem({ kind: 'equipment', value: buildEquipment(overrides) });
@@ -55,7 +61,7 @@ describe('the Equipment tab', () => {
     const app = await renderEquipmentList();
     await pressButton(/Example Pin meter/);
 
-    await chooseOption('Tramex style');
+    await selectOption('Tramex style');
 
     expect((await saveAndReadEquipment(app)).relativeThresholds).toEqual({
       atRiskFrom: 36,
@@ -96,7 +102,7 @@ describe('the meter of a draft', () => {
     await renderReadingsTab({ meter: { calibrationDate: '2025-01-01' } });
     await pressButton(/Choose a damp meter/);
 
-    await chooseOption(/Calibration overdue/);
+    await selectOption(/Calibration overdue/);
 
     expect(await screen.findByRole('button', { name: /Example Pin meter/ })).toBeOnTheScreen();
   });

@@ -4,11 +4,13 @@ import {
   openDocument,
   pressButton,
   renderIssuedDocument,
+  renderTab,
+  selectOption,
   selectTab,
+  toggleCheckbox,
   typeText,
 } from '@/test/support/editorActions';
 import { queuePhoto } from '@/test/support/testImages';
-import { renderTab, selectOption, toggleCheckbox } from './surveyActions';
 
 const FINDING_WITH_PHOTO = {
   rooms: [buildRoom()],

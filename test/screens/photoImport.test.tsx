@@ -7,23 +7,18 @@ import {
   pressButton,
   renderDraft,
   renderIssuedDocument,
+  renderTab,
   selectTab,
 } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { queuePhoto, queueUnreadablePhoto } from '@/test/support/testImages';
-
-async function renderPhotosTab(content = {}) {
-  const app = await renderDraft(content);
-  await selectTab('Photos');
-  return app;
-}
 
 function buildPhotos(count) {
   return range(count).map((index) => buildPhoto({ id: `photo-${index}` }));
 }
 
 test('adds a photo from the camera', async () => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   await queuePhoto(device);
 
   await pressButton('Take photo');
@@ -32,7 +27,7 @@ test('adds a photo from the camera', async () => {
 });
 
 test('shows which photo of a library selection it is importing', async () => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   await queuePhoto(device);
   const { uri } = await queuePhoto(device);
   device.onOperation = ({ target }) => (target === uri ? createPendingPromise() : undefined);
@@ -43,7 +38,7 @@ test('shows which photo of a library selection it is importing', async () => {
 });
 
 test('takes no more photos from the library than the limit allows', async () => {
-  const { device } = await renderPhotosTab({ photos: buildPhotos(49) });
+  const { device } = await renderTab('Photos', { photos: buildPhotos(49) });
   await queuePhoto(device);
   await queuePhoto(device);
 
@@ -54,7 +49,7 @@ test('takes no more photos from the library than the limit allows', async () => 
 });
 
 test('explains the limit in place of the buttons at 50 photos', async () => {
-  await renderPhotosTab({ photos: buildPhotos(50) });
+  await renderTab('Photos', { photos: buildPhotos(50) });
 
   expect(await screen.findByText('A document holds up to 50 photos')).toBeOnTheScreen();
   expect(screen.queryByText('Take photo')).toBeNull();
@@ -64,7 +59,7 @@ test.each([
   ['isCameraDenied', 'Take photo', 'From library'],
   ['isLibraryDenied', 'From library', 'Take photo'],
 ])('with %s, withdraws "%s" and keeps "%s"', async (denial, deniedLabel, allowedLabel) => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   device.imagePicker[denial] = true;
 
   await pressButton(deniedLabel);
@@ -75,7 +70,7 @@ test.each([
 });
 
 test('links to the settings when both sources are denied', async () => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   Object.assign(device.imagePicker, { isCameraDenied: true, isLibraryDenied: true });
   await pressButton('Take photo');
   await screen.findByText('Camera access is off');
@@ -88,7 +83,7 @@ test('links to the settings when both sources are denied', async () => {
 });
 
 test('names an unreadable image as the cause of a failed import', async () => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   await queueUnreadablePhoto(device);
 
   await pressButton('From library');
@@ -97,7 +92,7 @@ test('names an unreadable image as the cause of a failed import', async () => {
 });
 
 test('keeps a camera photo for a retry when the disk is full', async () => {
-  const { device } = await renderPhotosTab();
+  const { device } = await renderTab('Photos');
   await queuePhoto(device);
   device.freeSpaceBytes = 0;
   await pressButton('Take photo');
@@ -110,7 +105,7 @@ test('keeps a camera photo for a retry when the disk is full', async () => {
 });
 
 test('shows a photo taken while Android killed the app', async () => {
-  const { device, relaunchApp } = await renderPhotosTab();
+  const { device, relaunchApp } = await renderTab('Photos');
   await queuePhoto(device);
   device.imagePicker.isNextPickInterrupted = true;
   await pressButton('Take photo');

@@ -4,7 +4,9 @@ import {
   pressButton,
   renderDraft,
   renderIssuedDocument,
+  selectOption,
   selectTab,
+  toggleSwitch,
   typeText,
 } from '@/test/support/editorActions';
 
@@ -21,10 +23,6 @@ async function renderViewer(photo = {}, renderDocument = renderDraft) {
   });
   await selectTab('Photos');
   await pressButton(/^Photo 1/);
-}
-
-async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 function findTile(name) {
@@ -54,7 +52,7 @@ test('gives a photo the room of the finding that it is linked to', async () => {
   await pressButton(/Edit photo details/);
 
   await pressButton('Finding');
-  await chooseOption(/Leak/);
+  await selectOption(/Leak/);
 
   expect(await screen.findByRole('button', { name: 'Room' })).toHaveTextContent(/Living room/);
 });
@@ -64,7 +62,7 @@ test('unlinks the finding when a photo moves to another room', async () => {
   await pressButton(/Edit photo details/);
 
   await pressButton('Room');
-  await chooseOption('Kitchen');
+  await selectOption('Kitchen');
 
   expect(await screen.findByRole('button', { name: 'Finding' })).toHaveTextContent(/No finding/);
 });
@@ -82,7 +80,7 @@ test('moves a photo to the end', async () => {
 test('makes a photo the cover', async () => {
   await renderViewer();
 
-  await fireEvent.press(await screen.findByRole('switch', { name: 'Cover photo' }));
+  await toggleSwitch('Cover photo');
   await pressButton('Back');
 
   expect(await findTile('Photo 1, Front, cover')).toBeOnTheScreen();

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildProfile } from '@/test/builders/catalogBuilders';
-import { pressButton, selectTab, typeText } from '@/test/support/editorActions';
+import { pressButton, renderTab, selectTab, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
-import { renderTab } from './surveyActions';
 
 const FAN_PHRASE = 'The room has no working extractor fan.';
 

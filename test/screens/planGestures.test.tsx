@@ -5,17 +5,17 @@ import {
   pressButton,
   renderDraft,
   renderIssuedDocument,
+  selectOption,
   selectTab,
 } from '@/test/support/editorActions';
 import {
-  chooseOption,
   dragOnPlan,
   openPlanEditor,
   renderPlanEditor,
   selectElement,
   startDrag,
   tapPlan,
-} from './planActions';
+} from '@/test/support/planActions';
 
 const INITIAL_SUMMARY = '12.0 m² · perimeter 14.0 m';
 
@@ -23,9 +23,9 @@ describe('dragging', () => {
   test('updates the area only when the finger lifts', async () => {
     await renderPlanEditor();
 
-    const { liftFinger } = await startDrag([4, 1.5], [3, 1.5]);
+    const { endDrag } = await startDrag([4, 1.5], [3, 1.5]);
     expect(screen.getByText(INITIAL_SUMMARY)).toBeOnTheScreen();
-    await liftFinger();
+    await endDrag();
 
     expect(await screen.findByText('9.0 m² · perimeter 12.0 m')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('dragging', () => {
 
   test('measures damp that is drawn along a wall from a corner', async () => {
     await renderPlanEditor();
-    await chooseOption('Damp');
+    await selectOption('Damp');
 
     await dragOnPlan([0, 0], [0.1, 1.8]);
 
@@ -80,12 +80,12 @@ describe('markers', () => {
 
   test('creates a reading and its marker where the plan is tapped', async () => {
     await renderPlanEditor();
-    await chooseOption('Reading');
+    await selectOption('Reading');
 
     await tapPlan([2.5, 1]);
     await pressButton('9');
     await pressButton('Done');
-    await chooseOption('Select');
+    await selectOption('Select');
     await selectElement(/Pin 1/);
 
     expect(screen.getByLabelText('From left')).toHaveDisplayValue('2.5');
@@ -93,7 +93,7 @@ describe('markers', () => {
 
   test('places an existing reading', async () => {
     await renderPlanEditor(buildPlan(), { readings: [buildReading()] });
-    await chooseOption('Reading');
+    await selectOption('Reading');
 
     await tapPlan([2.5, 1]);
     await pressButton(/Front wall/);
@@ -109,7 +109,7 @@ describe('markers', () => {
     await pressButton('Place on plan');
 
     await tapPlan([2.5, 1]);
-    await chooseOption('Select');
+    await selectOption('Select');
     await selectElement(/Pin 1/);
 
     expect(screen.getByLabelText('From left')).toHaveDisplayValue('2.5');
@@ -120,7 +120,7 @@ describe('markers', () => {
 
     await tapPlan([1, 1]);
     await pressButton('Remove pin');
-    await chooseOption('Reading');
+    await selectOption('Reading');
 
     expect(screen.getByText('1 location still to place.')).toBeOnTheScreen();
   });

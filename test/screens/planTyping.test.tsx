@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildPlan, buildRoom } from '@/test/builders/documentBuilders';
 import { buildOpening } from '@/test/builders/planBuilders';
-import { pressButton, renderIssuedDocument, typeText } from '@/test/support/editorActions';
-import { chooseOption, openPlanEditor, renderPlanEditor, selectElement } from './planActions';
+import {
+  pressButton,
+  renderIssuedDocument,
+  selectOption,
+  typeText,
+} from '@/test/support/editorActions';
+import { openPlanEditor, renderPlanEditor, selectElement } from '@/test/support/planActions';
 
 test('resizes a rectangle from a typed length', async () => {
   await renderPlanEditor();
@@ -30,7 +35,7 @@ test('does not move a door for a digit typed on the way to a longer length', asy
 
   await typeText('Wall A length', '1');
   await typeText('Wall A length', '12');
-  await chooseOption('Select');
+  await selectOption('Select');
   await selectElement(/Door in wall A/);
 
   expect(screen.getByLabelText('From left')).toHaveDisplayValue('3');
@@ -85,7 +90,7 @@ test('moves a corner to a typed position', async () => {
 test('adds a window to a wall chosen from a list', async () => {
   await renderPlanEditor();
 
-  await chooseOption('Window');
+  await selectOption('Window');
   await pressButton('Choose wall');
   await pressButton('Wall B');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createPriceItem } from '@/domain/costs/priceList';
 import { pressButton, typeText } from '@/test/support/editorActions';
-import { renderMainTab } from './officeActions';
+import { renderMainTab } from '@/test/support/mainTabActions';
 
 async function renderPriceList(descriptions = []) {
   const app = await renderMainTab('Settings', async ({ catalog, createId }) => {

@@ -3,9 +3,15 @@ import { range } from 'es-toolkit';
 import { buildEquipment } from '@/test/builders/catalogBuilders';
 import { buildMarker, buildPlan, buildReading, buildRoom } from '@/test/builders/documentBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { openDocument, pressButton, selectTab, typeText } from '@/test/support/editorActions';
+import {
+  openDocument,
+  pressButton,
+  renderTab,
+  selectOption,
+  selectTab,
+  typeText,
+} from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
-import { renderTab, selectOption } from './surveyActions';
 
 function renderReadings(content = {}) {
   return renderTab('Readings', { rooms: [buildRoom()], ...content });

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { buildDefect, buildPlan, buildReading, buildRoom } from '@/test/builders/documentBuilders';
-import { pressButton, renderIssuedDocument, typeText } from '@/test/support/editorActions';
-import { renderTab, selectOption } from './surveyActions';
+import {
+  pressButton,
+  renderIssuedDocument,
+  renderTab,
+  selectOption,
+  typeText,
+} from '@/test/support/editorActions';
 
 const LIVING_ROOM = buildRoom({ plan: buildPlan() });
 const KITCHEN = buildRoom({ id: 'room-2', name: 'Kitchen' });

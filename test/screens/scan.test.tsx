@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
 import { buildPlan, buildRoom } from '@/test/builders/documentBuilders';
 import { createTestDevice } from '@/test/support/createTestDevice';
-import { pressButton, renderDraft, selectTab } from '@/test/support/editorActions';
-import { selectOption } from './surveyActions';
+import { pressButton, renderDraft, selectOption, selectTab } from '@/test/support/editorActions';
 
 async function renderScan(roomScan = createFakeRoomScan(), rooms = []) {
   const app = await renderDraft({ rooms }, createTestDevice({ roomScan }));

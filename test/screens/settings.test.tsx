@@ -1,8 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton, selectTab, typeText } from '@/test/support/editorActions';
+import {
+  pressButton,
+  selectOption,
+  selectTab,
+  toggleSwitch,
+  typeText,
+} from '@/test/support/editorActions';
 
-import { chooseOption, renderMainTab, reopenServices } from './officeActions';
+import { renderMainTab, reopenServices } from '@/test/support/mainTabActions';
 
 async function openSetting(name, seedData = undefined) {
   const app = await renderMainTab('Settings', seedData);
@@ -51,7 +57,7 @@ describe('the company profile', () => {
   test('hides the VAT number', async () => {
     const app = await openCompanyProfile();
 
-    await fireEvent.press(await screen.findByRole('switch', { name: 'Show VAT number' }));
+    await toggleSwitch('Show VAT number');
 
     expect((await saveAndReadProfile(app)).company.showVatNumber).toBe(false);
   });
@@ -161,7 +167,7 @@ describe('the next reference number', () => {
 
 test('keeps the dark appearance after a relaunch', async () => {
   const { relaunchApp } = await renderMainTab('Settings');
-  await chooseOption('Dark');
+  await selectOption('Dark');
 
   await relaunchApp();
   await selectTab('Settings');

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { isFileStored } from '@/test/builders/storedDocuments';
-import { pressButton, typeText } from '@/test/support/editorActions';
+import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { queuePhoto } from '@/test/support/testImages';
 
-import { chooseOption, reopenServices } from './officeActions';
+import { reopenServices } from '@/test/support/mainTabActions';
 
 async function renderSetup({ vatAnswer = 'No' } = {}) {
   const app = await renderApp();
   await typeText('Company name', 'Example Damp Ltd');
   await typeText('Engineer name', 'S. Sample');
-  if (vatAnswer) await chooseOption(vatAnswer);
+  if (vatAnswer) await selectOption(vatAnswer);
   return app;
 }
 

@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCostLine } from '@/test/builders/documentBuilders';
 import { ISSUABLE_CONTENT } from '@/test/builders/storedDocuments';
-import { pressButton, renderIssuedDocument, typeText } from '@/test/support/editorActions';
-import { renderMainTab } from './officeActions';
-import { renderTab, toggleCheckbox } from './surveyActions';
-
-async function drawStroke() {
-  await fireEvent.press(await screen.findByTestId('signature-pad'));
-}
-
-async function signAndAccept() {
-  await drawStroke();
-  await pressButton('Accept');
-}
+import {
+  drawStroke,
+  pressButton,
+  renderIssuedDocument,
+  renderTab,
+  submitSignature,
+  toggleCheckbox,
+  typeText,
+} from '@/test/support/editorActions';
+import { renderMainTab } from '@/test/support/mainTabActions';
 
 async function renderEngineerPad() {
   const app = await renderTab('Signatures');
@@ -24,7 +22,7 @@ describe('the pad', () => {
   test('signs under the name of the engineer', async () => {
     await renderEngineerPad();
 
-    await signAndAccept();
+    await submitSignature();
 
     expect(await screen.findByLabelText('Signature of S. Sample')).toBeOnTheScreen();
   });
@@ -43,7 +41,7 @@ describe('the pad', () => {
     await renderEngineerPad();
 
     await typeText('Your name', ' ');
-    await signAndAccept();
+    await submitSignature();
 
     expect(await screen.findByText('Enter the name of the person signing')).toBeOnTheScreen();
   });
@@ -87,7 +85,7 @@ describe('the customer', () => {
     await renderTab('Signatures', ISSUABLE_CONTENT);
 
     await pressButton('Ask customer to sign');
-    await signAndAccept();
+    await submitSignature();
     await pressButton('Done');
 
     expect(await screen.findByText('Signed by the customer')).toBeOnTheScreen();
@@ -117,7 +115,7 @@ describe('the saved signature', () => {
   test('is kept while signing and then applied with one tap', async () => {
     await renderEngineerPad();
     await toggleCheckbox('Save my signature for next time');
-    await signAndAccept();
+    await submitSignature();
     await pressButton('Remove engineer signature');
     await pressButton('Remove signature');
 
@@ -139,7 +137,7 @@ describe('the saved signature', () => {
     await pressButton(/S\. Sample/);
 
     await pressButton('Add signature');
-    await signAndAccept();
+    await submitSignature();
 
     expect(await screen.findByLabelText('Your saved signature')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import { addConcurrentVersion } from '@/dev/fakes/concurrentVersion';
 import { createFakeSyncStore } from '@/dev/fakes/fakeSyncStore';
@@ -7,7 +7,7 @@ import { buildCompany } from '@/test/builders/catalogBuilders';
 import { buildPhoto } from '@/test/builders/documentBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import { createTestDevice } from '@/test/support/createTestDevice';
-import { pressButton, selectTab } from '@/test/support/editorActions';
+import { pressButton, selectTab, toggleSwitch } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 import { setAppState } from '@/test/support/systemEvents';
 
@@ -54,7 +54,7 @@ async function openSyncScreen() {
 }
 
 async function toggleSync() {
-  await fireEvent.press(await screen.findByRole('switch', { name: 'Sync with iCloud' }));
+  await toggleSwitch('Sync with iCloud');
 }
 
 test('hides the Settings row on a device without iCloud', async () => {

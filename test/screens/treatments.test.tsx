@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildDampRoom } from '@/test/builders/dampRoom';
 import { buildSignature, buildTreatment } from '@/test/builders/documentBuilders';
-import { pressButton, typeText } from '@/test/support/editorActions';
-import { renderTab, selectOption } from './surveyActions';
+import { buildDampRoom } from '@/test/builders/planBuilders';
+import { pressButton, renderTab, selectOption, typeText } from '@/test/support/editorActions';
 
 function renderCertificate(content = {}) {
   return renderTab('Treatments', { type: 'dampCert', ...content });

@@ -6,11 +6,12 @@ import {
   openDocument,
   pressButton,
   renderIssuedDocument,
+  renderTab,
+  selectOption,
   selectTab,
   typeText,
 } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
-import { renderTab, selectOption } from './surveyActions';
 
 function renderCertificate(fans = [], renderDocument = undefined) {
   return renderTab('Ventilation', { type: 'ventCert', fans }, renderDocument);

@@ -10,6 +10,27 @@ export async function selectTab(name) {
   await fireEvent.press(await screen.findByRole('tab', { name }));
 }
 
+export async function selectOption(name) {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function toggleCheckbox(name) {
+  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function toggleSwitch(name) {
+  await fireEvent.press(await screen.findByRole('switch', { name }));
+}
+
+export async function drawStroke() {
+  await fireEvent.press(await screen.findByTestId('signature-pad'));
+}
+
+export async function submitSignature() {
+  await drawStroke();
+  await pressButton('Accept');
+}
+
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
@@ -33,4 +54,11 @@ export function renderDraft(content = {}, device = undefined) {
 
 export function renderIssuedDocument(content = {}, device = undefined) {
   return renderEditor((services) => storeIssuedDocument(services, content), device);
+}
+
+/** Opens a stored document with `content` on the tab `tabName`. */
+export async function renderTab(tabName, content = {}, renderDocument = renderDraft) {
+  const app = await renderDocument(content);
+  await selectTab(tabName);
+  return app;
 }

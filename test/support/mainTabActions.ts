@@ -1,15 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createServices } from '@/services/createServices';
 import { buildProfile } from '@/test/builders/catalogBuilders';
-import { selectTab } from '@/test/support/editorActions';
-import { renderApp } from '@/test/support/renderApp';
+import { selectTab } from './editorActions';
+import { renderApp } from './renderApp';
 
 const REFERENCE_PATTERN = /[A-Z]{2}-\d+(-R\d+)?$/;
-
-export async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
 
 /** Launches the app with a company and the records of `seedData`, and opens a bottom tab. */
 export async function renderMainTab(tabName, seedData = undefined) {

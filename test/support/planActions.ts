@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { buildPlan, buildRoom } from '@/test/builders/documentBuilders';
-import { pressButton, renderDraft, selectTab } from '@/test/support/editorActions';
+import { pressButton, renderDraft, selectTab } from './editorActions';
 
 export async function openPlanEditor() {
   await selectTab('Rooms');
@@ -15,10 +15,6 @@ export async function renderPlanEditor(plan = buildPlan(), content = {}) {
   const app = await renderDraft({ rooms: [buildRoom({ plan })], ...content });
   await openPlanEditor();
   return app;
-}
-
-export async function chooseOption(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 export async function selectElement(name) {
@@ -54,12 +50,12 @@ export async function startDrag(from, to) {
     pan.update(toEvent);
   });
   return {
-    liftFinger: () => act(async () => pan.end(toEvent)),
+    endDrag: () => act(async () => pan.end(toEvent)),
     cancelDrag: () => act(async () => pan.cancel(toEvent)),
   };
 }
 
 export async function dragOnPlan(from, to) {
-  const { liftFinger } = await startDrag(from, to);
-  await liftFinger();
+  const { endDrag } = await startDrag(from, to);
+  await endDrag();
 }
