@@ -4,7 +4,7 @@ import { useNativeViews } from '@/components/hooks/useNativeViews';
 import { formatShortDate } from '@/domain/format/dates';
 
 import { PickerField, type PickerFieldBaseProps } from './PickerField';
-import { useToday } from './useToday';
+import { useToday } from '@/components/hooks/useToday';
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateFieldProps extends PickerFieldBaseProps {

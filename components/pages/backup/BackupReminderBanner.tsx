@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatBackupAge } from '@/domain/backup/backupAge';
 import { getCalendarDate } from '@/domain/format/dates';
 import { useIsBackupReminderDueQuery } from '@/services/redux/backupQueries';

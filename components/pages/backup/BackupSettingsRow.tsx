@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatBackupAge } from '@/domain/backup/backupAge';
 import { useGetSettingsQuery } from '@/services/redux/queries';
 

@@ -7,7 +7,7 @@ import { RowList } from '@/components/common/RowList';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 
-import { StatusHeading } from './StatusHeading';
+import { StatusHeading } from '@/components/common/StatusHeading';
 
 export function ChooseBackupStep({ onPickFile }: { onPickFile(): Promise<void> }): ReactElement {
   return (

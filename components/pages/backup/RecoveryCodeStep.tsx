@@ -11,7 +11,7 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { parseRecoveryCode } from '@/domain/backup/recoveryCode';
 
 import type { CodeRejection } from './restoreSteps';
-import { StatusHeading } from './StatusHeading';
+import { StatusHeading } from '@/components/common/StatusHeading';
 
 interface RecoveryCodeStepProps {
   rejection?: CodeRejection;

@@ -15,7 +15,7 @@ import { formatCount, joinParts } from '@/domain/format/text';
 import type { RestoreResult } from '@/services/backup/restoreBackup';
 import { useGetProfileQuery } from '@/services/redux/queries';
 
-import { StatusHeading } from './StatusHeading';
+import { StatusHeading } from '@/components/common/StatusHeading';
 
 const TITLE = 'Backup restored';
 

@@ -14,7 +14,7 @@ import type { RestorePreview } from '@/services/backup/backupService';
 import { useGetSettingsQuery } from '@/services/redux/queries';
 
 import { DataSummaryCard } from './DataSummaryCard';
-import { StatusHeading } from './StatusHeading';
+import { StatusHeading } from '@/components/common/StatusHeading';
 
 interface RestorePreviewStepProps {
   preview: RestorePreview;

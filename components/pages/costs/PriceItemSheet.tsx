@@ -4,7 +4,7 @@ import { showToast } from '@/components/common/showToast';
 import { useFormValues } from '@/components/common/useFormValues';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
-import { SaveOrRemoveButtons } from '@/components/pages/items/SaveOrRemoveButtons';
+import { SaveOrRemoveButtons } from '@/components/common/SaveOrRemoveButtons';
 import { extractPriceItem } from '@/domain/costs/priceList';
 import type { PriceItem } from '@/domain/costs/schema';
 import { isBlank } from '@/domain/format/text';

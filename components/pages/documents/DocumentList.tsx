@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_INSET } from '@/components/common/FloatingButton';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { SPACING } from '@/constants/theme';
 import { formatRelativeDate } from '@/domain/format/dates';

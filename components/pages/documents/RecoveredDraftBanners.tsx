@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/common/Banner';
-import { useToday } from '@/components/common/useToday';
+import { useToday } from '@/components/hooks/useToday';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { formatDateTime, formatTime, getCalendarDate } from '@/domain/format/dates';

@@ -9,7 +9,7 @@ import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { TextField } from '@/components/common/TextField';
 import type { FormValues } from '@/components/common/useFormValues';
-import { useToday } from '@/components/common/useToday';
+import { useToday } from '@/components/hooks/useToday';
 import { isCalibrationOverdue } from '@/domain/equipment/calibration';
 import {
   convertToEquipment,

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { RowList } from '@/components/common/RowList';
 import { Sheet } from '@/components/common/Sheet';
-import { useToday } from '@/components/common/useToday';
+import { useToday } from '@/components/hooks/useToday';
 import {
   type Equipment,
   EQUIPMENT_KIND_LABELS,

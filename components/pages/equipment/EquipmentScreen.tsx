@@ -8,7 +8,7 @@ import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/common/Float
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { RowList } from '@/components/common/RowList';
 import type { LabelledAction } from '@/components/common/types';
-import { useToday } from '@/components/common/useToday';
+import { useToday } from '@/components/hooks/useToday';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';

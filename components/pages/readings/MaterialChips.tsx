@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
-import { TextPromptSheet } from './TextPromptSheet';
+import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 
 const COMMON_MATERIALS = ['Plaster', 'Timber', 'Brick', 'Plasterboard', 'Stone', 'Concrete'];
 const VISIBLE_CHIP_COUNT = 3;

@@ -7,7 +7,7 @@ import type { Reading } from '@/domain/moisture/schema';
 import { LocationMenu } from './LocationMenu';
 import { ReadingSheet } from './ReadingSheet';
 import { RoomAirSheet } from './RoomAirSheet';
-import { TextPromptSheet } from './TextPromptSheet';
+import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 
 export type MeasurementSheet =
   | { kind: 'addReading'; initialLocation?: string }

@@ -7,7 +7,7 @@ import { RowList } from '@/components/common/RowList';
 import { useServices } from '@/components/hooks/useServices';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { StatusHeading } from '@/components/pages/backup/StatusHeading';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import type { SubscriptionStatus } from '@/domain/subscription/subscriptionStatus';
 
 import { ProductCard } from './ProductCard';

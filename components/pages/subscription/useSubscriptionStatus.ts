@@ -5,7 +5,7 @@ import {
 } from '@/domain/subscription/subscriptionStatus';
 import { useGetSettingsQuery } from '@/services/redux/queries';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 
 export function useSubscriptionStatus(): QueryState<SubscriptionStatus> {
   const { data: settings, error, refetch } = useGetSettingsQuery();

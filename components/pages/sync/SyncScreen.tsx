@@ -9,7 +9,7 @@ import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import type { StoredSyncStatus } from '@/domain/sync/status';
 import { useGetStoredSyncStatusQuery } from '@/services/redux/syncQueries';
 import { ConflictsCard } from './ConflictsCard';

@@ -3,7 +3,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { StatusChip } from '@/components/common/StatusChip';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import {
   useGetStoredSyncStatusQuery,
   useListSyncConflictsQuery,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { ProgressView } from '@/components/common/ProgressView';
-import { StatusHeading } from '@/components/pages/backup/StatusHeading';
-import { useCurrentTime } from '@/components/pages/subscription/useCurrentTime';
+import { StatusHeading } from '@/components/common/StatusHeading';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatThousands } from '@/domain/format/text';
 import type { SyncProgress, SyncStatus } from '@/domain/sync/status';
 import { getSyncDisplay } from './syncDisplay';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SelectField } from '@/components/common/SelectField';
-import { ItemSheet } from '@/components/pages/items/ItemSheet';
-import { useItemEditor } from '@/components/pages/items/useItemEditor';
+import { ItemSheet } from '@/components/pages/editor/ItemSheet';
+import { useItemEditor } from '@/components/pages/editor/useItemEditor';
 import { listOptions } from '@/domain/primitives';
 import { changeFanSystem } from '@/domain/ventilation/editFan';
 import { getFanResult } from '@/domain/ventilation/results';

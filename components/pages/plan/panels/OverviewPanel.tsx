@@ -3,7 +3,7 @@ import { ActionSheet } from '@/components/common/ActionSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { ElementListSheet } from '@/components/pages/plan/editor/ElementListSheet';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
-import { TextPromptSheet } from '@/components/pages/readings/TextPromptSheet';
+import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 import { createMode } from '@/domain/plan/editing/editorMode';
 import { calculateArea } from '@/domain/plan/measurements';
 import { EMPTY_PLAN } from '@/domain/plan/shapes';

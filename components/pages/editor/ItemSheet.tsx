@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Sheet } from '@/components/common/Sheet';
-import { SaveOrRemoveButtons } from './SaveOrRemoveButtons';
+import { SaveOrRemoveButtons } from '@/components/common/SaveOrRemoveButtons';
 import type { ItemEditor } from './useItemEditor';
 
 interface ItemSheetProps<Item> {

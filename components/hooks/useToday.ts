@@ -1,4 +1,4 @@
-import { useServices } from '@/components/hooks/useServices';
+import { useServices } from './useServices';
 import { getCalendarDate } from '@/domain/format/dates';
 
 /** Returns the injected clock's date as `YYYY-MM-DD`. */

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useDocument } from '@/components/pages/editor/useDocument';
-import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
+import { useDocument } from './useDocument';
+import { useDocumentActions } from './useDocumentActions';
 import type { CollectionItem, Document } from '@/domain/document/schema';
 
 const ITEM_NAMES = { costLines: 'Line', fans: 'Fan', treatments: 'Treatment' } as const;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import type { IconName } from '@/components/common/Icon';
-import { IconTile } from '@/components/common/IconTile';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { SPACING, type Tone } from '@/constants/theme';
 
 export interface StatusHeadingProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
-import { IconButton } from '@/components/common/IconButton';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
 import { SIZES, SPACING } from '@/constants/theme';
 
 interface SaveOrRemoveButtonsProps {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/common/Button';
-import { Sheet } from '@/components/common/Sheet';
-import { TextField } from '@/components/common/TextField';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 import { isBlank } from '@/domain/format/text';
 
 interface TextPromptSheetProps {
