@@ -5,5 +5,6 @@ import { useWindowDimensions, type ViewStyle } from 'react-native';
  * before it becomes narrower than `minWidth` multiplied by the user's font scale.
  */
 export function useColumnStyle(minWidth: number): ViewStyle {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useWindowDimensions().fontScale };
+  // Yoga ignores `flexBasis` on a row's only flexible child when that child can also shrink.
+  return { flexGrow: 1, flexBasis: minWidth * useWindowDimensions().fontScale, maxWidth: '100%' };
 }

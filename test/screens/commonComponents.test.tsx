@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,6 +12,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { SheetHost } from '@/components/common/SheetHost';
 import { TextField } from '@/components/common/TextField';
 import { ToastHost } from '@/components/common/ToastHost';
+import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { createPendingPromise } from '@/dev/fakes/pendingPromise';
 import { pressButton, typeText } from '@/test/support/editorActions';
 import { pressAndroidBack } from '@/test/support/systemEvents';
@@ -50,6 +51,14 @@ function OpenSheet(sheetProps) {
     <Sheet title="Edit line" isOpen={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
   );
 }
+
+describe('useColumnStyle', () => {
+  test('does not shrink, which would stop Yoga from wrapping the row', async () => {
+    const { result } = await renderHook(() => useColumnStyle(100));
+
+    expect(result.current).not.toHaveProperty('flexShrink');
+  });
+});
 
 describe('AppText', () => {
   test('has no fixed line height when it shrinks to fit', async () => {

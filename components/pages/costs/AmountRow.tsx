@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  texts: { flexGrow: 1, flexBasis: 140 },
 });

@@ -30,5 +30,5 @@ export function PanelHint({ title, detail, children }: PanelHintProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexBasis: 120 },
 });

@@ -21,13 +21,13 @@ export function PanelRow({ children, buttons }: PanelRowProps): ReactElement {
       <View style={[styles.fields, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
         <Columns minColumnWidth={MIN_FIELD_WIDTH}>{children}</Columns>
       </View>
-      <View style={[styles.buttons, { marginTop: labelHeight }]}>{buttons}</View>
+      <View style={[styles.buttons, { paddingTop: labelHeight }]}>{buttons}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: SPACING.sm },
-  fields: { flexGrow: 1, flexShrink: 1 },
+  fields: { flexGrow: 1 },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
 });

@@ -77,6 +77,6 @@ export function WallToolPanel({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.xs },
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  field: { flexGrow: 1, flexBasis: 80 },
   buttons: { flexDirection: 'row', gap: SPACING.xs },
 });
