@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
 import type { ReadingLocation } from '@/domain/moisture/locations';
-import { getBandColor } from './bandTones';
+import { getBandColor } from '@/domain/moisture/bandTones';
 
 const BADGE_SIZE = 24;
 

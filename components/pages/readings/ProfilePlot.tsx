@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useColors } from '@/components/theme/useColors';
-import { TONE_COLORS } from '@/constants/theme';
 import type { ProfileChart } from '@/domain/readings/profileChart';
-import { getBandColor, getBandTone } from './bandTones';
+import { getBandBackground, getBandColor } from '@/domain/moisture/bandTones';
 
 /** A chart of this size has percentages for coordinates, so it fills its parent unmeasured. */
 export const PERCENT_PLOT_SIZE = { width: 100, height: 100 };
@@ -21,7 +20,7 @@ export function ProfilePlot({ chart }: { chart: ProfileChart }): ReactElement {
           x={`${x}%`}
           width={`${width}%`}
           height="100%"
-          fill={colors[TONE_COLORS[getBandTone(band)].background]}
+          fill={colors[getBandBackground(band)]}
         />
       ))}
       {points.slice(1).map(({ reading, x, y }, previousIndex) => (

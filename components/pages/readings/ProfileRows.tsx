@@ -8,7 +8,7 @@ import type { ReadingLocation } from '@/domain/moisture/locations';
 import { BAND_LABELS, type Reading } from '@/domain/moisture/schema';
 import { describeReading, formatHeight } from '@/domain/readings/formatReading';
 import type { ProfileChart } from '@/domain/readings/profileChart';
-import { getBandColor } from './bandTones';
+import { getBandColor } from '@/domain/moisture/bandTones';
 import { ProfilePlot } from './ProfilePlot';
 import { ReadingValue } from './ReadingValue';
 

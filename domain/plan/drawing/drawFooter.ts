@@ -1,9 +1,8 @@
-import { TONE_COLORS } from '@/constants/theme';
+import { getBandBackground, getBandColor } from '@/domain/moisture/bandTones';
 import { BAND_LABELS } from '@/domain/moisture/schema';
 import { listCorners } from '@/domain/plan/geometry/bounds';
 import { ORIGIN } from '@/domain/plan/geometry/vectors';
 import { listKeys } from '@/domain/primitives';
-import { BAND_TONES } from './drawMarkers';
 import { traceHatch, tracePolygon, traceRoundedRectangle } from './pathData';
 import { createText, type Drawing, type Primitive, type TextStyle } from './primitives';
 import { getScaleBar, traceScaleBar } from './scaleBar';
@@ -25,18 +24,17 @@ export function drawLegend({ markers, dampSegments }: Scene, y: number): Primiti
   const bands = markers.some(({ kind }) => kind === 'reading') ? listKeys(BAND_LABELS) : [];
   let left = 0;
   for (const band of bands) {
-    const { foreground, background } = TONE_COLORS[BAND_TONES[band]];
     const right = left + estimateTextWidth(BAND_LABELS[band], NOTE_STYLE.fontSize) + 2 * SPACING_PX;
     primitives.push(
       {
         kind: 'path',
         pathData: traceRoundedRectangle({ ...rowBounds, left, right }, 4),
-        fill: background,
+        fill: getBandBackground(band),
       },
       createText(
         BAND_LABELS[band],
         { x: (left + right) / 2, y },
-        { ...NOTE_STYLE, color: foreground, isBold: true },
+        { ...NOTE_STYLE, color: getBandColor(band), isBold: true },
       ),
     );
     left = right + SPACING_PX;

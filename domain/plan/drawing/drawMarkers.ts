@@ -1,19 +1,13 @@
-import { type ColorName, type Tone, TONE_COLORS } from '@/constants/theme';
+import type { ColorName } from '@/constants/theme';
 import type { Document } from '@/domain/document/schema';
 import { getWorstBand } from '@/domain/moisture/bands';
-import type { MoistureBand } from '@/domain/moisture/schema';
+import { getBandColor } from '@/domain/moisture/bandTones';
 import type { Marker } from '@/domain/plan/schema';
 import { drawLeaderLine, type LabelSpace, reserveNearestSpace } from './labelSpace';
 import { traceCircle } from './pathData';
 import { createText, type Primitive, type TextStyle } from './primitives';
 import { estimateTextWidth } from './textMetrics';
 import { projectPoint, type Viewport } from './viewport';
-
-export const BAND_TONES: Record<MoistureBand, Tone> = {
-  dry: 'success',
-  atRisk: 'warning',
-  wet: 'error',
-};
 
 const NUMBER_STYLE: TextStyle = { fontSize: 10, color: 'surface', isBold: true };
 const MIN_DIAMETER_PX = 16;
@@ -29,7 +23,7 @@ export function getMarkerColor(
     readings.filter(({ id }) => readingIds.includes(id)),
     equipment,
   );
-  return TONE_COLORS[band ? BAND_TONES[band] : 'neutral'].foreground;
+  return getBandColor(band);
 }
 
 /** Draws the reading markers. One that would cover another moves aside, with a leader line. */

@@ -4,8 +4,8 @@ import {
   CONDENSATION_TONES,
   type AirAssessment,
 } from '@/domain/condensation/assessRoomAir';
+import { getBandTone } from '@/domain/moisture/bandTones';
 import { BAND_LABELS, type MoistureBand } from '@/domain/moisture/schema';
-import { BAND_TONES } from '@/domain/plan/drawing/drawMarkers';
 import {
   AIRFLOW_RESULT_LABELS,
   RESULT_TONES,
@@ -27,7 +27,7 @@ export function renderChip(label: string, tone: Tone): Html {
 }
 
 export function renderBandChip(band: MoistureBand | null): Html | null {
-  return band && renderChip(BAND_LABELS[band], BAND_TONES[band]);
+  return band && renderChip(BAND_LABELS[band], getBandTone(band));
 }
 
 export function renderCondensationChip(assessment: AirAssessment | null): Html | null {

@@ -1,8 +1,7 @@
-import { LIGHT_COLORS, TONE_COLORS } from '@/constants/theme';
+import { LIGHT_COLORS } from '@/constants/theme';
 import type { Equipment } from '@/domain/equipment/schema';
+import { getBandBackground, getBandColor } from '@/domain/moisture/bandTones';
 import type { ReadingLocation } from '@/domain/moisture/locations';
-import type { MoistureBand } from '@/domain/moisture/schema';
-import { BAND_TONES } from '@/domain/plan/drawing/drawMarkers';
 import { formatHeight, SCALE_UNITS } from '@/domain/readings/formatReading';
 import { buildProfileChart, type ProfileChart } from '@/domain/readings/profileChart';
 import { html, type Html } from '../html/html';
@@ -12,14 +11,6 @@ const PLOT_WIDTH_PX = 202;
 const ROW_HEIGHT_PX = 28;
 const AXIS_HEIGHT_PX = 26;
 const POINT_RADIUS_PX = 4.5;
-
-export function getBandColors(band: MoistureBand | null): {
-  foreground: string;
-  background: string;
-} {
-  const { foreground, background } = TONE_COLORS[band ? BAND_TONES[band] : 'neutral'];
-  return { foreground: LIGHT_COLORS[foreground], background: LIGHT_COLORS[background] };
-}
 
 /** The plot's height depends on the number of points, so each `y` is a fraction of that height. */
 export function layOutProfile(
@@ -44,7 +35,7 @@ export function renderProfileChart({ scale, maxValue, zones, points }: ProfileCh
         x="${x}"
         width="${width}"
         height="${plotHeight}"
-        fill="${getBandColors(band).background}"
+        fill="${LIGHT_COLORS[getBandBackground(band)]}"
       />`,
   );
   const pointShapes = points.map(
@@ -56,7 +47,7 @@ export function renderProfileChart({ scale, maxValue, zones, points }: ProfileCh
           cx="${x}"
           cy="${y * plotHeight}"
           r="${POINT_RADIUS_PX}"
-          fill="${getBandColors(band).foreground}"
+          fill="${LIGHT_COLORS[getBandColor(band)]}"
           stroke="${LIGHT_COLORS.surface}"
         />`,
   );

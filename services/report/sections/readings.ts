@@ -3,6 +3,7 @@ import { LIGHT_COLORS } from '@/constants/theme';
 import type { Equipment } from '@/domain/equipment/schema';
 import { joinParts } from '@/domain/format/text';
 import { getReadingBand } from '@/domain/moisture/bands';
+import { getBandColor } from '@/domain/moisture/bandTones';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { Reading } from '@/domain/moisture/schema';
 import { formatHeight, formatLocationName, formatReading } from '@/domain/readings/formatReading';
@@ -10,7 +11,7 @@ import { html, type Html } from '../html/html';
 import { keepTogether, renderSubheading } from '../html/section';
 import { renderBandChip } from '../html/status';
 import { renderTable, type Column } from '../html/table';
-import { getBandColors, layOutProfile, renderProfileChart } from './profileChart';
+import { layOutProfile, renderProfileChart } from './profileChart';
 
 interface ReadingRow {
   location: ReadingLocation;
@@ -23,7 +24,7 @@ interface ReadingRow {
 function renderMarker({ number, band }: ReadingLocation): Html {
   const width = Math.max(17, 5 + 6 * String(number).length);
   return html`<svg class="marker" viewBox="0 0 ${width} 17" width="${width}">
-    <rect width="${width}" height="17" rx="8.5" fill="${getBandColors(band).foreground}" />
+    <rect width="${width}" height="17" rx="8.5" fill="${LIGHT_COLORS[getBandColor(band)]}" />
     <text
       x="${width / 2}"
       y="12"

@@ -1,6 +1,11 @@
 import { TONE_COLORS, type ColorName, type Tone } from '@/constants/theme';
-import type { MoistureBand } from '@/domain/moisture/schema';
-import { BAND_TONES } from '@/domain/plan/drawing/drawMarkers';
+import type { MoistureBand } from './schema';
+
+const BAND_TONES: Record<MoistureBand, Tone> = {
+  dry: 'success',
+  atRisk: 'warning',
+  wet: 'error',
+};
 
 export function getBandTone(band: MoistureBand | null): Tone {
   return band === null ? 'neutral' : BAND_TONES[band];
@@ -8,4 +13,8 @@ export function getBandTone(band: MoistureBand | null): Tone {
 
 export function getBandColor(band: MoistureBand | null): ColorName {
   return TONE_COLORS[getBandTone(band)].foreground;
+}
+
+export function getBandBackground(band: MoistureBand): ColorName {
+  return TONE_COLORS[getBandTone(band)].background;
 }
