@@ -1,7 +1,7 @@
 import type { Tone } from '@/constants/theme';
 import { isRateMet } from './airflowUnits';
 import { isContinuousSystem } from './requiredRates';
-import type { AirflowReading, Fan } from './schema';
+import type { AirflowReading, CheckResult, Fan } from './schema';
 
 export const AIRFLOW_RESULT_LABELS = {
   pass: 'Pass',
@@ -10,10 +10,16 @@ export const AIRFLOW_RESULT_LABELS = {
 } as const;
 export type AirflowResult = keyof typeof AIRFLOW_RESULT_LABELS;
 
-export const RESULT_TONES: Record<AirflowResult, Tone> = {
+export const AIRFLOW_RESULT_TONES: Record<AirflowResult, Tone> = {
   pass: 'success',
   fail: 'error',
   incomplete: 'warning',
+};
+
+export const CHECK_RESULT_TONES: Record<CheckResult, Tone> = {
+  pass: 'success',
+  fail: 'error',
+  notApplicable: 'neutral',
 };
 
 /** A measured rate and the rate that it must reach. Null is a blank value. */

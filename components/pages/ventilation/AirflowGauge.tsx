@@ -4,7 +4,11 @@ import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { SPACING, TONE_COLORS } from '@/constants/theme';
 import { formatMeasuredRate, formatRequiredRate } from '@/domain/ventilation/formatAirflow';
-import { getAirflowResult, RESULT_TONES, type AirflowTest } from '@/domain/ventilation/results';
+import {
+  getAirflowResult,
+  AIRFLOW_RESULT_TONES,
+  type AirflowTest,
+} from '@/domain/ventilation/results';
 
 /** The position of the required rate along the track. */
 const TICK_PERCENT = 75;
@@ -23,7 +27,7 @@ interface AirflowGaugeProps {
 export function AirflowGauge({ test, measuredLabel }: AirflowGaugeProps): ReactElement {
   const colors = useColors();
   const { measuredLps, requiredLps } = test;
-  const { foreground } = TONE_COLORS[RESULT_TONES[getAirflowResult(test)]];
+  const { foreground } = TONE_COLORS[AIRFLOW_RESULT_TONES[getAirflowResult(test)]];
 
   return (
     <View style={styles.gauge}>

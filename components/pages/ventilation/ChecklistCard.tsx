@@ -8,23 +8,19 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { StatusChip } from '@/components/common/StatusChip';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import { SPACING, type Tone } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { listKeys, listOptions } from '@/domain/primitives';
+import { CHECK_RESULT_TONES } from '@/domain/ventilation/results';
 import {
   CHECK_RESULT_LABELS,
   INSTALLATION_CHECK_LABELS,
   type CheckResult,
   type InstallationCheck,
 } from '@/domain/ventilation/schema';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 
 const TITLE = 'Installation checklist';
 const CHECKS = listKeys(INSTALLATION_CHECK_LABELS);
-const CHECK_TONES: Record<CheckResult, Tone> = {
-  pass: 'success',
-  fail: 'error',
-  notApplicable: 'neutral',
-};
 
 function CheckResultRow({
   check,
@@ -40,7 +36,7 @@ function CheckResultRow({
       {result === 'notApplicable' ? (
         <StatusChip label={CHECK_RESULT_LABELS[result]} />
       ) : (
-        <ResultChip result={result} />
+        <AirflowResultChip result={result} />
       )}
     </View>
   );
@@ -72,7 +68,7 @@ export function ChecklistCard(): ReactElement | null {
           label={INSTALLATION_CHECK_LABELS[check]}
           options={listOptions(CHECK_RESULT_LABELS)}
           value={checklist[check] ?? null}
-          tone={checklist[check] && CHECK_TONES[checklist[check]]}
+          tone={checklist[check] && CHECK_RESULT_TONES[checklist[check]]}
           onChange={(result) =>
             updateGroup('ventilation', { checklist: { ...checklist, [check]: result } })
           }

@@ -9,7 +9,7 @@ import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { hasTerminalList, isContinuousSystem } from '@/domain/ventilation/requiredRates';
 import { getFanResult } from '@/domain/ventilation/results';
 import { FAN_SYSTEM_LABELS, INSTALL_TYPE_LABELS, type Fan } from '@/domain/ventilation/schema';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 import { TerminalResult } from './TerminalResult';
 
 interface FanCardProps {
@@ -26,7 +26,7 @@ export const FanCard = memo(function FanCard({ fan, onEdit }: FanCardProps): Rea
           icon="fan"
           title={formatFanName(fan)}
           subtitle={`${FAN_SYSTEM_LABELS[fan.system]} · ${INSTALL_TYPE_LABELS[fan.installType].toLowerCase()}`}
-          trailing={<ResultChip result={getFanResult(fan)} />}
+          trailing={<AirflowResultChip result={getFanResult(fan)} />}
         >
           {productName !== '' && (
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>

@@ -7,7 +7,7 @@ import { changeFanSystem } from '@/domain/ventilation/editFan';
 import { getFanResult } from '@/domain/ventilation/results';
 import { FAN_SYSTEM_LABELS, type Fan } from '@/domain/ventilation/schema';
 import { FanDetailFields } from './FanDetailFields';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 import { TerminalSections } from './TerminalSections';
 
 interface FanSheetProps {
@@ -23,7 +23,7 @@ export function FanSheet({ initialFan, onClose }: FanSheetProps): ReactElement {
   return (
     <ItemSheet
       editor={editor}
-      headerAction={result !== 'incomplete' && <ResultChip result={result} />}
+      headerAction={result !== 'incomplete' && <AirflowResultChip result={result} />}
       onClose={onClose}
     >
       <SelectField

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { getOverallResult } from '@/domain/ventilation/overallResult';
-import { AIRFLOW_RESULT_LABELS, RESULT_TONES } from '@/domain/ventilation/results';
+import { AIRFLOW_RESULT_LABELS, AIRFLOW_RESULT_TONES } from '@/domain/ventilation/results';
 
 export function OverallResultBanner(): ReactElement {
   const { result, summary } = getOverallResult(
@@ -12,7 +12,7 @@ export function OverallResultBanner(): ReactElement {
 
   return (
     <Banner
-      tone={RESULT_TONES[result]}
+      tone={AIRFLOW_RESULT_TONES[result]}
       title={`Overall result: ${AIRFLOW_RESULT_LABELS[result]}`}
       detail={summary}
     />

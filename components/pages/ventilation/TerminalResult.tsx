@@ -7,7 +7,7 @@ import { formatMeasuredRate, formatTerminalName } from '@/domain/ventilation/for
 import { getAirflowResult } from '@/domain/ventilation/results';
 import type { AirflowReading } from '@/domain/ventilation/schema';
 import { AirflowGauge } from './AirflowGauge';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 
 interface TerminalResultProps {
   terminal: AirflowReading;
@@ -31,7 +31,7 @@ export function TerminalResult({
             {formatTerminalName(terminal)}
             <AppText variant="detail" color="textSecondary">{` · ${terminal.direction}`}</AppText>
           </AppText>
-          <ResultChip result={getAirflowResult(terminal)} />
+          <AirflowResultChip result={getAirflowResult(terminal)} />
         </View>
       )}
       <AirflowGauge test={terminal} measuredLabel={isContinuous ? 'Boost' : 'Measured'} />

@@ -13,7 +13,7 @@ import { createTerminal } from '@/domain/ventilation/editFan';
 import { hasTerminalList } from '@/domain/ventilation/requiredRates';
 import { getAirflowResult } from '@/domain/ventilation/results';
 import type { AirflowReading, Fan } from '@/domain/ventilation/schema';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 import { TerminalFields } from './TerminalFields';
 
 interface TerminalSectionsProps {
@@ -75,7 +75,7 @@ export function TerminalSections({ fan, onChange }: TerminalSectionsProps): Reac
               <AppText role="heading" variant="bodyStrong" style={styles.title}>
                 {`Terminal ${index + 1}`}
               </AppText>
-              <ResultChip result={getAirflowResult(terminal)} />
+              <AirflowResultChip result={getAirflowResult(terminal)} />
               {terminals.length > 1 && (
                 <IconButton
                   icon="trash-can-outline"

@@ -17,7 +17,7 @@ import {
 } from '@/domain/ventilation/wholeDwelling';
 import { AirflowField, MIN_REQUIRED_RATE_LPS } from './AirflowField';
 import { AirflowGauge } from './AirflowGauge';
-import { ResultChip } from './ResultChip';
+import { AirflowResultChip } from './AirflowResultChip';
 
 function DwellingFields({ ventilation }: { ventilation: Ventilation }): ReactElement {
   const { updateGroup } = useDocumentActions();
@@ -76,7 +76,7 @@ export function WholeDwellingCard(): ReactElement | null {
     <Card
       title="Whole dwelling"
       subtitle="Background rates"
-      action={<ResultChip result={combineResults(tests.map(getAirflowResult))} />}
+      action={<AirflowResultChip result={combineResults(tests.map(getAirflowResult))} />}
     >
       {tests.map((test) => (
         <AirflowGauge key={test.direction} test={test} measuredLabel={`Total ${test.direction}`} />

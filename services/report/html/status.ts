@@ -8,7 +8,7 @@ import { getBandTone } from '@/domain/moisture/bandTones';
 import { BAND_LABELS, type MoistureBand } from '@/domain/moisture/schema';
 import {
   AIRFLOW_RESULT_LABELS,
-  RESULT_TONES,
+  AIRFLOW_RESULT_TONES,
   type AirflowResult,
 } from '@/domain/ventilation/results';
 import { html, type Html } from './html';
@@ -36,7 +36,7 @@ export function renderCondensationChip(assessment: AirAssessment | null): Html |
 }
 
 export function renderAirflowChip(result: AirflowResult): Html {
-  return renderChip(AIRFLOW_RESULT_LABELS[result], RESULT_TONES[result]);
+  return renderChip(AIRFLOW_RESULT_LABELS[result], AIRFLOW_RESULT_TONES[result]);
 }
 
 interface Banner {

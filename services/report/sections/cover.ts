@@ -4,7 +4,7 @@ import { formatAddress } from '@/domain/format/address';
 import type { Photo } from '@/domain/photos/schema';
 import { describeGuarantee } from '@/domain/treatments/guarantee';
 import { getOverallResult } from '@/domain/ventilation/overallResult';
-import { AIRFLOW_RESULT_LABELS, RESULT_TONES } from '@/domain/ventilation/results';
+import { AIRFLOW_RESULT_LABELS, AIRFLOW_RESULT_TONES } from '@/domain/ventilation/results';
 import { renderFacts } from '../html/facts';
 import { html, type Html } from '../html/html';
 import { getAspectRatio, renderPhotoImage } from '../html/photos';
@@ -22,7 +22,7 @@ function renderOutcome(document: Document): Html | null {
     const { result, summary } = getOverallResult(document);
     return renderBanner({
       icon: result,
-      tone: RESULT_TONES[result],
+      tone: AIRFLOW_RESULT_TONES[result],
       title: AIRFLOW_RESULT_LABELS[result],
       message: summary,
     });

@@ -3,7 +3,7 @@ import { formatDecimal } from '@/domain/format/numbers';
 import { formatCount, isBlank, joinParts } from '@/domain/format/text';
 import { listKeys } from '@/domain/primitives';
 import { formatMeasuredRate, formatRequiredRate } from '@/domain/ventilation/formatAirflow';
-import { getAirflowResult, RESULT_TONES } from '@/domain/ventilation/results';
+import { CHECK_RESULT_TONES, getAirflowResult } from '@/domain/ventilation/results';
 import {
   AIRFLOW_DIRECTION_LABELS,
   CHECK_RESULT_LABELS,
@@ -71,10 +71,9 @@ export function renderInstallationChecklist({ ventilation }: Document): Blocks {
   const items = listKeys(INSTALLATION_CHECK_LABELS).flatMap((check) => {
     const result = ventilation.checklist[check];
     if (result === undefined) return [];
-    const tone = result === 'notApplicable' ? 'neutral' : RESULT_TONES[result];
     return {
       label: INSTALLATION_CHECK_LABELS[check],
-      chip: renderChip(CHECK_RESULT_LABELS[result], tone),
+      chip: renderChip(CHECK_RESULT_LABELS[result], CHECK_RESULT_TONES[result]),
     };
   });
   return renderSection('Installation checklist', [renderChecklist(items)]);
