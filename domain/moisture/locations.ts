@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
+import type { Plan } from '@/domain/plan/schema';
 import { getWorstBand } from './bands';
 import type { MoistureBand, Reading } from './schema';
 
@@ -34,4 +35,10 @@ export function listReadingLocations({
       readings: group,
       band: getWorstBand(group, equipment),
     }));
+}
+
+/** Returns the `locations` that have no marker on `plan`. */
+export function listUnplacedLocations(locations: ReadingLocation[], plan: Plan): ReadingLocation[] {
+  const placedReadingIds = plan.markers.flatMap(({ readingIds }) => readingIds);
+  return locations.filter(({ readings }) => !placedReadingIds.includes(readings[0].id));
 }

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { hasAirMeasurement } from '@/domain/condensation/assessRoomAir';
 import type { Room } from '@/domain/document/schema';
-import type { ReadingLocation } from '@/domain/moisture/locations';
+import { listUnplacedLocations, type ReadingLocation } from '@/domain/moisture/locations';
 import { LocationReadings } from './LocationReadings';
 import type { MeasurementSheet } from './MeasurementSheets';
 
@@ -16,15 +16,6 @@ interface RoomReadingsCardProps {
   room: Room;
   locations: ReadingLocation[];
   onOpenSheet(sheet: MeasurementSheet): void;
-}
-
-function findUnplacedLocation(
-  { plan }: Room,
-  locations: ReadingLocation[],
-): ReadingLocation | undefined {
-  if (plan === null) return undefined;
-  const placedReadingIds = plan.markers.flatMap(({ readingIds }) => readingIds);
-  return locations.find(({ readings }) => !placedReadingIds.includes(readings[0].id));
 }
 
 export function RoomReadingsCard({
@@ -36,7 +27,7 @@ export function RoomReadingsCard({
   const navigation = useAppNavigation();
   const isReadOnly = useIsReadOnly();
   const equipment = useDocument((document) => document.equipment);
-  const unplacedLocation = findUnplacedLocation(room, locations);
+  const unplacedLocation = room.plan && listUnplacedLocations(locations, room.plan).at(0);
   const hasAir = hasAirMeasurement(room.air);
 
   return (

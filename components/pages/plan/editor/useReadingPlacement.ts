@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useReadingLocations } from '@/components/pages/readings/useReadingLocations';
-import type { ReadingLocation } from '@/domain/moisture/locations';
+import { listUnplacedLocations, type ReadingLocation } from '@/domain/moisture/locations';
 import type { Point } from '@/domain/primitives';
 import type { PlanEditor } from './usePlanEditor';
 
@@ -27,7 +27,6 @@ export function useReadingPlacement(
   const requestedLocation = locations.find(({ readings }) =>
     readings.some(({ id }) => id === requestedReadingId),
   );
-  const placedReadingIds = plan.markers.flatMap(({ readingIds }) => readingIds);
 
   function placeReading(readingId: string, position: Point): void {
     submitEdit({ kind: 'addMarker', markerKind: 'reading', position, readingIds: [readingId] });
@@ -38,9 +37,7 @@ export function useReadingPlacement(
     requestedLocation,
     pendingPosition,
     placeReading,
-    unplacedLocations: locations.filter(
-      ({ readings }) => !placedReadingIds.includes(readings[0].id),
-    ),
+    unplacedLocations: listUnplacedLocations(locations, plan),
     startPlacement(position) {
       if (requestedLocation) placeReading(requestedLocation.readings[0].id, position);
       else setPendingPosition(position);
