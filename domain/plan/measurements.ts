@@ -20,7 +20,3 @@ export function calculateArea({ walls }: Pick<Plan, 'walls'>): number | null {
   const outlines = findOutlines(walls);
   return outlines.length > 0 ? roundMetres(sumBy(outlines, getSignedArea)) : null;
 }
-
-export function calculateDampLength({ dampSegments }: Plan): number {
-  return roundMetres(sumBy(dampSegments, ({ length }) => length));
-}

@@ -1,6 +1,6 @@
 import { groupBy, lowerFirst, round, sumBy } from 'es-toolkit';
 import type { Room } from '@/domain/document/schema';
-import { listDampSegments } from '@/domain/plan/dampSegments';
+import { formatWallName } from '@/domain/plan/labels';
 import type { Treatment } from './schema';
 
 /** The damp segments of one wall or of a whole room, as the fields of a treatment. */
@@ -16,11 +16,13 @@ export function sumDampLengths(parts: { lengthM: number }[]): number {
 }
 
 export function listDampWalls(room: Room): DampArea[] {
-  const segmentsByWall = groupBy(listDampSegments([room]), ({ wallName }) => wallName);
+  const segmentsByWall = groupBy(room.plan?.dampSegments ?? [], ({ wallIndex }) =>
+    formatWallName(wallIndex),
+  );
   return Object.entries(segmentsByWall).map(([wallName, segments]) => ({
     roomId: room.id,
     area: `${room.name}, ${lowerFirst(wallName)}`,
-    lengthM: sumDampLengths(segments),
+    lengthM: sumDampLengths(segments.map(({ length }) => ({ lengthM: Number(length.toFixed(2)) }))),
   }));
 }
 
