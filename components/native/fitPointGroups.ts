@@ -1,3 +1,4 @@
+import type { Size } from '@/domain/plan/geometry/bounds';
 import type { Point } from '@/domain/primitives';
 
 /** One stroke of the signature canvas. The canvas's other properties pass through unchanged. */
@@ -8,10 +9,7 @@ export interface PointGroup {
 const PEN_MARGIN_PX = 4;
 
 /** Shrinks the strokes towards the origin until they fit `size`. They are never enlarged. */
-export function fitPointGroups(
-  pointGroups: PointGroup[],
-  size: { width: number; height: number },
-): PointGroup[] {
+export function fitPointGroups(pointGroups: PointGroup[], size: Size): PointGroup[] {
   const allPoints = pointGroups.flatMap(({ points }) => points);
   const overflowRatio = allPoints.reduce(
     (ratio, { x, y }) =>

@@ -1,5 +1,6 @@
 import { useImperativeHandle, useState, type PointerEvent, type ReactElement } from 'react';
 import type { Point } from '@/domain/primitives';
+import { measureStrokes } from '@/domain/signatures/strokes';
 import type { SignaturePadProps } from '@/services/device/nativeViews';
 
 const PEN_WIDTH_PX = 3;
@@ -12,18 +13,15 @@ function buildPathData(strokes: Point[][]): string {
 }
 
 function renderPngBase64(strokes: Point[][]): string {
-  const xValues = strokes.flat().map(({ x }) => x);
-  const yValues = strokes.flat().map(({ y }) => y);
-  const left = Math.min(...xValues) - PEN_WIDTH_PX;
-  const top = Math.min(...yValues) - PEN_WIDTH_PX;
+  const { left, top, width, height } = measureStrokes(strokes);
   const canvas = document.createElement('canvas');
-  canvas.width = (Math.max(...xValues) + PEN_WIDTH_PX - left) * PIXEL_RATIO;
-  canvas.height = (Math.max(...yValues) + PEN_WIDTH_PX - top) * PIXEL_RATIO;
+  canvas.width = (width + 2 * PEN_WIDTH_PX) * PIXEL_RATIO;
+  canvas.height = (height + 2 * PEN_WIDTH_PX) * PIXEL_RATIO;
 
   const context = canvas.getContext('2d')!;
   Object.assign(context, { lineWidth: PEN_WIDTH_PX, lineCap: 'round', lineJoin: 'round' });
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
-  context.translate(-left, -top);
+  context.translate(PEN_WIDTH_PX - left, PEN_WIDTH_PX - top);
   context.stroke(new Path2D(buildPathData(strokes)));
   return canvas.toDataURL().split(',')[1];
 }

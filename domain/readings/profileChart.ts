@@ -2,6 +2,7 @@ import { groupBy, maxBy, orderBy, uniqBy } from 'es-toolkit';
 import type { Equipment } from '@/domain/equipment/schema';
 import { getReadingBand, getThresholds } from '@/domain/moisture/bands';
 import type { MoistureBand, MoistureScale, Reading, Thresholds } from '@/domain/moisture/schema';
+import type { Size } from '@/domain/plan/geometry/bounds';
 import type { Point } from '@/domain/primitives';
 
 const MIN_HEIGHT_COUNT = 2;
@@ -72,7 +73,7 @@ function listZones(
 export function buildProfileChart(
   readings: Reading[],
   equipment: Equipment[],
-  plotSize: { width: number; height: number },
+  plotSize: Size,
 ): ProfileChart | null {
   const series = orderBy(selectSeries(readings), ['heightMm'], ['desc']);
   if (countHeights(series) < MIN_HEIGHT_COUNT) return null;

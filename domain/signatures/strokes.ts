@@ -1,25 +1,14 @@
 import { round } from 'es-toolkit';
+import { getBounds, getSize, type Bounds, type Size } from '@/domain/plan/geometry/bounds';
 import type { Point } from '@/domain/primitives';
 
-/** A tap or a brush of the hand leaves a mark smaller than this, in pad coordinates. */
+/** An accidental touch draws a stroke smaller than this, in pad coordinates. */
 const MIN_SIGNATURE_EXTENT = 12;
 
-export interface StrokeBounds {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
 /** Returns the bounding box of `strokes`, which is empty when they have no points. */
-export function measureStrokes(strokes: Point[][]): StrokeBounds {
-  const points = strokes.flat();
-  if (points.length === 0) return { left: 0, top: 0, width: 0, height: 0 };
-  const xValues = points.map(({ x }) => x);
-  const yValues = points.map(({ y }) => y);
-  const left = Math.min(...xValues);
-  const top = Math.min(...yValues);
-  return { left, top, width: Math.max(...xValues) - left, height: Math.max(...yValues) - top };
+export function measureStrokes(strokes: Point[][]): Bounds & Size {
+  const bounds = getBounds(strokes.flat());
+  return { ...bounds, ...getSize(bounds) };
 }
 
 export function isSignatureEmpty(strokes: Point[][]): boolean {

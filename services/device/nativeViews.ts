@@ -1,10 +1,11 @@
 import type { ComponentType, Ref } from 'react';
+import type { Point } from '@/domain/primitives';
 
 export interface SignatureCapture {
   /** Black on transparent, cropped to the strokes. */
   pngBase64: string;
   /** Each stroke is a list of points in pad coordinates. */
-  strokes: { x: number; y: number }[][];
+  strokes: Point[][];
 }
 
 export interface SignaturePadHandle {

@@ -3,9 +3,9 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { formatCount } from '@/domain/format/text';
 import { createAnnotationAt, createDraggedAnnotation } from '@/domain/photos/createAnnotation';
 import type { Annotation, Photo } from '@/domain/photos/schema';
+import type { Size } from '@/domain/plan/geometry/bounds';
 import type { Point } from '@/domain/primitives';
 import { PhotoImage } from './PhotoImage';
-import type { Size } from './PhotoViewport';
 
 /** Where a screen reader's actions put an annotation. */
 const NAMED_POINTS: Record<string, Point> = {

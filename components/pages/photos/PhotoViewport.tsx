@@ -2,11 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PHOTO_COLORS } from '@/constants/photoColors';
 import type { PhotoSize } from '@/domain/photos/annotationGeometry';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/plan/geometry/bounds';
 
 export interface ViewportSizes {
   viewportSize: Size;

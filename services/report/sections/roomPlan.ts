@@ -1,6 +1,7 @@
 import type { Document, Room } from '@/domain/document/schema';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
 import { renderSvg } from '@/domain/plan/drawing/renderSvg';
+import type { Size } from '@/domain/plan/geometry/bounds';
 import { formatLength, formatWallLetter } from '@/domain/plan/labels';
 import type { Plan } from '@/domain/plan/schema';
 import { html, trustMarkup, type Html } from '../html/html';
@@ -13,11 +14,7 @@ function describeDampSegments(plan: Plan): string {
   return `Damp by wall: ${segments.join(', ')}`;
 }
 
-export function renderRoomPlan(
-  room: Room,
-  document: Document,
-  sizePx: { width: number; height: number },
-): Html | null {
+export function renderRoomPlan(room: Room, document: Document, sizePx: Size): Html | null {
   const { plan } = room;
   if (plan === null || plan.walls.length === 0) return null;
   return html`<div class="figure">
