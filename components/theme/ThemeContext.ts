@@ -1,8 +1,6 @@
 import { asyncNoop } from 'es-toolkit';
 import { createContext } from 'react';
-
-export const APPEARANCES = ['system', 'light', 'dark'] as const;
-export type AppearanceSetting = (typeof APPEARANCES)[number];
+import type { AppearanceSetting } from '@/domain/settings/appearance';
 
 export interface ThemeState {
   appearance: AppearanceSetting;

@@ -5,8 +5,9 @@ import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { z } from 'zod';
 
+import { APPEARANCES, type AppearanceSetting } from '@/domain/settings/appearance';
 import { createPaperTheme } from './createPaperTheme';
-import { APPEARANCES, type AppearanceSetting, ThemeContext, type ThemeState } from './ThemeContext';
+import { ThemeContext, type ThemeState } from './ThemeContext';
 
 const STORAGE_KEY = 'appearance';
 const appearanceSchema = z.enum(APPEARANCES).catch('system');

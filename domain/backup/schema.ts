@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '@/domain/primitives';
+import { APPEARANCES } from '@/domain/settings/appearance';
 
 const countSchema = z.int().nonnegative();
 
@@ -21,13 +22,12 @@ export const manifestSchema = manifestVersionSchema.extend({
   recordCount: countSchema,
   counters: z.array(z.object({ name: z.string().max(200), value: countSchema })),
   settings: z.object({
-    appearance: z.enum(['system', 'light', 'dark']),
+    appearance: z.enum(APPEARANCES),
     trialStartedAt: instantSchema.nullable(),
     lastBackupAt: instantSchema.nullable(),
   }),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
-export type Appearance = Manifest['settings']['appearance'];
 
 /** The reader checks `path` and `sizeBytes` itself, so that it can name each refusal. */
 export const fileIndexSchema = z.array(

@@ -1,11 +1,12 @@
 import { invariant } from 'es-toolkit';
-import type { Appearance, IndexedFile, Manifest } from '@/domain/backup/schema';
+import type { IndexedFile, Manifest } from '@/domain/backup/schema';
 import {
   RECORD_SCHEMA_VERSION,
   storedRecordSchema,
   type RecordKey,
   type StoredRecord,
 } from '@/domain/records/schema';
+import type { AppearanceSetting } from '@/domain/settings/appearance';
 import { listCounters } from '@/services/database/counterRepository';
 import type { Orm } from '@/services/database/database';
 import { listReferencedPaths } from '@/services/database/fileRepository';
@@ -26,7 +27,7 @@ const ESTIMATED_RECORD_SIZE_BYTES = 20_000;
 
 export interface BackupOptions extends ProgressOptions {
   /** The one setting that is stored outside the database. */
-  appearance: Appearance;
+  appearance: AppearanceSetting;
 }
 
 interface WriteOptions extends BackupOptions {

@@ -7,6 +7,7 @@ import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { STANDARD_VAT_RATE_PERCENT } from '@/domain/company/schema';
 import { formatVatRate } from '@/domain/costs/formatCosts';
+import { VAT_RATE_RULES } from '@/domain/costs/inputRules';
 
 const RATE_OPTIONS = [STANDARD_VAT_RATE_PERCENT, 5, 0].map((value) => ({
   value,
@@ -34,9 +35,7 @@ export function VatRateSheet({ onClose }: { onClose(): void }): ReactElement {
         label="VAT rate"
         suffix="%"
         isRequired
-        decimalPlaces={2}
-        min={0}
-        max={100}
+        {...VAT_RATE_RULES}
         value={ratePercent}
         onChange={setRatePercent}
       />

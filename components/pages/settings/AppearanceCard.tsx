@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
-import { APPEARANCES } from '@/components/theme/ThemeContext';
 import { useAppearance } from '@/components/theme/useAppearance';
+import { APPEARANCES } from '@/domain/settings/appearance';
 
 const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: capitalize(value) }));
 

@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
 import type { FormValues } from '@/components/common/useFormValues';
 import { type CompanyValues, getVatDefaults } from '@/domain/company/profileForm';
+import { VAT_RATE_RULES } from '@/domain/costs/inputRules';
 import { getVatNumberWarning } from '@/domain/input/vatNumber';
 
 const REGISTRATION_OPTIONS = [
@@ -42,9 +43,7 @@ export function VatCard({ form }: { form: FormValues<CompanyValues> }): ReactEle
             label="Default VAT rate"
             suffix="%"
             isRequired
-            decimalPlaces={2}
-            min={0}
-            max={100}
+            {...VAT_RATE_RULES}
             value={values.defaultVatRatePercent}
             onChange={(defaultVatRatePercent) => updateValues({ defaultVatRatePercent })}
           />
