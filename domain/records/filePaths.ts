@@ -1,7 +1,12 @@
 import { compact, uniq } from 'es-toolkit';
 import type { Company } from '@/domain/company/schema';
 import type { Document } from '@/domain/document/schema';
+import type { Photo } from '@/domain/photos/schema';
 import type { StoredRecord } from './schema';
+
+export function listPhotoFilePaths({ filePath, printImagePath, thumbnailPath }: Photo): string[] {
+  return [filePath, printImagePath, thumbnailPath];
+}
 
 function listCompanyFilePaths({ logoPath, accreditations }: Company): string[] {
   return compact([logoPath, ...accreditations.map(({ badgePath }) => badgePath)]);
@@ -14,7 +19,7 @@ function listDocumentFilePaths({
   issuedBranding,
 }: Document): string[] {
   return [
-    ...photos.flatMap((photo) => [photo.filePath, photo.printImagePath, photo.thumbnailPath]),
+    ...photos.flatMap(listPhotoFilePaths),
     ...signatures.map(({ imagePath }) => imagePath),
     ...(issuedPdf ? [issuedPdf.path] : []),
     ...(issuedBranding ? listCompanyFilePaths(issuedBranding.company) : []),

@@ -2,7 +2,7 @@ import { intersection, pick } from 'es-toolkit';
 import { createRevision } from '@/domain/document/copies';
 import { removeDanglingLinks } from '@/domain/document/links';
 import type { Document } from '@/domain/document/schema';
-import { listRecordFilePaths } from '@/domain/records/filePaths';
+import { listPhotoFilePaths, listRecordFilePaths } from '@/domain/records/filePaths';
 
 /**
  * Returns `document` without the photos that need one of `missingPaths`. If a signature, a logo or
@@ -10,9 +10,7 @@ import { listRecordFilePaths } from '@/domain/records/filePaths';
  */
 export function omitMissingFiles(document: Document, missingPaths: string[]): Document {
   const isComplete = (paths: string[]): boolean => intersection(paths, missingPaths).length === 0;
-  const photos = document.photos.filter((photo) =>
-    isComplete([photo.filePath, photo.printImagePath, photo.thumbnailPath]),
-  );
+  const photos = document.photos.filter((photo) => isComplete(listPhotoFilePaths(photo)));
   const value = removeDanglingLinks({ ...document, photos });
   if (isComplete(listRecordFilePaths({ kind: 'document', value }))) return value;
   return createRevision(value, pick(value, ['id', 'saveToken', 'revision', 'createdAt']));
