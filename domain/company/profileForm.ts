@@ -17,6 +17,15 @@ export interface CompanyValues extends Omit<Company, 'isVatRegistered' | 'defaul
   defaultVatRatePercent: number | null;
 }
 
+/** The setup or company profile form, as it was when its logo or badge picker opened. */
+export interface PendingProfileForm {
+  company: CompanyValues;
+  /** Null in the company profile, which has no engineer fields. */
+  engineer: Engineer | null;
+  /** The accreditation that the image is for, or null for the logo. */
+  badgeIndex: number | null;
+}
+
 export const BLANK_COMPANY: CompanyValues = {
   id: COMPANY_ID,
   name: '',
@@ -73,4 +82,13 @@ export function convertToCompany(values: CompanyValues): Company {
 
 export function normalizeEngineer(engineer: Engineer): Engineer {
   return { ...engineer, name: engineer.name.trim(), qualification: engineer.qualification.trim() };
+}
+
+export function applyPickedImage(form: PendingProfileForm, imagePath: string): PendingProfileForm {
+  const { company, badgeIndex } = form;
+  if (badgeIndex === null) return { ...form, company: { ...company, logoPath: imagePath } };
+  const accreditations = company.accreditations.map((accreditation, index) =>
+    index === badgeIndex ? { ...accreditation, badgePath: imagePath } : accreditation,
+  );
+  return { ...form, company: { ...company, accreditations } };
 }

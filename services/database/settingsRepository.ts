@@ -1,4 +1,5 @@
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/schema';
+import { omit } from 'es-toolkit';
+import { DEFAULT_SETTINGS, type PendingScan, type Settings } from '@/domain/settings/schema';
 import type { Orm, Transaction } from './database';
 import { settings } from './schema/metadata';
 
@@ -21,4 +22,16 @@ export async function writeSettings(
       .onConflictDoUpdate({ target: settings.name, set: { value } });
   }
   changedTopics.add('settings');
+}
+
+/** Replaces the pending scan of `documentId`, or with a null `scan` deletes it. */
+export async function writePendingScan(
+  transaction: Transaction,
+  documentId: string,
+  scan: PendingScan | null,
+): Promise<void> {
+  const { pendingScans } = await readSettings(transaction.orm);
+  await writeSettings(transaction, {
+    pendingScans: scan ? { ...pendingScans, [documentId]: scan } : omit(pendingScans, [documentId]),
+  });
 }
