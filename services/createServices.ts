@@ -1,13 +1,12 @@
 import uuid from 'react-native-uuid';
 import { createBackupService, type BackupService } from './backup/backupService';
 import { openDatabase } from './database/database';
-import { releaseReservedFiles } from './database/fileRepository';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { createDocumentService, type DocumentService } from './documents/documentService';
-import { recoverAutosaves } from './documents/documentStorage';
 import { createDraftService, type DraftService } from './documents/draftService';
 import { createEditorSession, type EditorSession } from './documents/editorSession';
 import { createIssueService, type IssueService } from './documents/issueService';
+import { recoverPreviousSession } from './documents/recoverPreviousSession';
 import { createLocationService, type LocationService } from './location/locationService';
 import { createMediaService, type MediaService } from './media/mediaService';
 import { createCatalogService, type CatalogService } from './records/catalogService';
@@ -46,16 +45,13 @@ export interface Services extends ServiceContext {
 /** Opens the database, recovers what the previous process left unsaved, and builds every service. */
 export async function createServices(device: DeviceAdapters): Promise<Services> {
   const database = await openDatabase(await device.openSqlConnection());
-  await database.runTransaction(async (transaction) => {
-    // Recovery comes first: it gives the photos of an autosaved draft their references.
-    await recoverAutosaves(transaction);
-    await releaseReservedFiles(transaction.orm);
-  });
-
   const store = createAppStore(database, () => services);
+  await recoverPreviousSession(database, store);
+
   const createId = (): string => uuid.v4({ random: [...device.cryptoProvider.getRandomBytes(16)] });
-  const isDraftOpen = (): boolean => selectOpenDocument(store.getState())?.status === 'draft';
-  const files = createFileService({ device, database, createId }, isDraftOpen);
+  const files = createFileService({ device, database, createId }, () =>
+    selectOpenDocument(store.getState()),
+  );
   const context: ServiceContext = { device, database, files, createId };
 
   const catalog = createCatalogService(context);

@@ -1,4 +1,5 @@
 import type { Manifest } from '@/domain/backup/schema';
+import { clearReportCache } from '@/services/report/reportCache';
 import type { ServiceContext } from '@/services/serviceContext';
 import type { SyncService } from '@/services/sync/syncService';
 import { storeAutomaticBackup } from './automaticBackups';
@@ -83,6 +84,7 @@ export async function restoreBackup(
     });
     await runCleanup(() => repairFiles(context, plannedFiles));
     await files.deleteReleasedFiles();
+    await clearReportCache(fileStore);
     return { manifest, hasAutomaticBackup: automaticBackup !== null };
   } catch (error) {
     await runCleanup(() => deleteAddedFiles(context, plannedFiles));

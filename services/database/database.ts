@@ -22,12 +22,16 @@ export interface Transaction {
 export interface Database {
   runQuery<Result>(read: (orm: Orm) => Promise<Result>): Promise<Result>;
   runTransaction<Result>(write: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Empties the write-ahead log, which holds the earlier content of deleted rows. */
+  truncateLog(): Promise<void>;
   /** Returns a function that removes `listener`. */
   subscribe(listener: (topics: ChangeTopic[]) => void): () => void;
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;',
+  );
   // Foreign keys stay off until here, so that a migration that rebuilds a table cascades nothing.
   await applyMigrations(connection);
   await connection.executeScript('PRAGMA foreign_keys = ON;');
@@ -55,6 +59,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       if (changedTopics.size > 0) listeners.forEach((listener) => listener([...changedTopics]));
       return result;
     },
+    truncateLog: () =>
+      enqueueTask(() => connection.executeScript('PRAGMA wal_checkpoint(TRUNCATE);')),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray } from 'drizzle-orm';
+import { and, eq, exists, inArray, notInArray } from 'drizzle-orm';
 import { chunk, difference } from 'es-toolkit';
 import type { RecordKey } from '@/domain/records/schema';
 import type { Orm } from './database';
@@ -61,6 +61,7 @@ export async function releaseReservedFiles(orm: Orm): Promise<void> {
 export function listReleasedFiles(
   orm: Orm,
   limit: number,
+  excludedPaths: string[],
 ): Promise<{ path: string; isReferenced: boolean }[]> {
   const references = orm
     .select({ path: fileReferences.path })
@@ -69,6 +70,11 @@ export function listReleasedFiles(
   return orm
     .select({ path: unreferencedFiles.path, isReferenced: exists(references).mapWith(Boolean) })
     .from(unreferencedFiles)
-    .where(eq(unreferencedFiles.state, 'released'))
+    .where(
+      and(
+        eq(unreferencedFiles.state, 'released'),
+        notInArray(unreferencedFiles.path, excludedPaths),
+      ),
+    )
     .limit(limit);
 }

@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { buildPhoto } from '@/test/builders/documentBuilders';
 import {
   ALL_DOCUMENTS,
@@ -145,4 +148,45 @@ test('does not recover a draft that was deleted from the editor', async () => {
   await services.documents.deleteDocument(id);
 
   expect(await (await relaunch()).documents.listDocuments(ALL_DOCUMENTS)).toEqual([]);
+});
+
+test('keeps the draft open for editing after a failed delete', async () => {
+  const { services, device } = await createTestServices();
+  const { id } = await storeDraft(services);
+  await services.editorSession.openDocument(id);
+  device.onOperation = ({ target }) => {
+    if (target.startsWith('delete from "documents"')) throw new Error('disk I/O error');
+  };
+
+  await expect(services.documents.deleteDocument(id)).rejects.toThrow();
+
+  expect(services.editorSession.getOpenDocument()).toMatchObject({ id });
+});
+
+describe('after a delete', () => {
+  function listFilePaths(directoryUri) {
+    return readdirSync(fileURLToPath(directoryUri), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => join(parentPath, name));
+  }
+
+  test('the cache holds no PDF that an earlier launch shared', async () => {
+    const { services, device, relaunch } = await createTestServices();
+    const { id } = await storeDraft(services);
+    await services.report.sharePdf(id);
+
+    await (await relaunch()).documents.deleteDocument(id);
+
+    expect(listFilePaths(device.fileStore.getCacheUri(''))).toEqual([]);
+  });
+
+  test('no database file holds the name of the customer', async () => {
+    const { services } = await createTestServices();
+    const { id } = await storeDraft(services, { customerName: 'Mrs Q. Deleted' });
+
+    await services.documents.deleteDocument(id);
+
+    const databasePaths = listFilePaths(services.files.getUri('SQLite'));
+    expect(databasePaths.filter((path) => readFileSync(path).includes('Q. Deleted'))).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { attemptAsync, uniqBy } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
 import { normalizeSearchText, parseSearchTerms } from '@/domain/document/search';
 import {
@@ -12,7 +12,7 @@ import {
   type DocumentFilter,
   type DocumentSummary,
 } from '@/services/database/documentListRepository';
-import { deleteRecord } from '@/services/database/recordRepository';
+import { deleteCachedReports } from '@/services/report/reportCache';
 import type { ServiceContext } from '@/services/serviceContext';
 import { loadDocument } from './documentStorage';
 import type { EditorSession } from './editorSession';
@@ -32,7 +32,7 @@ export interface DocumentService {
 }
 
 export function createDocumentService(
-  { database, files }: ServiceContext,
+  { device, database, files }: ServiceContext,
   editorSession: EditorSession,
 ): DocumentService {
   const listDocuments: DocumentService['listDocuments'] = (filter, cursor = null) =>
@@ -59,11 +59,12 @@ export function createDocumentService(
     dismissRecoveredDraft: (documentId) =>
       database.runTransaction((transaction) => deleteAutosave(transaction, documentId)),
     async deleteDocument(documentId) {
-      await editorSession.closeDocument(documentId);
-      await database.runTransaction((transaction) =>
-        deleteRecord(transaction, { kind: 'document', id: documentId }),
-      );
-      await files.deleteReleasedFiles();
+      await editorSession.deleteDocument(documentId);
+      // A draft that is still open failed to save, and may need the space that this frees.
+      await files.deleteReleasedFiles({ isForced: true });
+      await deleteCachedReports(device.fileStore, documentId);
+      // The delete is committed. After a failure here, later commits overwrite the log.
+      await attemptAsync(database.truncateLog);
     },
   };
 }

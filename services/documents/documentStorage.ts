@@ -1,8 +1,4 @@
 import type { Document } from '@/domain/document/schema';
-import {
-  listAutosavedDocuments,
-  markAutosaveRecovered,
-} from '@/services/database/autosaveRepository';
 import type { Orm, Transaction } from '@/services/database/database';
 import { readDocument, readDocumentState } from '@/services/database/documentRepository';
 import { writeRecord } from '@/services/database/recordRepository';
@@ -21,12 +17,4 @@ export async function saveDraft(transaction: Transaction, draft: Document): Prom
   if (storedState && (storedState.saveToken === draft.saveToken || storedState.status !== 'draft'))
     return;
   await writeRecord(transaction, { kind: 'document', value: draft });
-}
-
-/** Saves each draft that the previous process had autosaved but not saved. */
-export async function recoverAutosaves(transaction: Transaction): Promise<void> {
-  for (const draft of await listAutosavedDocuments(transaction.orm)) {
-    await saveDraft(transaction, draft);
-    await markAutosaveRecovered(transaction, draft.id);
-  }
 }

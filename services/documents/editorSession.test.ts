@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { buildPhoto, buildRoom } from '@/test/builders/documentBuilders';
 import { isFileStored, storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
@@ -168,4 +169,30 @@ test('applies a late edit to its own document, not to the one opened since', asy
 
   expect((await services.documents.getDocument(id)).photos).toHaveLength(1);
   expect(services.store.getState().editor.document.photos).toEqual([]);
+});
+
+test('saves an edit that arrives while the editor is closing', async () => {
+  const { device, editorSession, id, typeFindings, readAfterRelaunch } = await openDraft();
+  device.onOperation = once(() => typeFindings('Wet wall'));
+
+  await editorSession.closeDocument(id);
+
+  expect((await readAfterRelaunch()).findings).toBe('Wet wall');
+});
+
+test('refuses to undo a removal from before the editor was closed', async () => {
+  const { editorSession, id } = await openDraft({ photos: [buildPhoto()] });
+  const source = editorSession.getOpenDocument();
+  editorSession.editOpenDocument(id, { kind: 'removeItem', list: 'photos', id: 'photo-1' });
+  await editorSession.closeDocument(id);
+  await editorSession.openDocument(id);
+
+  expect(() =>
+    editorSession.editOpenDocument(id, {
+      kind: 'restoreItem',
+      list: 'photos',
+      id: 'photo-1',
+      source,
+    }),
+  ).toThrow('was closed after the removal');
 });

@@ -4,9 +4,11 @@ import { applyEdit } from '@/domain/document/applyEdit';
 import { getEditRefusal } from '@/domain/document/editPermissions';
 import type { DocumentEdit } from '@/domain/document/edits';
 import type { Document } from '@/domain/document/schema';
+import type { PendingScan } from '@/domain/settings/schema';
 import { deleteAutosave, writeAutosave } from '@/services/database/autosaveRepository';
 import type { Transaction } from '@/services/database/database';
-import { writeRecord } from '@/services/database/recordRepository';
+import { deleteRecord, writeRecord } from '@/services/database/recordRepository';
+import { writePendingScan } from '@/services/database/settingsRepository';
 import { AppError, describeError } from '@/services/errors';
 import { editorActions, selectOpenDocument } from '@/services/redux/editorSlice';
 import type { AppStore } from '@/services/redux/store';
@@ -33,9 +35,13 @@ export interface EditorSession {
   editDocument(documentId: string, edit: DocumentEdit): Promise<void>;
   /** Replaces `documentId`, open or not, with the result of `update` in one transaction. */
   updateDocument(documentId: string, update: (document: Document) => Document): Promise<Document>;
+  /** Deletes `documentId`, and closes it without saving. After a failed delete it stays open. */
+  deleteDocument(documentId: string): Promise<void>;
   /** Writes a pending autosave now. A failure is reported through the store's `saveError`. */
   flushAutosave(): Promise<void>;
   saveOpenDocument(): Promise<void>;
+  /** Autosaves the open draft with `scan` beside it, or with none. A failure sets `saveError`. */
+  setPendingScan(scan: PendingScan | null): Promise<void>;
 }
 
 /** Returns true for the edits that a keystroke makes. Every other edit is autosaved at once. */
@@ -59,8 +65,14 @@ export function createEditorSession(
   store: AppStore,
 ): EditorSession {
   const enqueueTask = createTaskQueue();
+  // The versions that Undo may restore from. Closing deletes the files of a removed photo.
+  const restorableSaveTokens = new Set<string>();
   const getOpenDocumentId = (): string | null => store.getState().editor.openDocumentId;
   const getOpenDocument = (): Document | null => selectOpenDocument(store.getState());
+  const hasUnwrittenEdits = (): boolean => {
+    const document = getOpenDocument();
+    return document !== null && document.saveToken !== store.getState().editor.writtenSaveToken;
+  };
   const createVersion = (): Pick<Document, 'saveToken' | 'updatedAt'> => ({
     saveToken: createId(),
     updatedAt: device.clock.getCurrentTime().toISOString(),
@@ -82,8 +94,15 @@ export function createEditorSession(
   }
 
   async function autosaveOpenDraft(): Promise<void> {
-    if (getOpenDocument()?.saveToken !== store.getState().editor.writtenSaveToken)
-      await writeOpenDraft(writeAutosave);
+    if (hasUnwrittenEdits()) await writeOpenDraft(writeAutosave);
+  }
+
+  /** One transaction, so that a saved scan is in the draft before it stops being pending. */
+  function autosaveWithScan(scan: PendingScan | null): Promise<void> {
+    return writeOpenDraft(async (transaction, draft) => {
+      await writeAutosave(transaction, draft);
+      await writePendingScan(transaction, draft.id, scan);
+    });
   }
 
   function saveOpenDraft(): Promise<void> {
@@ -102,7 +121,10 @@ export function createEditorSession(
   });
 
   async function closeOpenDocument(): Promise<void> {
+    restorableSaveTokens.clear();
     await saveOpenDraft();
+    // `editOpenDocument` does not wait for the queue, so an edit can arrive during the save.
+    while (hasUnwrittenEdits()) await saveOpenDraft();
     store.dispatch(editorActions.documentClosed());
     await files.deleteReleasedFiles();
   }
@@ -112,6 +134,13 @@ export function createEditorSession(
     if (document?.id !== documentId)
       throw new AppError(`Document ${documentId} is not open.`, 'Open the document to change it.');
     assertEditAllowed(document, edit);
+    if (edit.kind === 'removeItem') restorableSaveTokens.add(document.saveToken);
+    if (edit.kind === 'restoreItem' && !restorableSaveTokens.has(edit.source.saveToken)) {
+      throw new AppError(
+        `Document ${documentId} was closed after the removal of item ${edit.id}.`,
+        'That can’t be undone now that the document has been closed.',
+      );
+    }
     store.dispatch(editorActions.editApplied({ edit, ...createVersion() }));
   }
 
@@ -166,6 +195,16 @@ export function createEditorSession(
         });
       }),
     updateDocument: (documentId, update) => enqueueTask(() => updateDocument(documentId, update)),
+    deleteDocument: (documentId) =>
+      enqueueTask(async () => {
+        await database.runTransaction((transaction) =>
+          deleteRecord(transaction, { kind: 'document', id: documentId }),
+        );
+        if (getOpenDocumentId() === documentId) store.dispatch(editorActions.documentClosed());
+      }),
     saveOpenDocument: () => enqueueTask(saveOpenDraft),
+    async setPendingScan(scan) {
+      await attemptAsync(() => enqueueTask(() => autosaveWithScan(scan)));
+    },
   };
 }

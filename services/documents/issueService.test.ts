@@ -39,7 +39,7 @@ test('keeps the draft when printing fails', async () => {
 });
 
 test('keeps an edit that arrives during printing, and does not issue', async () => {
-  const { services } = await createTestServices();
+  const { services, device } = await createTestServices();
   const { id } = await storeDraft(services, ISSUABLE_CONTENT);
   const edit = { kind: 'updateFields', changes: { town: 'Ripon' } };
   device.onOperation = async ({ name }) => {

@@ -1,4 +1,6 @@
+import type { Document } from '@/domain/document/schema';
 import type { FileDirectory } from '@/domain/primitives';
+import { listRecordFilePaths } from '@/domain/records/filePaths';
 import {
   clearFileState,
   listReleasedFiles,
@@ -17,14 +19,17 @@ export interface FileService {
   reservePath(directory: FileDirectory, extension: FileExtension): Promise<string>;
   /** Moves `sourceUri` to a reserved path and returns that path. */
   storeFile(sourceUri: string, directory: FileDirectory, extension: FileExtension): Promise<string>;
-  /** Deletes the files that have lost their last reference. Never rejects: a later call retries. */
-  deleteReleasedFiles(): Promise<void>;
+  /**
+   * Deletes the files that have lost their last reference. Never rejects: a later call retries.
+   * While a draft is open nothing is deleted, because its Undo or Issue may need a released file.
+   * With `isForced`, only the files that the open draft names are kept.
+   */
+  deleteReleasedFiles(options?: { isForced?: boolean }): Promise<void>;
 }
 
-/** While `isDraftOpen`, nothing is deleted: the draft or its Undo may still need a released file. */
 export function createFileService(
   { device, database, createId }: Omit<ServiceContext, 'files'>,
-  isDraftOpen: () => boolean,
+  getOpenDocument: () => Document | null,
 ): FileService {
   const getUri = (path: string): string => device.fileStore.getDocumentUri(path);
 
@@ -35,9 +40,12 @@ export function createFileService(
   }
 
   /** Holds the database while it deletes, so that no record can gain a reference in between. */
-  function deleteNextBatch(): Promise<number> {
+  function deleteNextBatch(isForced: boolean): Promise<number> {
     return database.runTransaction(async ({ orm }) => {
-      const releasedFiles = isDraftOpen() ? [] : await listReleasedFiles(orm, DELETION_BATCH_SIZE);
+      const value = getOpenDocument();
+      if (value?.status === 'draft' && !isForced) return 0;
+      const openPaths = value ? listRecordFilePaths({ kind: 'document', value }) : [];
+      const releasedFiles = await listReleasedFiles(orm, DELETION_BATCH_SIZE, openPaths);
       for (const { path, isReferenced } of releasedFiles) {
         if (!isReferenced) await device.fileStore.deleteFile(getUri(path));
       }
@@ -57,10 +65,10 @@ export function createFileService(
       await device.fileStore.moveFile(sourceUri, getUri(path));
       return path;
     },
-    async deleteReleasedFiles() {
+    async deleteReleasedFiles({ isForced = false } = {}) {
       try {
         let fileCount = DELETION_BATCH_SIZE;
-        while (fileCount === DELETION_BATCH_SIZE) fileCount = await deleteNextBatch();
+        while (fileCount === DELETION_BATCH_SIZE) fileCount = await deleteNextBatch(isForced);
       } catch (error) {
         console.warn('Deleting released files failed. They remain in unreferenced_files.', error);
       }

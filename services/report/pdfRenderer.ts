@@ -24,15 +24,15 @@ export interface PdfRenderer {
     branding: Branding,
     onProgress?: ProgressListener,
   ): Promise<RenderedPdf>;
-  renderVoidCopy(issuedUri: string, voidedAt: string): Promise<string>;
+  renderVoidCopy(documentId: string, issuedUri: string, voidedAt: string): Promise<string>;
 }
 
 export function createPdfRenderer(context: ServiceContext, cache: ReportCache): PdfRenderer {
   const { fileStore, printer } = context.device;
   const printHtml = createPrintQueue(printer);
 
-  async function writePdf(bytes: Uint8Array): Promise<string> {
-    const uri = await cache.prepareUri(`${context.createId()}.pdf`);
+  async function writePdf(documentId: string, bytes: Uint8Array): Promise<string> {
+    const uri = await cache.prepareUri(documentId, `${context.createId()}.pdf`);
     await fileStore.writeBytes(uri, bytes);
     return uri;
   }
@@ -57,10 +57,10 @@ export function createPdfRenderer(context: ServiceContext, cache: ReportCache): 
 
       onProgress?.({ label: 'Numbering the pages', fraction: STAMP_START_FRACTION });
       const { bytes, pageCount } = await stampReport(printedBytes, document, branding.company.name);
-      return { uri: await writePdf(bytes), pageCount, sizeBytes: bytes.length };
+      return { uri: await writePdf(document.id, bytes), pageCount, sizeBytes: bytes.length };
     },
-    async renderVoidCopy(issuedUri, voidedAt) {
-      return writePdf(await stampVoid(await fileStore.readBytes(issuedUri), voidedAt));
+    async renderVoidCopy(documentId, issuedUri, voidedAt) {
+      return writePdf(documentId, await stampVoid(await fileStore.readBytes(issuedUri), voidedAt));
     },
   };
 }

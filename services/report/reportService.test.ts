@@ -102,9 +102,10 @@ describe('a draft', () => {
 
     await services.report.preparePdf(draft.id);
 
-    expect([...(await listCacheFiles('reports')), ...(await listCacheFiles('Print'))]).toHaveLength(
-      1,
-    );
+    expect([
+      ...(await listCacheFiles(`reports/${draft.id}`)),
+      ...(await listCacheFiles('Print')),
+    ]).toHaveLength(1);
   });
 });
 
@@ -176,7 +177,8 @@ test('deletes the shared copies of an earlier launch', async () => {
 
   await (await relaunch()).report.sharePdf(second.id);
 
-  expect(await listCacheFiles('reports')).toEqual(['Damp survey DS-0002.pdf']);
+  expect(await listCacheFiles(`reports/${first.id}`)).toEqual([]);
+  expect(await listCacheFiles(`reports/${second.id}`)).toEqual(['Damp survey DS-0002.pdf']);
 });
 
 test('previews a template without using a reference', async () => {
@@ -185,4 +187,20 @@ test('previews a template without using a reference', async () => {
   await services.report.prepareTemplatePdf('dampCert', { wording: 'Wording', terms: 'Terms' });
 
   expect((await services.settings.getNextSequenceNumbers()).dampCert).toBe(1);
+});
+
+test('keeps a shared copy when another document with its reference is shared', async () => {
+  const first = await storeIssuedDocument(services);
+  device.printer.pageCount = 2;
+  const second = await storeIssuedDocument(services);
+  await services.editorSession.updateDocument(second.id, () => ({
+    ...second,
+    reference: 'DS-0001',
+  }));
+
+  await services.report.sharePdf(first.id);
+  await services.report.sharePdf(second.id);
+
+  const [{ uri }] = device.shareSheet.sharedFiles;
+  expect(await device.fileStore.readBase64(uri)).toBe(await readStoredPdf(first));
 });

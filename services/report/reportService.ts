@@ -81,12 +81,12 @@ export function createReportService(
     const issuedUri = await getIssuedUri(issuedPdf);
     if (voidedAt === null) return issuedUri;
     return cache.getOrCreateFile(id, { issuedUri, voidedAt }, () =>
-      renderVoidCopy(issuedUri, voidedAt),
+      renderVoidCopy(id, issuedUri, voidedAt),
     );
   }
 
   async function prepareNamedCopy(document: Document): Promise<string> {
-    const uri = await cache.prepareUri(formatPdfFileName(document));
+    const uri = await cache.prepareUri(document.id, formatPdfFileName(document));
     await device.fileStore.copyFile(await prepareDocumentPdf(document), uri);
     return uri;
   }
