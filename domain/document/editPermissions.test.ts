@@ -52,3 +52,27 @@ test('refuses the 51st photo', () => {
     'A document can hold up to 50 photos.',
   );
 });
+
+test('refuses an Undo that would restore a 51st photo', () => {
+  const photos = Array.from({ length: 50 }, (_, index) => buildPhoto({ id: `photo-${index}` }));
+  const source = buildDocument({ photos: [buildPhoto({ id: 'removed' })] });
+  const edit = { kind: 'restoreItem', list: 'photos', id: 'removed', source };
+
+  expect(getEditRefusal(buildDocument({ photos }), edit)).toBe(
+    'A document can hold up to 50 photos.',
+  );
+});
+
+test.each([
+  ['rooms', 100, 'A document can hold up to 100 rooms.'],
+  ['readings', 2_000, 'A document can hold up to 2,000 readings.'],
+  ['defects', 500, 'A document can hold up to 500 findings.'],
+  ['fans', 100, 'A document can hold up to 100 fans.'],
+  ['treatments', 200, 'A document can hold up to 200 treatments.'],
+  ['costLines', 500, 'A document can hold up to 500 cost lines.'],
+])('refuses more %s than %i', (list, itemCount, expectedRefusal) => {
+  const items = Array.from({ length: itemCount }, (_, index) => ({ id: `item-${index}` }));
+  const edit = { kind: 'saveItem', list, item: { id: 'extra' } };
+
+  expect(getEditRefusal(buildDocument({ [list]: items }), edit)).toBe(expectedRefusal);
+});

@@ -42,10 +42,11 @@ export function getEditRefusal(document: Document, edit: DocumentEdit): string |
   if (isContentLocked(document) && !isAllowedAfterCustomerSignature(document, edit)) {
     return 'The customer has signed this document. Tap Edit to change it.';
   }
-  if (edit.kind === 'saveItem') {
+  if (edit.kind === 'saveItem' || edit.kind === 'restoreItem') {
     const { maxCount, noun } = LIST_LIMITS[edit.list];
     const items = document[edit.list];
-    if (items.length >= maxCount && !items.some(({ id }) => id === edit.item.id)) {
+    const itemId = edit.kind === 'saveItem' ? edit.item.id : edit.id;
+    if (items.length >= maxCount && !items.some(({ id }) => id === itemId)) {
       return `A document can hold up to ${formatCount(maxCount, noun)}.`;
     }
   }
