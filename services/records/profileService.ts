@@ -4,6 +4,7 @@ import { findSignature } from '@/domain/document/issueRequirements';
 import type { Branding, Document } from '@/domain/document/schema';
 import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
 import type { StoredRecord } from '@/domain/records/schema';
+import type { Orm } from '@/services/database/database';
 import { listCatalogValues, writeRecord } from '@/services/database/recordRepository';
 import { readSettings, writeSettings } from '@/services/database/settingsRepository';
 import { AppError } from '@/services/errors';
@@ -19,28 +20,30 @@ export interface ProfileService {
   completeSetup(profile: Profile): Promise<void>;
   saveCompany(company: Company): Promise<void>;
   saveEngineer(engineer: Engineer): Promise<void>;
+  /** Reads and writes in one transaction, so the other fields keep a change that sync makes. */
+  updateEngineer(changes: Partial<Engineer>): Promise<void>;
   /** Returns what `document` was issued with, or for a draft what it would be issued with now. */
   getBranding(document: Document): Promise<Branding>;
+}
+
+async function readProfile(orm: Orm): Promise<Profile | null> {
+  const [company] = await listCatalogValues(orm, 'company');
+  const [engineer] = await listCatalogValues(orm, 'engineer');
+  return company && engineer ? { company, engineer } : null;
+}
+
+async function loadProfile(orm: Orm): Promise<Profile> {
+  const profile = await readProfile(orm);
+  if (profile === null)
+    throw new AppError('No company record exists.', 'Set up your company first.');
+  return profile;
 }
 
 export function createProfileService(
   { device, database, files }: ServiceContext,
   catalog: CatalogService,
 ): ProfileService {
-  function findProfile(): Promise<Profile | null> {
-    return database.runQuery(async (orm) => {
-      const [company] = await listCatalogValues(orm, 'company');
-      const [engineer] = await listCatalogValues(orm, 'engineer');
-      return company && engineer ? { company, engineer } : null;
-    });
-  }
-
-  async function getProfile(): Promise<Profile> {
-    const profile = await findProfile();
-    if (profile === null)
-      throw new AppError('No company record exists.', 'Set up your company first.');
-    return profile;
-  }
+  const getProfile = (): Promise<Profile> => database.runQuery(loadProfile);
 
   async function saveRecord(record: StoredRecord): Promise<void> {
     await database.runTransaction((transaction) => writeRecord(transaction, record));
@@ -48,7 +51,7 @@ export function createProfileService(
   }
 
   return {
-    findProfile,
+    findProfile: () => database.runQuery(readProfile),
     getProfile,
     completeSetup: ({ company, engineer }) =>
       database.runTransaction(async (transaction) => {
@@ -63,6 +66,13 @@ export function createProfileService(
       }),
     saveCompany: (value) => saveRecord({ kind: 'company', value }),
     saveEngineer: (value) => saveRecord({ kind: 'engineer', value }),
+    async updateEngineer(changes) {
+      await database.runTransaction(async (transaction) => {
+        const { engineer } = await loadProfile(transaction.orm);
+        await writeRecord(transaction, { kind: 'engineer', value: { ...engineer, ...changes } });
+      });
+      await files.deleteReleasedFiles();
+    },
     async getBranding(document) {
       if (document.issuedBranding) return document.issuedBranding;
       const { company, engineer } = await getProfile();

@@ -1,3 +1,4 @@
+import { buildEngineer } from '@/test/builders/catalogBuilders';
 import { isFileStored, storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { SIGNATURE_CAPTURE } from '@/test/support/testImages';
@@ -89,4 +90,15 @@ test('refuses to apply a signature that was never saved', async () => {
   await expect(services.signatures.applySavedSignature(documentId)).rejects.toMatchObject({
     userMessage: 'You have no saved signature yet.',
   });
+});
+
+test('keeps a concurrent change of the engineer when the saved signature is deleted', async () => {
+  const { services } = await setUpDraft();
+
+  await Promise.all([
+    services.signatures.deleteEngineerSignature(),
+    services.profile.saveEngineer(buildEngineer({ qualification: 'From another device' })),
+  ]);
+
+  expect((await services.profile.getProfile()).engineer.qualification).toBe('From another device');
 });

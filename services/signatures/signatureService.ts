@@ -53,11 +53,6 @@ export function createSignatureService(
     });
   }
 
-  async function setSavedSignature(savedSignature: SignatureImage | null): Promise<void> {
-    const { engineer } = await profile.getProfile();
-    await profile.saveEngineer({ ...engineer, savedSignature });
-  }
-
   return {
     async signDocument(documentId, { role, signerName, capture, template }) {
       await addSignature(documentId, {
@@ -78,7 +73,8 @@ export function createSignatureService(
         signedTemplate: null,
       });
     },
-    saveEngineerSignature: async (capture) => setSavedSignature(await storeImage(capture)),
-    deleteEngineerSignature: () => setSavedSignature(null),
+    saveEngineerSignature: async (capture) =>
+      profile.updateEngineer({ savedSignature: await storeImage(capture) }),
+    deleteEngineerSignature: () => profile.updateEngineer({ savedSignature: null }),
   };
 }
