@@ -8,6 +8,7 @@ import {
   storeIssuedDocument,
 } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
+import { runWithFault } from '@/test/support/runWithFault';
 import { queuePhoto } from '@/test/support/testImages';
 
 const CONTENT = { ...ISSUABLE_CONTENT, photos: [buildPhoto()] };
@@ -69,21 +70,12 @@ async function describeArchive(services) {
 }
 
 /** Returns the relaunched services, or null when `action` has no operation at `faultIndex`. */
-async function runWithFault(action, faultKind, faultIndex) {
+async function relaunchAfterFault(action, faultKind, faultIndex) {
   const { services, device, relaunch } = await createTestServices();
   const { id } = await action.storeDocument(services);
-  let operationCount = 0;
-  await new Promise((resolve) => {
-    device.onOperation = () => {
-      if (operationCount++ !== faultIndex) return;
-      if (faultKind === 'error') throw new Error(`Injected failure of operation ${faultIndex}`);
-      device.killProcess();
-      resolve();
-    };
-    action.run(services, id, device).then(resolve, resolve);
-  });
-  device.onOperation = null;
-  return operationCount > faultIndex ? relaunch() : null;
+  const fault = { kind: faultKind, operationIndex: faultIndex };
+  const outcome = await runWithFault(device, fault, () => action.run(services, id, device));
+  return outcome === null ? null : relaunch();
 }
 
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
@@ -94,7 +86,7 @@ describe.each(Object.entries(ACTIONS))('%s', (_name, action) => {
     async (faultKind) => {
       expect.hasAssertions();
       for (let faultIndex = 0; ; faultIndex += 1) {
-        const services = await runWithFault(action, faultKind, faultIndex);
+        const services = await relaunchAfterFault(action, faultKind, faultIndex);
         if (services === null) break;
 
         expect(action.states).toContainEqual(await describeArchive(services));

@@ -7,6 +7,7 @@ import {
   restoreSource,
 } from '@/test/builders/backupInstalls';
 import { createTestServices } from '@/test/support/createTestServices';
+import { runWithFault } from '@/test/support/runWithFault';
 
 const TIMEOUT_MS = 600_000;
 
@@ -24,25 +25,6 @@ beforeAll(async () => {
   source = await createSource(services);
   backedUpData = await readUserData(services);
 });
-
-/** Returns how the restore ended, or null when it has no operation at `faultIndex`. */
-async function restoreWithFault({ services, device }, faultKind, faultIndex) {
-  let operationCount = 0;
-  const ending = await new Promise((resolve) => {
-    device.onOperation = () => {
-      if (operationCount++ !== faultIndex) return;
-      if (faultKind === 'error') throw new Error(`Injected failure of operation ${faultIndex}`);
-      device.killProcess();
-      resolve('killed');
-    };
-    restoreSource(services, source).then(
-      () => resolve('resolved'),
-      () => resolve('rejected'),
-    );
-  });
-  device.onOperation = null;
-  return operationCount > faultIndex ? ending : null;
-}
 
 /** Relaunches `install`, and names the data that it holds after the launch tasks. */
 async function describeData(install, presentData) {
@@ -67,9 +49,12 @@ async function listOutcomes(createTarget, faultKind) {
   for (let faultIndex = 0; ; faultIndex += 1) {
     const install = await createTarget();
     const presentData = await readUserData(install.services);
-    const ending = await restoreWithFault(install, faultKind, faultIndex);
-    if (ending === null) return [...outcomes];
-    outcomes.add(`${ending}: ${await describeData(install, presentData)}`);
+    const fault = { kind: faultKind, operationIndex: faultIndex };
+    const outcome = await runWithFault(install.device, fault, () =>
+      restoreSource(install.services, source),
+    );
+    if (outcome === null) return [...outcomes];
+    outcomes.add(`${outcome}: ${await describeData(install, presentData)}`);
     install.device.dispose();
   }
 }

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { storeDraft } from '@/test/builders/storedDocuments';
+import { runWithFault } from '@/test/support/runWithFault';
 import {
   cloneApp,
   createSyncApp,
@@ -25,7 +26,7 @@ setUpFakeTimers();
 beforeAll(() => jest.spyOn(console, 'warn').mockImplementation());
 
 /** Each one prepares the tablet for the sync that is to fail. */
-const SITUATIONS = {
+const SCENARIOS = {
   'a first sync': {
     async prepareApps() {
       const phone = await createSyncApp({});
@@ -87,25 +88,10 @@ async function listOperations(apps) {
   return operations;
 }
 
-/** Resolves when the run has ended or the app has been killed. */
-function runFaultySync({ sync, testDevice }, faultIndex, faultType) {
-  return new Promise((resolve) => {
-    let operationIndex = -1;
-    testDevice.onOperation = () => {
-      operationIndex += 1;
-      if (operationIndex !== faultIndex) return;
-      if (faultType === 'error') throw new Error(`Injected fault at operation ${faultIndex}`);
-      testDevice.killProcess();
-      resolve(undefined);
-    };
-    void sync.requestSync().then(resolve);
-  });
-}
-
-describe.each(Object.entries(SITUATIONS))('%s', (_name, { prepareApps, expectedDocuments }) => {
+describe.each(Object.entries(SCENARIOS))('%s', (_name, { prepareApps, expectedDocuments }) => {
   test.each(['error', 'kill'])(
     'loses nothing when any one operation ends in an injected %s',
-    async (faultType) => {
+    async (faultKind) => {
       const apps = await prepareApps();
       jest.clearAllTimers();
 
@@ -113,8 +99,8 @@ describe.each(Object.entries(SITUATIONS))('%s', (_name, { prepareApps, expectedD
         if (SQL_OPERATION_NAMES.includes(name) && faultIndex % SQL_STRIDE !== 0) continue;
         const { phone, tablet } = await copyApps(apps);
 
-        await runFaultySync(tablet, faultIndex, faultType);
-        tablet.testDevice.onOperation = null;
+        const fault = { kind: faultKind, operationIndex: faultIndex };
+        await runWithFault(tablet.testDevice, fault, tablet.sync.requestSync);
         const relaunchedTablet = await launchApp(tablet.testDevice);
         await relaunchedTablet.files.deleteReleasedFiles();
 
