@@ -1,5 +1,5 @@
 import { html, type Html } from './html';
-import { keepTogether } from './section';
+import { preventPageBreaks } from './section';
 import { renderTypedText } from './text';
 
 export interface Fact {
@@ -19,7 +19,7 @@ export function renderFacts(facts: Fact[], columnCount: number): Html | null {
   );
   return cells.length === 0
     ? null
-    : keepTogether(
+    : preventPageBreaks(
         html`<div class="facts" style="grid-template-columns: repeat(${columnCount}, auto)">
           ${cells}
         </div>`,

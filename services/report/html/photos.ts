@@ -3,7 +3,7 @@ import { isBlank } from '@/domain/format/text';
 import { buildAnnotationLayers } from '@/domain/photos/annotationGeometry';
 import type { Photo } from '@/domain/photos/schema';
 import { html, type Html } from './html';
-import { keepTogether } from './section';
+import { preventPageBreaks } from './section';
 import { renderTypedText } from './text';
 
 // The photos of a row share one height, so a row's aspect ratio is the sum of theirs.
@@ -66,6 +66,6 @@ export function renderPhotoGrid(photos: Photo[], coverPhotoId: string | null): H
     const aspectRatio = sumBy(row, getAspectRatio);
     const widthFraction =
       aspectRatio >= MIN_ROW_ASPECT_RATIO ? 1 : aspectRatio / MAX_ROW_ASPECT_RATIO;
-    return keepTogether(renderPhotoRow(row, coverPhotoId, widthFraction));
+    return preventPageBreaks(renderPhotoRow(row, coverPhotoId, widthFraction));
   });
 }

@@ -3,14 +3,14 @@ import { html, type Html, type HtmlValue } from './html';
 /** Block elements, between which a page can break. False and null are absent blocks. */
 export type Blocks = (Html | false | null | Blocks)[];
 
-export function keepTogether(...content: HtmlValue[]): Html {
-  return html`<div class="keep">${content}</div>`;
+export function preventPageBreaks(...content: HtmlValue[]): Html {
+  return html`<div class="unbreakable">${content}</div>`;
 }
 
 /** WebKit ignores `break-after`, so `heading` shares an unbreakable block with the first of `blocks`. */
 export function attachHeading(heading: Html, blocks: Blocks): Html[] {
   const [firstBlock, ...otherBlocks] = listPresentBlocks(blocks);
-  return firstBlock ? [keepTogether(heading, firstBlock), ...otherBlocks] : [];
+  return firstBlock ? [preventPageBreaks(heading, firstBlock), ...otherBlocks] : [];
 }
 
 function listPresentBlocks(blocks: Blocks): Html[] {

@@ -12,7 +12,7 @@ import {
   type AirflowResult,
 } from '@/domain/ventilation/results';
 import { html, type Html } from './html';
-import { keepTogether } from './section';
+import { preventPageBreaks } from './section';
 
 const CIRCLE_PATH = 'M12 2a10 10 0 1 0 .01 0z';
 const ICON_PATHS = {
@@ -47,7 +47,7 @@ interface Banner {
 }
 
 export function renderBanner({ icon, tone, title, message }: Banner): Html {
-  return keepTogether(
+  return preventPageBreaks(
     html`<div class="banner ${tone}">
       <svg viewBox="0 0 24 24"><path d="${ICON_PATHS[icon]}" /></svg>
       <strong>${title}</strong>
@@ -58,5 +58,5 @@ export function renderBanner({ icon, tone, title, message }: Banner): Html {
 
 export function renderChecklist(items: { label: string; chip: Html }[]): Html | null {
   const rows = items.map(({ label, chip }) => html`<div><span>${label}</span>${chip}</div>`);
-  return rows.length === 0 ? null : keepTogether(html`<div class="checklist">${rows}</div>`);
+  return rows.length === 0 ? null : preventPageBreaks(html`<div class="checklist">${rows}</div>`);
 }

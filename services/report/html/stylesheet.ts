@@ -8,7 +8,7 @@ const TONE_RULES = listKeys(TONE_COLORS).map((tone) => {
 });
 
 // Neither system waits for a web font. Blocks have only top margins, because a trailing margin can
-// spill onto a blank last page. WebKit honours `break-inside` only on a plain block, which `.keep` is.
+// spill onto a blank last page. WebKit honours `break-inside` only on a plain block, which `.unbreakable` is.
 const BASE_RULES = `
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
@@ -20,7 +20,7 @@ h3 { font-size: 13px; }
 p { margin-top: 8px; orphans: 2; widows: 2; }
 small, figcaption { display: block; font-size: 10.5px; color: ${COLORS.textSecondary}; }
 svg, img { display: block; }
-.keep { break-inside: avoid; }
+.unbreakable { break-inside: avoid; }
 .reserved-space { height: 72px; margin-bottom: -72px; }
 .typed { white-space: pre-wrap; }
 .note { font-size: 10.5px; margin-top: 6px; color: ${COLORS.textSecondary}; }

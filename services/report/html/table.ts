@@ -1,7 +1,7 @@
 import { chunk, compact, sumBy } from 'es-toolkit';
 import { isBlank } from '@/domain/format/text';
 import { html, type Html, type HtmlValue } from './html';
-import { keepTogether } from './section';
+import { preventPageBreaks } from './section';
 import { renderTypedText } from './text';
 
 const MAX_ROW_COUNT = 10;
@@ -51,7 +51,7 @@ export function renderTable<Row>(
   const tableCount = Math.ceil((rows.length + (footer ? FOOTER_ROW_COUNT : 0)) / MAX_ROW_COUNT);
   const rowGroups = chunk(rows, Math.ceil(rows.length / tableCount));
   return rowGroups.map((rowGroup, index) =>
-    keepTogether(
+    preventPageBreaks(
       html`<table>
         <tr>
           ${headerCells}

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { isBlank } from '@/domain/format/text';
 import { html, type Html } from './html';
-import { keepTogether } from './section';
+import { preventPageBreaks } from './section';
 
 const CHARACTERS_PER_LINE = 120;
 /** A taller unbreakable block would leave a conspicuous gap when it moves to the next page. */
@@ -30,7 +30,7 @@ export function renderText(text: string, className = ''): Html[] {
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => html`<p class="${className}">${renderTypedText(paragraph)}</p>`);
-  return isShortText(text) ? [keepTogether(paragraphs)] : [RESERVED_SPACE, ...paragraphs];
+  return isShortText(text) ? [preventPageBreaks(paragraphs)] : [RESERVED_SPACE, ...paragraphs];
 }
 
 export function renderNote(text: string): Html[] {

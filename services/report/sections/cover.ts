@@ -8,7 +8,7 @@ import { AIRFLOW_RESULT_LABELS, AIRFLOW_RESULT_TONES } from '@/domain/ventilatio
 import { renderFacts } from '../html/facts';
 import { html, type Html } from '../html/html';
 import { getAspectRatio, renderPhotoImage } from '../html/photos';
-import { keepTogether, type Blocks } from '../html/section';
+import { preventPageBreaks, type Blocks } from '../html/section';
 import { renderBanner } from '../html/status';
 import { renderNote } from '../html/text';
 import { listCoverFacts } from './coverFacts';
@@ -55,7 +55,7 @@ export function renderCover(document: Document, branding: Branding): Blocks {
     html`<h1>${DOCUMENT_TYPES[document.type].reportTitle}</h1>`,
     html`<p class="address">${formatAddress(document)}</p>`,
     renderOutcome(document),
-    keepTogether(
+    preventPageBreaks(
       html`<div class="cover">${photo && renderCoverPhoto(photo)}${panel}</div>`,
       photo && renderNote(photo.caption),
     ),

@@ -5,7 +5,7 @@ import { formatDateTime } from '@/domain/format/dates';
 import { joinParts } from '@/domain/format/text';
 import { SIGNATURE_ROLE_LABELS, type SignatureRole } from '@/domain/signatures/schema';
 import { html, type Html } from '../html/html';
-import { keepTogether, renderSection, type Blocks } from '../html/section';
+import { preventPageBreaks, renderSection, type Blocks } from '../html/section';
 import { isShortText, renderText } from '../html/text';
 
 function renderSignature(document: Document, role: SignatureRole): Html {
@@ -27,7 +27,7 @@ export function renderDeclaration(document: Document, { template }: Branding): B
     findSignature(document, 'customer') !== undefined;
   const blocks = [
     renderText(template.wording),
-    keepTogether(
+    preventPageBreaks(
       html`<div class="columns">
         ${renderSignature(document, 'engineer')}${hasCustomerSignature && renderSignature(document, 'customer')}
       </div>`,
@@ -35,6 +35,6 @@ export function renderDeclaration(document: Document, { template }: Branding): B
   ];
   return renderSection(
     'Declaration',
-    isShortText(template.wording) ? [keepTogether(blocks)] : blocks,
+    isShortText(template.wording) ? [preventPageBreaks(blocks)] : blocks,
   );
 }

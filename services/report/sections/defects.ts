@@ -11,7 +11,7 @@ import { html, type Html } from '../html/html';
 import { getAspectRatio, renderPhotoGrid, renderPhotoRow } from '../html/photos';
 import {
   attachHeading,
-  keepTogether,
+  preventPageBreaks,
   renderSection,
   renderSubheading,
   type Blocks,
@@ -80,7 +80,7 @@ export function renderDefect(defect: NumberedDefect, document: Document): Blocks
     return attachHeading(heading, [text, renderPhotoGrid(photos, coverPhotoId)]);
   }
   return [
-    keepTogether(
+    preventPageBreaks(
       html`<div class="columns defect">
         <div>${heading}${text}</div>
         ${photos.length > 0 && renderPhotoRow(adjacentPhotos, coverPhotoId, photosWidthFraction)}

@@ -21,7 +21,7 @@ import {
   type Fan,
 } from '@/domain/ventilation/schema';
 import { html } from '../html/html';
-import { keepTogether, renderSubheading, type Blocks } from '../html/section';
+import { preventPageBreaks, renderSubheading, type Blocks } from '../html/section';
 import { renderAirflowChip } from '../html/status';
 import { renderTable, type Column } from '../html/table';
 
@@ -122,7 +122,7 @@ function renderMultiRoomFan(fan: Fan): Blocks {
     ' · ',
   );
   return [
-    keepTogether(
+    preventPageBreaks(
       renderSubheading(formatFanName(fan), html`<small>${description}</small>`),
       firstTable,
     ),

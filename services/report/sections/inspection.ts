@@ -2,7 +2,7 @@ import { listMeasuredFigures } from '@/domain/condensation/describeAir';
 import type { Document } from '@/domain/document/schema';
 import { isBlank } from '@/domain/format/text';
 import { html } from '../html/html';
-import { keepTogether, renderSection, type Blocks } from '../html/section';
+import { preventPageBreaks, renderSection, type Blocks } from '../html/section';
 import { isShortText, RESERVED_SPACE, renderTypedText } from '../html/text';
 
 function renderEntry(label: string, text: string): Blocks {
@@ -10,7 +10,7 @@ function renderEntry(label: string, text: string): Blocks {
   const entry = html`<p class="entry">
     <span class="entry-label">${label}</span>${renderTypedText(text.trim())}
   </p>`;
-  return isShortText(text) ? [keepTogether(entry)] : [RESERVED_SPACE, entry];
+  return isShortText(text) ? [preventPageBreaks(entry)] : [RESERVED_SPACE, entry];
 }
 
 export function renderInspection({ inspection, outsideAir }: Document): Blocks {

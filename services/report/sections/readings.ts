@@ -8,7 +8,7 @@ import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { Reading } from '@/domain/moisture/schema';
 import { formatHeight, formatLocationName, formatReading } from '@/domain/readings/formatReading';
 import { html, type Html } from '../html/html';
-import { keepTogether, renderSubheading } from '../html/section';
+import { preventPageBreaks, renderSubheading } from '../html/section';
 import { renderBandChip } from '../html/status';
 import { renderTable, type Column } from '../html/table';
 import { layOutProfile, renderProfileChart } from './profileChart';
@@ -99,7 +99,7 @@ export function renderProfile(
     { title: 'Material', weight: 35, renderCell: ({ reading }) => reading.material },
     ...listResultColumns(equipment),
   ]);
-  return keepTogether(
+  return preventPageBreaks(
     renderSubheading(
       html`${renderMarker(location)} ${formatLocationName(location)}`,
       html`<small>${roomName} · moisture profile</small>`,

@@ -7,7 +7,7 @@ import {
 import type { OutsideAir, RoomAir } from '@/domain/condensation/schema';
 import { renderFacts } from '../html/facts';
 import { html, type Html } from '../html/html';
-import { keepTogether } from '../html/section';
+import { preventPageBreaks } from '../html/section';
 import { renderCondensationChip } from '../html/status';
 
 const COLUMN_COUNTS = { narrow: 4, wide: 7 };
@@ -23,7 +23,7 @@ export function renderRoomAir(
     COLUMN_COUNTS[width],
   );
   if (figures === null) return null;
-  return keepTogether(
+  return preventPageBreaks(
     figures,
     assessment &&
       html`<p>${renderCondensationChip(assessment)} ${describeAirAssessment(assessment)}</p>`,

@@ -8,7 +8,7 @@ import type { Photo } from '@/domain/photos/schema';
 import { describePlan } from '@/domain/plan/labels';
 import { html, type Html } from '../html/html';
 import { renderPhotoGrid } from '../html/photos';
-import { keepTogether, renderSection, renderSubheading, type Blocks } from '../html/section';
+import { preventPageBreaks, renderSection, renderSubheading, type Blocks } from '../html/section';
 import { listSectionDefects, renderDefect, type NumberedDefect } from './defects';
 import { renderProfile, renderReadingTable } from './readings';
 import { renderRoomAir } from './roomAir';
@@ -92,7 +92,9 @@ export function renderRooms(document: Document): Blocks {
     detailedRooms.map((roomEvidence) => renderRoom(roomEvidence, document)),
     renderSection(
       detailedRooms.length > 0 ? 'Other rooms' : 'Rooms',
-      chunk(cards, CARDS_PER_ROW).map((row) => keepTogether(html`<div class="cards">${row}</div>`)),
+      chunk(cards, CARDS_PER_ROW).map((row) =>
+        preventPageBreaks(html`<div class="cards">${row}</div>`),
+      ),
     ),
   ];
 }

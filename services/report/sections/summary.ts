@@ -12,7 +12,7 @@ import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { summarizeFanResults } from '@/domain/ventilation/overallResult';
 import { getFanResult } from '@/domain/ventilation/results';
 import { html, type Html } from '../html/html';
-import { keepTogether, renderSection, type Blocks } from '../html/section';
+import { preventPageBreaks, renderSection, type Blocks } from '../html/section';
 import { renderAirflowChip } from '../html/status';
 import { renderTable } from '../html/table';
 import { isShortText, renderText } from '../html/text';
@@ -80,7 +80,7 @@ export function renderSummary(document: Document): Blocks {
   const text = renderText(findings);
   const table = renderDefectTable(document);
   return renderSection('Summary', [
-    tiles.length > 0 && keepTogether(html`<div class="tiles">${tiles}</div>`),
+    tiles.length > 0 && preventPageBreaks(html`<div class="tiles">${tiles}</div>`),
     dampTypes.length > 0 &&
       html`<p>
         <strong>Damp found:</strong>
