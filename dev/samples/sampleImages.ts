@@ -2,10 +2,10 @@ import type { Photo } from '@/domain/photos/schema';
 import type { SignatureRole } from '@/domain/signatures/schema';
 import type { Services } from '@/services/createServices';
 import type { SignatureCapture } from '@/services/device/nativeViews';
-import images from './pictures/images.json';
+import images from './images/images.json';
 import { SIGNATURE_STROKES } from './signatureStrokes';
 
-export type PictureName = keyof typeof images.pictures;
+export type SampleImageName = keyof typeof images.photos;
 
 export const SIGNATURE_CAPTURES: Record<SignatureRole, SignatureCapture> = {
   engineer: { pngBase64: images.graphics.engineerSignature, strokes: SIGNATURE_STROKES.engineer },
@@ -22,8 +22,8 @@ async function writeCacheFile(
   return uri;
 }
 
-export async function storePicture(services: Services, name: PictureName): Promise<Photo> {
-  const uri = await writeCacheFile(services, `${name}.jpg`, images.pictures[name]);
+export async function storeSamplePhoto(services: Services, name: SampleImageName): Promise<Photo> {
+  const uri = await writeCacheFile(services, `${name}.jpg`, images.photos[name]);
   return services.media.storePhoto({ uri, takenAt: null });
 }
 

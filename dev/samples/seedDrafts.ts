@@ -4,7 +4,7 @@ import { HOUSE_CONDITION_REPORT } from './jobs/conditionReports';
 import { buildDampCertificate } from './jobs/dampCertificate';
 import { TERRACE_SURVEY } from './jobs/terraceSurvey';
 import { HEAT_RECOVERY_CERTIFICATE } from './jobs/ventilationCertificates';
-import { storePicture } from './sampleImages';
+import { storeSamplePhoto } from './sampleImages';
 import type { SampleJob } from './sampleJob';
 import { setUpSampleCompany } from './setUpSampleCompany';
 import { storeSampleDraft } from './storeSampleJob';
@@ -38,7 +38,7 @@ function listJobs({ device }: Services): SampleJob[] {
 
 async function storeDrafts(services: Services, jobs: SampleJob[]): Promise<void> {
   for (const job of jobs)
-    await storeSampleDraft(services, job, (name) => storePicture(services, name));
+    await storeSampleDraft(services, job, (name) => storeSamplePhoto(services, name));
 }
 
 /** Seeds the sample company with the drafts CR-0001, VC-0001, DC-0001 and DS-0001. */

@@ -9,7 +9,7 @@ import { buildDampCertificate } from './jobs/dampCertificate';
 import { FLAT_SURVEY } from './jobs/flatSurvey';
 import { TERRACE_SURVEY } from './jobs/terraceSurvey';
 import { EXTRACT_FAN_CERTIFICATE, HEAT_RECOVERY_CERTIFICATE } from './jobs/ventilationCertificates';
-import { storePicture, type PictureName } from './sampleImages';
+import { storeSamplePhoto, type SampleImageName } from './sampleImages';
 import type { SampleJob } from './sampleJob';
 import { setUpSampleCompany } from './setUpSampleCompany';
 import { signAndIssue, storeSampleDraft } from './storeSampleJob';
@@ -25,7 +25,7 @@ export async function seedSampleData({ device }: Services): Promise<void> {
   const services = await createServices({ ...device, clock });
   const { drafts, issue, settings } = services;
 
-  const storePhoto = memoize((name: PictureName) => storePicture(services, name));
+  const storePhoto = memoize((name: SampleImageName) => storeSamplePhoto(services, name));
   const storeDraft = (job: SampleJob): Promise<Document> =>
     storeSampleDraft(services, job, storePhoto);
   const issueJob = async (job: SampleJob): Promise<Document> =>

@@ -1,7 +1,7 @@
 import type { Document } from '@/domain/document/schema';
 import type { Services } from '@/services/createServices';
 import { buildLargeSurvey, LARGEST_SURVEY, type SurveyParameters } from './jobs/largeSurvey';
-import { generateCameraImage } from './pictures/generateCameraImage';
+import { generateCameraImage } from './images/generateCameraImage';
 import { storeSampleDraft } from './storeSampleJob';
 
 /** Stores a generated draft survey with distinct 2000 px photos. Node only. */
@@ -14,8 +14,8 @@ export function storeLargeSurvey(
   const { fileStore } = services.device;
   let imageSeed = parameters.seed * parameters.photoCount;
 
-  return storeSampleDraft(services, buildLargeSurvey(parameters), async (picture) => {
-    const uri = fileStore.getCacheUri(`samples/${picture}.jpg`);
+  return storeSampleDraft(services, buildLargeSurvey(parameters), async (imageName) => {
+    const uri = fileStore.getCacheUri(`samples/${imageName}.jpg`);
     await fileStore.writeBytes(uri, await generateCameraImage(imageSeed, noiseAmplitude));
     imageSeed += 1;
     return services.media.storePhoto({ uri, takenAt: null });

@@ -6,16 +6,16 @@ import type { Services } from '@/services/createServices';
 import { SIGNATURE_CAPTURES } from './sampleImages';
 import type { SampleJob } from './sampleJob';
 
-/** Stores `job` as a draft of the sample company. `storePhoto` supplies each of its pictures. */
-export async function storeSampleDraft<Picture extends string>(
+/** Stores `job` as a draft of the sample company. `storePhoto` supplies each of its photos. */
+export async function storeSampleDraft<ImageName extends string>(
   { catalog, device, drafts, editorSession }: Services,
-  job: SampleJob<Picture>,
-  storePhoto: (picture: Picture) => Promise<Photo>,
+  job: SampleJob<ImageName>,
+  storePhoto: (imageName: ImageName) => Promise<Photo>,
 ): Promise<Document> {
   const takenAt = device.clock.getCurrentTime().toISOString();
   const photos: Photo[] = [];
-  for (const { picture, ...details } of job.photos)
-    photos.push({ ...(await storePhoto(picture)), ...details, id: picture, takenAt });
+  for (const { imageName, ...details } of job.photos)
+    photos.push({ ...(await storePhoto(imageName)), ...details, id: imageName, takenAt });
 
   const { meterId = null, instrumentId } = job.content;
   const equipment = (await catalog.listItems('equipment')).filter(

@@ -9,7 +9,7 @@ import {
 import { TERRACE_SURVEY } from '@/dev/samples/jobs/terraceSurvey';
 import { HEAT_RECOVERY_CERTIFICATE } from '@/dev/samples/jobs/ventilationCertificates';
 import { buildFakePhoto } from '@/dev/fakes/fakePhoto';
-import { storePicture } from '@/dev/samples/sampleImages';
+import { storeSamplePhoto } from '@/dev/samples/sampleImages';
 import type { SampleJob } from '@/dev/samples/sampleJob';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
@@ -24,7 +24,7 @@ function storeDraft(services: Services, job: SampleJob): Promise<Document> {
     photos: [],
     content: { ...job.content, coverPhotoId: null },
   };
-  return storeSampleDraft(services, jobWithoutPhotos, (name) => storePicture(services, name));
+  return storeSampleDraft(services, jobWithoutPhotos, (name) => storeSamplePhoto(services, name));
 }
 
 /** Seeds the drafts CR-0001, VC-0001 and DS-0001. */

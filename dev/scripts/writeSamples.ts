@@ -14,7 +14,7 @@ import {
   EXTRACT_FAN_CERTIFICATE,
   HEAT_RECOVERY_CERTIFICATE,
 } from '@/dev/samples/jobs/ventilationCertificates';
-import { storeBrandGraphic, storePicture } from '@/dev/samples/sampleImages';
+import { storeBrandGraphic, storeSamplePhoto } from '@/dev/samples/sampleImages';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { storeLargeSurvey } from '@/dev/samples/storeLargeSurvey';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
@@ -65,7 +65,7 @@ async function writeSamplePdfs(services: Services, outputDirectory: string): Pro
   for (const [fileName, job] of Object.entries(jobsByFileName)) {
     await writeIssuedPdf(
       fileName,
-      await storeSampleDraft(services, job, (name) => storePicture(services, name)),
+      await storeSampleDraft(services, job, (name) => storeSamplePhoto(services, name)),
     );
   }
   await applyExtremeBranding(services);

@@ -48,7 +48,9 @@ test.each([
   ['a heat recovery certificate', HEAT_RECOVERY_CERTIFICATE],
   ['a condition report', HOUSE_CONDITION_REPORT],
 ])('prints every text field of %s as typed', (_name, job) => {
-  const photos = job.photos.map(({ picture, ...photo }) => buildPhoto({ id: picture, ...photo }));
+  const photos = job.photos.map(({ imageName, ...photo }) =>
+    buildPhoto({ id: imageName, ...photo }),
+  );
   const { content, texts } = fillTextFields({ findings: '', ...job.content, photos });
 
   const reportText = getReportText({ type: job.type, ...content });

@@ -5,7 +5,7 @@ import { createNodeFileStore } from '@/dev/node/nodeFileStore';
 import { buildDampCertificate } from '@/dev/samples/jobs/dampCertificate';
 import { FLAT_SURVEY } from '@/dev/samples/jobs/flatSurvey';
 import { TERRACE_SURVEY } from '@/dev/samples/jobs/terraceSurvey';
-import { storePicture } from '@/dev/samples/sampleImages';
+import { storeSamplePhoto } from '@/dev/samples/sampleImages';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { storeLargeSurvey } from '@/dev/samples/storeLargeSurvey';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
@@ -28,7 +28,7 @@ const test = baseTest.extend({
 });
 
 function storeDraft(services, job) {
-  return storeSampleDraft(services, job, (name) => storePicture(services, name));
+  return storeSampleDraft(services, job, (name) => storeSamplePhoto(services, name));
 }
 
 async function issueJob(services, job) {

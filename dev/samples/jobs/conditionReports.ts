@@ -6,28 +6,28 @@ import { buildCostLine, buildDefect } from './jobParts';
 export const HOUSE_CONDITION_REPORT: SampleJob = {
   type: 'conditionReport',
   photos: [
-    { picture: 'terrace', caption: 'Front of the house' },
+    { imageName: 'terrace', caption: 'Front of the house' },
     {
-      picture: 'leakingGutter',
+      imageName: 'leakingGutter',
       defectId: 'gutter',
       caption: 'Wet brickwork below the outlet',
       annotations: [{ shape: 'arrow', start: { x: 0.85, y: 0.36 }, end: { x: 0.6, y: 0.19 } }],
     },
     {
-      picture: 'ceilingStain',
+      imageName: 'ceilingStain',
       roomId: 'bedroom',
       defectId: 'ceiling',
       caption: 'Stain beside the rear wall',
     },
-    { picture: 'extractorFan', roomId: 'bathroom', defectId: 'fan', caption: 'Fan grille' },
+    { imageName: 'extractorFan', roomId: 'bathroom', defectId: 'fan', caption: 'Fan grille' },
     {
-      picture: 'wetWindow',
+      imageName: 'wetWindow',
       roomId: 'bathroom',
       defectId: 'fan',
       caption: 'Mould on the window frame',
     },
     {
-      picture: 'newPlaster',
+      imageName: 'newPlaster',
       roomId: 'hall',
       defectId: 'decoration',
       caption: 'Bare plaster in the hall',

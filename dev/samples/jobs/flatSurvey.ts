@@ -17,13 +17,13 @@ export const FLAT_SURVEY: SampleJob = {
   type: 'dampSurvey',
   photos: [
     {
-      picture: 'mouldyCorner',
+      imageName: 'mouldyCorner',
       roomId: 'bedroom',
       defectId: 'bedroom-mould',
       caption: 'Mould in the north-east corner',
     },
     {
-      picture: 'extractorFan',
+      imageName: 'extractorFan',
       roomId: 'bathroom',
       defectId: 'weak-fan',
       caption: 'Dust in the fan grille',

@@ -87,7 +87,7 @@ function buildRoom(index: number, locationIndexes: number[], getRandom: () => nu
   });
 }
 
-/** Returns the same survey for the same `parameters`. Its pictures are named `photo-0` onwards. */
+/** Returns the same survey for the same `parameters`. Its photos are named `photo-0` onwards. */
 export function buildLargeSurvey(parameters: SurveyParameters): SampleJob<string> {
   const { seed, roomCount, photoCount, costLineCount } = parameters;
   const getRandom = createRandom(seed);
@@ -99,7 +99,7 @@ export function buildLargeSurvey(parameters: SurveyParameters): SampleJob<string
   return {
     type: 'dampSurvey',
     photos: range(photoCount).map((index) => ({
-      picture: `photo-${index}`,
+      imageName: `photo-${index}`,
       roomId: getCyclicItem(rooms, index).id,
       defectId: index < 2 * roomCount && index % 2 === 0 ? `finding-${index % roomCount}` : null,
       caption:

@@ -48,34 +48,34 @@ export const TERRACE_FINDINGS = [
 export const TERRACE_SURVEY: SampleJob = {
   type: 'dampSurvey',
   photos: [
-    { picture: 'terrace', caption: 'Front of the house' },
+    { imageName: 'terrace', caption: 'Front of the house' },
     {
-      picture: 'raisedPath',
+      imageName: 'raisedPath',
       defectId: 'raised-paving',
       caption: 'Paving over the air brick',
       annotations: [{ shape: 'circle', start: { x: 0.36, y: 0.6 }, end: { x: 0.65, y: 0.6 } }],
     },
     {
-      picture: 'tideMark',
+      imageName: 'tideMark',
       roomId: 'living-room',
       defectId: 'bridged-course',
       caption: 'Tide mark in the bay',
       annotations: [{ shape: 'arrow', start: { x: 0.76, y: 0.1 }, end: { x: 0.6, y: 0.3 } }],
     },
     {
-      picture: 'chimneyBreast',
+      imageName: 'chimneyBreast',
       roomId: 'dining-room',
       defectId: 'chimney-salts',
       caption: 'Salts above the fireplace',
     },
     {
-      picture: 'mouldyCorner',
+      imageName: 'mouldyCorner',
       roomId: 'kitchen',
       defectId: 'kitchen-condensation',
       caption: 'Mould in the outside corner',
     },
     {
-      picture: 'wetWindow',
+      imageName: 'wetWindow',
       roomId: 'kitchen',
       defectId: 'kitchen-condensation',
       caption: 'Condensation on the window',

@@ -1,5 +1,5 @@
 import type { Point } from '@/domain/primitives';
-import { SIGNATURE_STROKES } from '../signatureStrokes';
+import { SIGNATURE_STROKES } from '@/dev/samples/signatureStrokes';
 
 const LOGO_MARK =
   '<rect width="240" height="240" rx="48" fill="#134686"/><path d="M48 122l72-64 72 64M70 108v78h100v-78" fill="none" stroke="#fff" stroke-width="15" stroke-linecap="round" stroke-linejoin="round"/><path d="M120 106c14 19 22 29 22 40a22 22 0 0 1-44 0c0-11 8-21 22-40z" fill="#8DBDFA"/>';

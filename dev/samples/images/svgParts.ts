@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { createRandom } from '../createRandom';
+import { createRandom } from '@/dev/samples/createRandom';
 
 /** Returns a filter that lights its source as a rough surface. */
 function defineSurfaceFilter(id: string, frequency: number, depth: number): string {
@@ -127,7 +127,7 @@ export function drawSkirting(y: number): string {
 }
 
 /** Returns `layers` as a hand-held camera sees them: slightly skewed, unevenly lit and vignetted. */
-export function composePicture(
+export function composeImage(
   orientation: 'landscape' | 'portrait',
   skewDeg: number,
   layers: string[],

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
-import { createRandom } from '../createRandom';
+import { createRandom } from '@/dev/samples/createRandom';
 import {
   applyFilter,
-  composePicture,
+  composeImage,
   defineGradient,
   drawEllipse,
   drawPlaster,
@@ -39,7 +39,7 @@ function drawFlakes(centres: [number, number][]): string {
 }
 
 function drawTideMark(): string {
-  return composePicture('landscape', -3, [
+  return composeImage('landscape', -3, [
     drawPlaster('#e6e0d0'),
     drawStain(380, 560, 720, 330),
     applyFilter('salts', drawEllipse(400, 290, 380, 34, 'opacity=".9"')),
@@ -55,7 +55,7 @@ function drawTideMark(): string {
 }
 
 function drawChimneyBreast(): string {
-  return composePicture('portrait', 2, [
+  return composeImage('portrait', 2, [
     drawPlaster('#a9b3a6'),
     applyFilter('shadow', applyFilter('plaster', drawRectangle(70, -100, 560, 900, '#c6cfc1'))),
     drawStain(390, 250, 170, 150),
@@ -74,7 +74,7 @@ function drawChimneyBreast(): string {
 }
 
 function drawMouldyCorner(): string {
-  return composePicture('landscape', 0, [
+  return composeImage('landscape', 0, [
     drawPlaster('#eeece5'),
     '<path d="M520 270 1060 90v800H520z" fill="#3d3a2c" opacity=".24"/><path d="M520 270-100 110v800h620z" fill="#6b6444" opacity=".13"/>',
     applyFilter(
@@ -102,7 +102,7 @@ function drawWetWindow(): string {
   const trails = range(22).map(() =>
     drawRectangle(getRandom() * 960, 120 + getRandom() * 280, 4, 400, '#46564e70'),
   );
-  return composePicture('landscape', 4, [
+  return composeImage('landscape', 4, [
     defineGradient('outside', ['#dfe8ef', '#b8c6cc', '#8e9d93', '#87928a']),
     defineGradient('droplet', ['#3d4a48', '#a9b7ba', '#ffffff']),
     drawRectangle(-100, -100, 1160, 700, 'url(#outside)'),
@@ -124,7 +124,7 @@ function drawExtractorFan(): string {
   const louvres = range(9).map((index) =>
     drawRectangle(345, 215 + index * 31, 270, 17, 'url(#slot)'),
   );
-  return composePicture('landscape', -4, [
+  return composeImage('landscape', -4, [
     defineGradient('slot', ['#14120f', '#39342b', '#9a9382']),
     defineGradient('plastic', ['#f6f3e8', '#ddd8c6']),
     drawPlaster('#d5dee0'),
@@ -140,7 +140,7 @@ function drawExtractorFan(): string {
 }
 
 function drawCeilingStain(): string {
-  return composePicture('landscape', 7, [
+  return composeImage('landscape', 7, [
     drawPlaster('#f0eee8'),
     drawStain(470, 310, 300, 170),
     drawFlakes([
@@ -153,7 +153,7 @@ function drawCeilingStain(): string {
 }
 
 function drawNewPlaster(): string {
-  return composePicture('landscape', 3, [
+  return composeImage('landscape', 3, [
     drawPlaster('#e6e0d0'),
     applyFilter('plaster', applyFilter('chipped', drawRectangle(-100, 150, 1160, 420, '#cba58f'))),
     applyFilter(
@@ -165,7 +165,7 @@ function drawNewPlaster(): string {
   ]);
 }
 
-export const INTERIOR_PICTURES = {
+export const INTERIOR_IMAGES = {
   tideMark: drawTideMark,
   chimneyBreast: drawChimneyBreast,
   mouldyCorner: drawMouldyCorner,

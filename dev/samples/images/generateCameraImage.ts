@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { LIMITS } from '@/constants/limits';
-import { createRandom } from '../createRandom';
+import { createRandom } from '@/dev/samples/createRandom';
 import images from './images.json';
 
 /** Sensor noise of this amplitude gives a file of 400 to 600 KB, as a phone's photo of a room is. */
@@ -13,11 +13,11 @@ export async function generateCameraImage(
   noiseAmplitude = NOISE_AMPLITUDE,
 ): Promise<Uint8Array> {
   const getRandom = createRandom(seed);
-  const pictures = Object.values(images.pictures);
+  const photos = Object.values(images.photos);
   const edgesPx = [LIMITS.photoEdgePx, (LIMITS.photoEdgePx * 3) / 4];
   const [width, height] = seed % 3 === 2 ? edgesPx.reverse() : edgesPx;
   const { data, info } = await sharp(
-    Buffer.from(pictures[Math.floor(getRandom() * pictures.length)], 'base64'),
+    Buffer.from(photos[Math.floor(getRandom() * photos.length)], 'base64'),
   )
     .resize(width, height)
     .flop(getRandom() < 0.5)

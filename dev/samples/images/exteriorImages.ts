@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import {
   applyFilter,
-  composePicture,
+  composeImage,
   defineGradient,
   drawBrickwork,
   drawEllipse,
@@ -65,7 +65,7 @@ function drawTerrace(): string {
     (row) =>
       `<path d="M${-100 - (row % 2) * 9} ${96 + row * 10}h1200" stroke="#59606a" stroke-width="8.5" stroke-dasharray="17 1"/>`,
   );
-  return composePicture('landscape', -1.5, [
+  return composeImage('landscape', -1.5, [
     defineGradient('sky', ['#8fb0d4', '#dde6ee']),
     drawBrickwork(22),
     drawRectangle(-100, -100, 1160, 200, 'url(#sky)'),
@@ -89,7 +89,7 @@ function drawRaisedPath(): string {
   const holes = range(21).map((index) =>
     drawRectangle(398 + (index % 7) * 27, 402 + Math.floor(index / 7) * 30, 15, 18, '#150e0a'),
   );
-  return composePicture('landscape', 4, [
+  return composeImage('landscape', 4, [
     drawBrickwork(210),
     applyFilter(
       'masonry',
@@ -114,7 +114,7 @@ function drawRaisedPath(): string {
 }
 
 function drawLeakingGutter(): string {
-  return composePicture('portrait', -7, [
+  return composeImage('portrait', -7, [
     drawBrickwork(105),
     applyFilter('wash', '<path d="M270 150h200l80 850H190z" fill="#12140c" opacity=".55"/>'),
     applyFilter('moss', '<path d="M300 180h130l50 620H260z" opacity=".75"/>'),
@@ -133,7 +133,7 @@ function drawLeakingGutter(): string {
   ]);
 }
 
-export const EXTERIOR_PICTURES = {
+export const EXTERIOR_IMAGES = {
   terrace: drawTerrace,
   raisedPath: drawRaisedPath,
   leakingGutter: drawLeakingGutter,

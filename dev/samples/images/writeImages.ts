@@ -1,11 +1,11 @@
-// Regenerates images.json: npx tsx dev/samples/pictures/writePictures.ts
+// Regenerates images.json: npx tsx dev/samples/images/writeImages.ts
 // Base64 in JSON loads the same way in Node, a browser and Expo Go.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
-import { EXTERIOR_PICTURES } from './exteriorPictures';
+import { EXTERIOR_IMAGES } from './exteriorImages';
 import { GRAPHICS } from './graphics';
-import { INTERIOR_PICTURES } from './interiorPictures';
+import { INTERIOR_IMAGES } from './interiorImages';
 
 async function encodeDrawings(
   drawings: Record<string, () => string>,
@@ -19,9 +19,9 @@ async function encodeDrawings(
   return base64ByName;
 }
 
-async function writePictures(): Promise<void> {
+async function writeImages(): Promise<void> {
   const images = {
-    pictures: await encodeDrawings({ ...EXTERIOR_PICTURES, ...INTERIOR_PICTURES }, (image) =>
+    photos: await encodeDrawings({ ...EXTERIOR_IMAGES, ...INTERIOR_IMAGES }, (image) =>
       image.jpeg({ quality: 62, mozjpeg: true }),
     ),
     graphics: await encodeDrawings(GRAPHICS, (image) => image.png({ palette: true })),
@@ -29,4 +29,4 @@ async function writePictures(): Promise<void> {
   await writeFile(path.join(__dirname, 'images.json'), `${JSON.stringify(images, null, 2)}\n`);
 }
 
-void writePictures();
+void writeImages();
