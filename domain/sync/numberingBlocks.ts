@@ -52,8 +52,8 @@ export function selectBlockIndex(current: BlockClaim, claims: BlockClaim[]): num
   const [ownerId = current.deviceId] = claimantIds.sort();
   if (ownerId === current.deviceId) return current.blockIndex;
 
-  const claimedIndexes = new Set(claims.map(({ blockIndex }) => blockIndex));
+  const claimedIndices = new Set(claims.map(({ blockIndex }) => blockIndex));
   let blockIndex = current.blockIndex;
-  while (claimedIndexes.has(blockIndex)) blockIndex += 1;
+  while (claimedIndices.has(blockIndex)) blockIndex += 1;
   return blockIndex;
 }

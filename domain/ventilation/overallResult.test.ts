@@ -1,7 +1,7 @@
 import { buildAirflowReading, buildFan } from '@/test/builders/documentBuilders';
 import { getOverallResult } from './overallResult';
 
-function judgeFans(fans, ventilation = {}) {
+function getCertificateResult(fans, ventilation = {}) {
   return getOverallResult({
     fans,
     ventilation: { wholeDwellingRateLps: 25, checklist: {}, ...ventilation },
@@ -30,28 +30,28 @@ test.each([
   [[11, 12, null], 'fail', '2 of 3 fans are below their required rates.'],
   [[18, null], 'incomplete', '1 of 2 fans is missing a measured or required rate.'],
 ])('judges fans that measure %j against 15 l/s as %s', (ratesLps, result, summary) => {
-  expect(judgeFans(ratesLps.map(buildMeasuredFan))).toEqual({ result, summary });
+  expect(getCertificateResult(ratesLps.map(buildMeasuredFan))).toEqual({ result, summary });
 });
 
 test('fails when every boost rate passes but the background total is too low', () => {
-  expect(judgeFans([8, 6, 5].map(buildContinuousFan))).toEqual({
+  expect(getCertificateResult([8, 6, 5].map(buildContinuousFan))).toEqual({
     result: 'fail',
     summary: 'The background rates add up to less than the whole-dwelling rate.',
   });
 });
 
 test('passes a background total that is below the rate only through floating-point error', () => {
-  expect(judgeFans([6.6, 9.7, 8.7].map(buildContinuousFan)).result).toBe('pass');
+  expect(getCertificateResult([6.6, 9.7, 8.7].map(buildContinuousFan)).result).toBe('pass');
 });
 
 test('is incomplete while a background reading is blank', () => {
-  expect(judgeFans([30, null].map(buildContinuousFan)).result).toBe('incomplete');
+  expect(getCertificateResult([30, null].map(buildContinuousFan)).result).toBe('incomplete');
 });
 
 test('is incomplete while a continuous system has no whole-dwelling rate', () => {
-  expect(judgeFans([buildContinuousFan(30)], { wholeDwellingRateLps: null }).result).toBe(
-    'incomplete',
-  );
+  expect(
+    getCertificateResult([buildContinuousFan(30)], { wholeDwellingRateLps: null }).result,
+  ).toBe('incomplete');
 });
 
 test('does not add supply and extract together', () => {
@@ -60,11 +60,13 @@ test('does not add supply and extract together', () => {
     buildAirflowReading({ direction: 'supply', backgroundLps: 20 }),
   ];
 
-  expect(judgeFans([buildFan({ system: 'heatRecovery', airflowReadings })]).result).toBe('fail');
+  expect(getCertificateResult([buildFan({ system: 'heatRecovery', airflowReadings })]).result).toBe(
+    'fail',
+  );
 });
 
 test('is incomplete while a heat recovery unit has no supply terminal', () => {
-  expect(judgeFans([{ ...buildContinuousFan(30), system: 'heatRecovery' }])).toEqual({
+  expect(getCertificateResult([{ ...buildContinuousFan(30), system: 'heatRecovery' }])).toEqual({
     result: 'incomplete',
     summary: 'Background supply rates are missing.',
   });
@@ -73,12 +75,12 @@ test('is incomplete while a heat recovery unit has no supply terminal', () => {
 test('leaves an intermittent fan out of the background total', () => {
   const intermittentFan = { ...buildContinuousFan(10), system: 'intermittent' };
 
-  expect(judgeFans([buildContinuousFan(20), intermittentFan]).result).toBe('fail');
+  expect(getCertificateResult([buildContinuousFan(20), intermittentFan]).result).toBe('fail');
 });
 
 test('fails when an installation check failed', () => {
   expect(
-    judgeFans([buildFan()], { checklist: { noise: 'fail', controls: 'notApplicable' } }),
+    getCertificateResult([buildFan()], { checklist: { noise: 'fail', controls: 'notApplicable' } }),
   ).toEqual({
     result: 'fail',
     summary: '1 installation check failed.',

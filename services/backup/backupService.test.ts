@@ -163,13 +163,13 @@ describe('the reminder', () => {
   const saveBackup = async () =>
     services.backup.markBackupSaved(await createSampleBackup(services));
 
-  function isDueAfter(days) {
+  function isReminderDueAfter(days) {
     clock.advanceTime({ days });
     return services.backup.isReminderDue();
   }
 
   test('is not due without any document', async () => {
-    expect(await isDueAfter(100)).toBe(false);
+    expect(await isReminderDueAfter(100)).toBe(false);
   });
 
   test.each([
@@ -178,14 +178,14 @@ describe('the reminder', () => {
   ])('for work that has gone %i days without a backup is %s', async (days, expected) => {
     await storeDraft(services);
 
-    expect(await isDueAfter(days)).toBe(expected);
+    expect(await isReminderDueAfter(days)).toBe(expected);
   });
 
   test('is not due when nothing has changed since an old backup', async () => {
     await storeDraft(services);
     await saveBackup();
 
-    expect(await isDueAfter(100)).toBe(false);
+    expect(await isReminderDueAfter(100)).toBe(false);
   });
 
   test('is not due for new work that follows an old backup', async () => {
@@ -193,7 +193,7 @@ describe('the reminder', () => {
     clock.advanceTime({ days: 100 });
     await storeDraft(services);
 
-    expect(await isDueAfter(1)).toBe(false);
+    expect(await isReminderDueAfter(1)).toBe(false);
   });
 
   test('is not postponed by further edits to the same draft', async () => {
@@ -204,7 +204,7 @@ describe('the reminder', () => {
       changes: { town: 'York' },
     });
 
-    expect(await isDueAfter(1)).toBe(true);
+    expect(await isReminderDueAfter(1)).toBe(true);
   });
 
   test.each([
@@ -215,6 +215,6 @@ describe('the reminder', () => {
     clock.advanceTime({ days: 20 });
     await services.backup.dismissReminder();
 
-    expect(await isDueAfter(days)).toBe(expected);
+    expect(await isReminderDueAfter(days)).toBe(expected);
   });
 });

@@ -14,14 +14,15 @@ export async function deleteSupersededVersions(
   pulledFiles: PulledFile[],
 ): Promise<void> {
   const keys = await database.runQuery(listVersionKeys);
-  const heldPaths = new Map(keys.map((key) => [getRecordName(key), getVersionPath(key)]));
+  const localVersionPaths = new Map(keys.map((key) => [getRecordName(key), getVersionPath(key)]));
   const storePaths = new Set(listing.paths);
   const pendingPaths = new Set(listing.pendingUploadPaths);
 
   for (const { path, recordName, result } of pulledFiles) {
-    const heldPath = heldPaths.get(recordName) ?? path;
-    const isReplaced = result === 'merged' && heldPath !== path && storePaths.has(heldPath);
-    if (isReplaced && (pendingPaths.has(path) || !pendingPaths.has(heldPath)))
+    const localVersionPath = localVersionPaths.get(recordName) ?? path;
+    const isReplaced =
+      result === 'merged' && localVersionPath !== path && storePaths.has(localVersionPath);
+    if (isReplaced && (pendingPaths.has(path) || !pendingPaths.has(localVersionPath)))
       await store.deleteFile(path);
   }
 }

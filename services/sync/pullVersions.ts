@@ -50,8 +50,10 @@ async function pullRecord(run: SyncRun, files: VersionFile[]): Promise<PulledFil
 
 /** Merges each version in `paths` other than the ones that this device holds. */
 export async function pullVersions(run: SyncRun, paths: string[]): Promise<PulledFile[]> {
-  const heldPaths = new Set((await run.database.runQuery(listVersionKeys)).map(getVersionPath));
-  const files = listVersionFiles(paths).filter(({ path }) => !heldPaths.has(path));
+  const localVersionPaths = new Set(
+    (await run.database.runQuery(listVersionKeys)).map(getVersionPath),
+  );
+  const files = listVersionFiles(paths).filter(({ path }) => !localVersionPaths.has(path));
   await run.store.requestDownloads(files.map(({ path }) => path));
 
   const fileGroups = Object.values(groupBy(files, ({ recordName }) => recordName));

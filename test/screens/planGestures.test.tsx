@@ -20,7 +20,7 @@ import {
 const INITIAL_SUMMARY = '12.0 m² · perimeter 14.0 m';
 
 describe('dragging', () => {
-  test('updates the area only when the finger lifts', async () => {
+  test('updates the area only when the drag ends', async () => {
     await renderPlanEditor();
 
     const { endDrag } = await startDrag([4, 1.5], [3, 1.5]);

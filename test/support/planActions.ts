@@ -40,7 +40,7 @@ export async function tapPlan(point) {
   });
 }
 
-/** Moves a finger from `from` to `to` and leaves it there. */
+/** Drags from `from` to `to` without ending the gesture. */
 export async function startDrag(from, to) {
   const [fromEvent, toEvent] = [from, to].map(createTouchEvent);
   const pan = createGestureController('plan-pan');

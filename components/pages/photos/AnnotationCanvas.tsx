@@ -44,7 +44,7 @@ export function AnnotationCanvas({
     };
   }
 
-  /** Uses page coordinates, because Android measures `locationX` from whichever view is under the finger. */
+  /** Uses page coordinates, because Android measures `locationX` from whichever view is under the pointer. */
   function readDrag({ nativeEvent }: GestureResponderEvent): Annotation | null {
     const { x, y, pageX, pageY } = touchStartRef.current;
     return createDraggedAnnotation(

@@ -21,8 +21,8 @@ export function PhotoImportSheet({ state }: { state: PhotoImportState }): ReactE
       footer={
         state.status === 'failed' && (
           <Columns>
-            <Button label="Skip" variant="tonal" onPress={state.dismiss} />
-            <Button label="Try again" onPress={state.retry} />
+            <Button label="Skip" variant="tonal" onPress={state.resetState} />
+            <Button label="Try again" onPress={state.retryImport} />
           </Columns>
         )
       }

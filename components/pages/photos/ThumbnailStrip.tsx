@@ -20,21 +20,23 @@ export function ThumbnailStrip({
   onSelect,
 }: ThumbnailStripProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const centredOffset = Math.max(
+  const centeredOffset = Math.max(
     0,
     SPACING.md + (selectedIndex + 0.5) * ITEM_SIZE_PT - useWindowDimensions().width / 2,
   );
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: centredOffset });
-  }, [centredOffset]);
+    scrollRef.current?.scrollTo({ x: centeredOffset });
+  }, [centeredOffset]);
 
   return (
     <ScrollView
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollRef.current?.scrollTo({ x: centredOffset, animated: false })}
+      onContentSizeChange={() =>
+        scrollRef.current?.scrollTo({ x: centeredOffset, animated: false })
+      }
       style={styles.strip}
       contentContainerStyle={styles.content}
     >

@@ -11,7 +11,7 @@ import type { PickOptions } from '@/services/media/mediaService';
 export type PhotoImportState =
   | { status: 'idle' }
   | { status: 'importing'; index: number; imageCount: number }
-  | { status: 'failed'; title: string; message: string; retry(): void; dismiss(): void };
+  | { status: 'failed'; title: string; message: string; retryImport(): void; resetState(): void };
 
 interface PhotoImport {
   state: PhotoImportState;
@@ -28,7 +28,7 @@ export function usePhotoImport(roomId: string | null, defectId: string | null): 
   const [state, setState] = useState<PhotoImportState>({ status: 'idle' });
   const isMountedRef = useRef(false);
   const target = { documentId, roomId, defectId };
-  const dismiss = (): void => setState({ status: 'idle' });
+  const resetState = (): void => setState({ status: 'idle' });
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -42,7 +42,7 @@ export function usePhotoImport(roomId: string | null, defectId: string | null): 
       setState({ status: 'importing', index, imageCount: images.length }),
     );
     if (failures.length === 0) {
-      dismiss();
+      resetState();
       showToast({ message: `${formatCount(images.length, 'photo')} added`, tone: 'success' });
       return;
     }
@@ -52,14 +52,15 @@ export function usePhotoImport(roomId: string | null, defectId: string | null): 
         ? 'Photo not added'
         : `${failures.length} of ${images.length} photos not added`;
     const message = [...new Set(failures.map(({ error }) => describeError(error)))].join('\n');
-    const retry = (): void => void importImages(failures.map(({ image }) => image));
+    const retryImport = (): void => void importImages(failures.map(({ image }) => image));
     // The user can leave the screen while the system is still handing over a large selection.
-    if (isMountedRef.current) setState({ status: 'failed', title, message, retry, dismiss });
+    if (isMountedRef.current)
+      setState({ status: 'failed', title, message, retryImport, resetState });
     else
       showToast({
         message: `${title}. ${message}`,
         tone: 'error',
-        action: { label: 'Retry', onPress: retry },
+        action: { label: 'Retry', onPress: retryImport },
       });
   }
 

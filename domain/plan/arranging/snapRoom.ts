@@ -30,7 +30,7 @@ const ROOM_SNAP_DISTANCE_PX = 16;
 /** A second snap must be at least 45° from the first, or it would slide the room too far. */
 const MAX_SECOND_WALL_ALIGNMENT = Math.SQRT1_2;
 
-/** Returns the index of the room that contains `point`, else of one within a finger's reach, else -1. */
+/** Returns the index of the room that contains `point`, else of one within half the touch radius, else -1. */
 export function findRoomAt(rooms: RoomScene[], point: Point, scale: number): number {
   const distances = rooms.map(({ walls, outlines }) =>
     isPointInside(outlines.length > 0 ? outlines : [listCorners(getSegmentBounds(walls))], point)

@@ -44,7 +44,7 @@ export function findWallAt(walls: Wall[], point: Point, maxDistanceM: number): n
   );
 }
 
-/** Returns the element under a finger at `point`. `scale` is in pixels per metre. */
+/** Returns the element that a touch hits at `point`. `scale` is in pixels per metre. */
 export function findElementAt(scene: RoomScene, point: Point, scale: number): PlanElement | null {
   const elements: PlanElement[] = [];
   const scores: number[] = [];

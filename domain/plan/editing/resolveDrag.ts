@@ -38,7 +38,7 @@ import {
   type WallSpan,
 } from './wallSpans';
 
-/** The path of a finger in metres, at `scale` pixels per metre. */
+/** The path of a pointer in metres, at `scale` pixels per metre. */
 export interface Drag {
   from: Point;
   to: Point;

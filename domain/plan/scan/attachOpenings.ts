@@ -62,9 +62,9 @@ function fitOpenings(openings: ScannedOpening[], wall: ScannedWall, wallIndex: n
 
 /** Puts each of `openings` inside its wall. Of two that are stacked, the earlier one is kept. */
 export function attachOpenings(openings: ScannedOpening[], walls: ScannedWall[]): Opening[] {
-  const wallIndexes = openings.map((opening) => findWallIndex(opening, walls));
+  const wallIndices = openings.map((opening) => findWallIndex(opening, walls));
   return walls.flatMap((wall, wallIndex) => {
-    const wallOpenings = openings.filter((_opening, index) => wallIndexes[index] === wallIndex);
+    const wallOpenings = openings.filter((_opening, index) => wallIndices[index] === wallIndex);
     return fitOpenings(wallOpenings, wall, wallIndex);
   });
 }

@@ -49,7 +49,7 @@ function createLiveArrangement(rooms: PlacedRoom[]): LiveArrangement {
   };
 }
 
-/** Previews the drag of a room on the UI thread, and stores its placement when the finger lifts. */
+/** Previews the drag of a room on the UI thread, and stores its placement when the drag ends. */
 export function useRoomDrag(
   { rooms, storeRooms }: Arrangement,
   isReadOnly: boolean,

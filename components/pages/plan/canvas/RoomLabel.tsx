@@ -16,8 +16,8 @@ import { calculateArea } from '@/domain/plan/measurements';
 import { IDENTITY_PLACEMENT } from '@/domain/plan/placement';
 import type { Placement, Plan } from '@/domain/plan/schema';
 
-const WIDTH = 150;
-const HEIGHT = 38;
+const LABEL_WIDTH = 150;
+const LABEL_HEIGHT = 38;
 /** A label that would have to shrink further to fit its room is hidden until the user zooms in. */
 const MIN_TEXT_SCALE = 0.55;
 
@@ -33,21 +33,21 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
   const areaM2 = useMemo(() => calculateArea(plan), [plan]);
   const areaText = areaM2 === null ? '' : formatArea(areaM2);
   const textWidth = Math.min(
-    WIDTH,
+    LABEL_WIDTH,
     Math.max(estimateTextWidth(name, 14), estimateTextWidth(areaText, 12)),
   );
 
   const positionStyle = useAnimatedStyle(() => {
     const currentPlacement = placement?.get() ?? IDENTITY_PLACEMENT;
     const { x, y } = projectPoint(placePoint(center, currentPlacement), viewport.get());
-    const isTurned = currentPlacement.rotationDeg % 180 !== 0;
-    const roomWidth = (isTurned ? size.height : size.width) * viewport.get().scale;
-    const roomHeight = (isTurned ? size.width : size.height) * viewport.get().scale;
+    const isQuarterRotated = currentPlacement.rotationDeg % 180 !== 0;
+    const roomWidth = (isQuarterRotated ? size.height : size.width) * viewport.get().scale;
+    const roomHeight = (isQuarterRotated ? size.width : size.height) * viewport.get().scale;
     const isVertical = roomWidth < 0.75 * textWidth && roomHeight > 1.5 * roomWidth;
     const scale = Math.min(
       getLabelScale(viewport.get()),
       (isVertical ? roomHeight : roomWidth) / (textWidth + 8),
-      (isVertical ? roomWidth : roomHeight) / HEIGHT,
+      (isVertical ? roomWidth : roomHeight) / LABEL_HEIGHT,
     );
     return {
       opacity: scale < MIN_TEXT_SCALE ? 0 : 1,
@@ -77,10 +77,10 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    left: -WIDTH / 2,
-    top: -HEIGHT / 2,
-    width: WIDTH,
-    height: HEIGHT,
+    left: -LABEL_WIDTH / 2,
+    top: -LABEL_HEIGHT / 2,
+    width: LABEL_WIDTH,
+    height: LABEL_HEIGHT,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

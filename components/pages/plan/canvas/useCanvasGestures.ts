@@ -11,7 +11,7 @@ import { ORIGIN } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
 import type { CanvasViewport } from './useCanvasViewport';
 
-/** A finger that travels less than this many points is tapping. */
+/** A touch that moves less than this is a tap. */
 export const MIN_DRAG_DISTANCE = 8;
 
 /** Each of these is a worklet, and runs on the UI thread. */
@@ -22,7 +22,7 @@ export interface DragHandlers {
   finishDrag(isCancelled: boolean): void;
 }
 
-/** One finger drags what it touches or pans. Two fingers pan and zoom, and cancel a drag. */
+/** One pointer drags what it touches or pans. Two pointers pan and zoom, and cancel a drag. */
 export function useCanvasGestures(
   { viewport, isUserControlled }: CanvasViewport,
   { startDrag, updateDrag, finishDrag }: DragHandlers,

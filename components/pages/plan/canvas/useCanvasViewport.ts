@@ -13,7 +13,7 @@ const CONTROLS_HEIGHT = 60;
 /** The height kept clear for the panel even when it is shorter, so that the plan rarely has to move. */
 const RESERVED_PANEL_HEIGHT = 196;
 const MIN_FRAME_HEIGHT = 110;
-const TIMING = { duration: 200 };
+const ANIMATION_CONFIG = { duration: 200 };
 
 export interface CanvasViewport {
   viewport: SharedValue<Viewport>;
@@ -59,7 +59,7 @@ export function useCanvasViewport(
     viewport.set(
       withTiming(
         revealBounds(fittedViewport, contentBounds, getFrame(size, coveredHeight, minMargin)),
-        TIMING,
+        ANIMATION_CONFIG,
       ),
     );
   }, [
@@ -82,7 +82,7 @@ export function useCanvasViewport(
     zoomBy(factor) {
       isUserControlled.set(true);
       const focus = getCenter(getFrame(size, coveredHeight, margin));
-      viewport.set(withTiming(zoomViewport(viewport.get(), focus, factor), TIMING));
+      viewport.set(withTiming(zoomViewport(viewport.get(), focus, factor), ANIMATION_CONFIG));
     },
     fitToScreen(bounds = contentBounds) {
       isUserControlled.set(false);

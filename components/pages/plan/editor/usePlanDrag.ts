@@ -17,7 +17,7 @@ export interface PlanDrag extends CanvasContent {
   liveMode: SharedValue<EditorMode>;
 }
 
-/** Previews a drag on the UI thread, and submits its edit when the finger lifts. */
+/** Previews a drag on the UI thread, and submits its edit when the drag ends. */
 export function usePlanDrag({ plan, mode, submitEdit }: PlanEditor, isReadOnly: boolean): PlanDrag {
   const { guides, showGuides } = useSnapGuides();
   const livePlan = useSharedValue(plan);
