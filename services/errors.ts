@@ -22,7 +22,7 @@ export class SubscriptionRequiredError extends AppError {
 const DISK_FULL_PATTERN =
   /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space|enough space/i;
 
-export function isDiskFullError(error: unknown): boolean {
+function isDiskFullError(error: unknown): boolean {
   return DISK_FULL_PATTERN.test(String(getRootCause(error)));
 }
 

@@ -4,14 +4,14 @@ import { SyncStoreError, type SyncStore } from '@/services/device/syncStore';
 /** The server's files by path. Binary content has one character per byte. */
 export type SyncSnapshot = Record<string, string>;
 
-export interface Transfer {
+interface Transfer {
   /** `listing` tells this device that a file has appeared on the server or disappeared from it. */
   type: 'upload' | 'deletion' | 'listing' | 'download';
   path: string;
 }
 
 /** A delayed transfer is attempted again. Only an upload or a deletion can be dropped for good. */
-export type TransferOutcome = 'delivered' | 'delayed' | 'dropped';
+type TransferOutcome = 'delivered' | 'delayed' | 'dropped';
 
 export interface FakeSyncStore extends SyncStore {
   snapshot: SyncSnapshot;

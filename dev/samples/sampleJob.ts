@@ -3,7 +3,7 @@ import type { Collections, DocumentFields } from '@/domain/document/schema';
 import type { Photo } from '@/domain/photos/schema';
 import type { SampleImageName } from './sampleImages';
 
-export interface SamplePhoto<ImageName> extends Partial<
+interface SamplePhoto<ImageName> extends Partial<
   Pick<Photo, 'roomId' | 'defectId' | 'caption' | 'annotations'>
 > {
   /** Identifies the image, and is also the photo's id. */

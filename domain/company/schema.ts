@@ -8,7 +8,7 @@ export const ENGINEER_ID = 'engineer';
 
 export const STANDARD_VAT_RATE_PERCENT = 20;
 
-export const accreditationSchema = z.object({
+const accreditationSchema = z.object({
   name: z.string(),
   badgePath: filePathSchema.nullable(),
 });

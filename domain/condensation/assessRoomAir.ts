@@ -35,7 +35,7 @@ const MAX_HUMIDITY_PERCENT: Record<CondensationResult, number> = {
 /** The smallest margin that prints as above the dew point. */
 const MIN_POSITIVE_MARGIN_C = 0.1;
 
-export interface SurfaceAssessment {
+interface SurfaceAssessment {
   result: CondensationResult;
   /** The surface temperature minus the dew point. */
   marginC: number;

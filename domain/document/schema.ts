@@ -32,9 +32,8 @@ export const PROPERTY_TYPE_LABELS = {
   residential: 'Residential',
   commercial: 'Commercial',
 } as const;
-export type PropertyType = keyof typeof PROPERTY_TYPE_LABELS;
 
-export const roomSchema = z.object({
+const roomSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** 0 is the ground floor and -1 the cellar. */
@@ -47,14 +46,14 @@ export const roomSchema = z.object({
 export type Room = z.infer<typeof roomSchema>;
 
 /** Everything that a report prints besides the document. */
-export const brandingSchema = z.object({
+const brandingSchema = z.object({
   company: companySchema,
   engineer: engineerSchema.pick({ name: true, qualification: true }),
   template: templateTextSchema,
 });
 export type Branding = z.infer<typeof brandingSchema>;
 
-export const issuedPdfSchema = z.object({
+const issuedPdfSchema = z.object({
   path: filePathSchema,
   pageCount: z.int(),
   sizeBytes: z.int(),

@@ -1,7 +1,7 @@
 import type { DocumentType } from '@/domain/document/documentTypes';
 import { SEVERITY_LABELS, type Severity } from './schema';
 
-export const PRIORITY_LABELS: Record<Severity, string> = {
+const PRIORITY_LABELS: Record<Severity, string> = {
   low: 'Routine',
   medium: 'Soon',
   high: 'Urgent',

@@ -20,7 +20,6 @@ export const CAUSE_LABELS = {
   other: 'Other cause',
   noneFound: 'None found',
 } as const;
-export type Cause = keyof typeof CAUSE_LABELS;
 
 /** In ascending order. */
 export const SEVERITY_LABELS = { low: 'Low', medium: 'Medium', high: 'High' } as const;
@@ -34,7 +33,6 @@ export const EXTERIOR_ELEMENT_LABELS = {
   dampProofCourse: 'Damp-proof course',
   airBricks: 'Air bricks',
 } as const;
-export type ExteriorElement = keyof typeof EXTERIOR_ELEMENT_LABELS;
 const exteriorElementSchema = z.enum(listKeys(EXTERIOR_ELEMENT_LABELS));
 
 export const EXTERIOR_RESULT_LABELS = {
@@ -68,4 +66,3 @@ export const inspectionSchema = z.object({
   construction: z.string(),
   limitations: z.string(),
 });
-export type Inspection = z.infer<typeof inspectionSchema>;

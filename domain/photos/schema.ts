@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { filePathSchema, idSchema, instantSchema, pointSchema } from '@/domain/primitives';
 
 /** `start` and `end` are the ends of the drag, as fractions of the photo's width and height. */
-export const annotationSchema = z.object({
+const annotationSchema = z.object({
   shape: z.enum(['arrow', 'circle']),
   start: pointSchema,
   end: pointSchema,

@@ -3,7 +3,7 @@ import { idSchema } from '@/domain/primitives';
 
 // Plan lengths and coordinates are in metres. x increases to the right and y downwards.
 
-export const wallSchema = z.object({
+const wallSchema = z.object({
   x1: z.number(),
   y1: z.number(),
   x2: z.number(),
@@ -11,7 +11,7 @@ export const wallSchema = z.object({
 });
 export type Wall = z.infer<typeof wallSchema>;
 
-export const doorSwingSchema = z.object({
+const doorSwingSchema = z.object({
   /** The edge of the opening that carries the hinge: the one nearer the wall's start or its end. */
   hinge: z.enum(['start', 'end']),
   /** The side that the door opens to, seen along the wall from its start. */
@@ -19,7 +19,7 @@ export const doorSwingSchema = z.object({
 });
 export type DoorSwing = z.infer<typeof doorSwingSchema>;
 
-export const openingSchema = z.object({
+const openingSchema = z.object({
   wallIndex: z.int().nonnegative(),
   type: z.enum(['door', 'window', 'opening']),
   /** The distance from the wall's start to the opening's near edge. */
@@ -29,7 +29,7 @@ export const openingSchema = z.object({
 });
 export type Opening = z.infer<typeof openingSchema>;
 
-export const markerSchema = z.object({
+const markerSchema = z.object({
   x: z.number(),
   y: z.number(),
   /** For a reading marker, the number of its location. `reconcileMarkers` maintains it. */
@@ -40,12 +40,11 @@ export const markerSchema = z.object({
 });
 export type Marker = z.infer<typeof markerSchema>;
 
-export const dampSegmentSchema = z.object({
+const dampSegmentSchema = z.object({
   wallIndex: z.int().nonnegative(),
   offset: z.number(),
   length: z.number(),
 });
-export type DampSegment = z.infer<typeof dampSegmentSchema>;
 
 export const planSchema = z.object({
   walls: z.array(wallSchema),

@@ -12,13 +12,13 @@ const MIN_AXIS_TO_WET_RATIO = 1.5;
 /** Keeps the dot of the highest value inside the plot. */
 const MIN_AXIS_TO_VALUE_RATIO = 1.1;
 
-export interface ProfilePoint extends Point {
+interface ProfilePoint extends Point {
   reading: Reading;
   band: MoistureBand | null;
 }
 
 /** The part of the value axis that one band covers. */
-export interface ProfileZone {
+interface ProfileZone {
   band: MoistureBand;
   fromValue: number;
   x: number;

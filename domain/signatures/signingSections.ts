@@ -13,7 +13,7 @@ import { describeGuarantee } from '@/domain/treatments/guarantee';
 import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { AIRFLOW_RESULT_LABELS, getFanResult } from '@/domain/ventilation/results';
 
-export interface SigningEntry {
+interface SigningEntry {
   heading?: string;
   /** An amount or a result, shown beside `heading`. */
   value?: string;

@@ -32,7 +32,7 @@ export const CONFLICT_DOCUMENT_FIELDS = [
   'customerName',
   'propertyLine1',
 ] as const;
-export type ConflictDocument = Pick<Document, (typeof CONFLICT_DOCUMENT_FIELDS)[number]>;
+type ConflictDocument = Pick<Document, (typeof CONFLICT_DOCUMENT_FIELDS)[number]>;
 
 export type ConflictSubject =
   Exclude<StoredRecord, { kind: 'document' }> | { kind: 'document'; value: ConflictDocument };

@@ -13,7 +13,6 @@ export const INSTALL_TYPE_LABELS = {
   replacement: 'Replacement',
   inspection: 'Inspection',
 } as const;
-export type InstallType = keyof typeof INSTALL_TYPE_LABELS;
 
 /** Every system except `intermittent` is continuous. */
 export const FAN_SYSTEM_LABELS = {
@@ -55,7 +54,7 @@ export const CHECK_RESULT_LABELS = { pass: 'Pass', fail: 'Fail', notApplicable: 
 export type CheckResult = keyof typeof CHECK_RESULT_LABELS;
 
 /** One terminal of a fan. Rates are stored in l/s, and null is a blank measurement. */
-export const airflowReadingSchema = z.object({
+const airflowReadingSchema = z.object({
   id: idSchema,
   location: z.string(),
   roomKind: z.enum(listKeys(ROOM_KIND_LABELS)),

@@ -9,7 +9,7 @@ import { storePhoto } from './imageStorage';
 
 export type PhotoTarget = NonNullable<Settings['pendingPhotoTarget']>;
 
-export interface ImportFailure {
+interface ImportFailure {
   image: PickedImage;
   error: unknown;
 }

@@ -5,7 +5,7 @@ import type { ChangeTopic } from '@/services/database/database';
 import { describeError } from '@/services/errors';
 
 /** `message` is in the user's words. */
-export interface QueryError {
+interface QueryError {
   message: string;
 }
 

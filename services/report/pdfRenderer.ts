@@ -11,7 +11,7 @@ import { stampReport, stampVoid } from './stampPdf';
 const PRINT_START_FRACTION = 0.4;
 const STAMP_START_FRACTION = 0.9;
 
-export interface RenderedPdf {
+interface RenderedPdf {
   uri: string;
   pageCount: number;
   sizeBytes: number;

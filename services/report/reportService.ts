@@ -13,8 +13,6 @@ import { createPdfRenderer, type PdfRenderer } from './pdfRenderer';
 import type { ProgressListener } from './progress';
 import { createReportCache } from './reportCache';
 
-export type { ProgressListener };
-
 export interface ReportService extends Pick<PdfRenderer, 'renderPdf'> {
   /**
    * Returns the URI of a draft's preview with its unsaved changes, an issued document's stored PDF,

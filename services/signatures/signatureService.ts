@@ -6,7 +6,7 @@ import { AppError } from '@/services/errors';
 import type { ProfileService } from '@/services/records/profileService';
 import type { ServiceContext } from '@/services/serviceContext';
 
-export interface SigningRequest {
+interface SigningRequest {
   role: SignatureRole;
   signerName: string;
   capture: SignatureCapture;

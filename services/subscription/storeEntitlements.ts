@@ -7,7 +7,7 @@ import type {
 } from '@/services/device/entitlements';
 
 /** `renewalDue`: the paid period has ended, and the store has reported no renewal and no expiry. */
-export type PurchaseState = 'purchased' | 'renewalDue' | 'none';
+type PurchaseState = 'purchased' | 'renewalDue' | 'none';
 
 /** The native interface of modules/store-billing. */
 export interface StoreBillingModule {

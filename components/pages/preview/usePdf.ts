@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { describeError } from '@/services/errors';
 import type { Progress, ProgressListener } from '@/services/report/progress';
 
-export type PdfState =
+type PdfState =
   /** `progress` stays null for a PDF that needs no printing. */
   | { status: 'loading'; progress: Progress | null }
   | { status: 'ready'; uri: string }
