@@ -1,5 +1,9 @@
 import { sortBy } from 'es-toolkit';
-import { normalizeSearchText, parseSearchTerms } from '@/domain/document/search';
+import {
+  includesSearchTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from '@/domain/document/search';
 import type { CostLine, PriceItem } from './schema';
 
 export function createPriceItem(id: string): PriceItem {
@@ -27,7 +31,6 @@ export function findMatchingPriceItem(items: PriceItem[], line: PriceItem): Pric
 /** Returns the items whose description holds every word of `query`, in alphabetical order. */
 export function searchPriceItems(items: PriceItem[], query: string): PriceItem[] {
   const terms = parseSearchTerms(query);
-  const getSearchText = ({ description }: PriceItem): string => normalizeSearchText(description);
-  const matches = items.filter((item) => terms.every((term) => getSearchText(item).includes(term)));
-  return sortBy(matches, [getSearchText]);
+  const matches = items.filter(({ description }) => includesSearchTerms(description, terms));
+  return sortBy(matches, [({ description }) => normalizeSearchText(description)]);
 }

@@ -16,6 +16,12 @@ export function parseSearchTerms(query: string): string[] {
     .filter((term) => term !== '');
 }
 
+/** `terms` is the result of `parseSearchTerms`. */
+export function includesSearchTerms(text: string, terms: string[]): boolean {
+  const searchText = normalizeSearchText(text);
+  return terms.every((term) => searchText.includes(term));
+}
+
 /** Returns the searchable fields, normalised and separated by spaces so that no term spans two. */
 export function buildSearchText(document: Document): string {
   const { customerName, propertyLine1, propertyLine2, town, postcode, reference } = document;

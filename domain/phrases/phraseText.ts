@@ -1,14 +1,11 @@
-import { normalizeSearchText, parseSearchTerms } from '@/domain/document/search';
+import { includesSearchTerms, parseSearchTerms } from '@/domain/document/search';
 import { isBlank } from '@/domain/format/text';
 import type { Phrase } from './schema';
 
 /** Returns the phrases that contain every term of `query`, in any case and order. */
 export function searchPhrases(phrases: Phrase[], query: string): Phrase[] {
   const terms = parseSearchTerms(query);
-  return phrases.filter(({ text }) => {
-    const searchText = normalizeSearchText(text);
-    return terms.every((term) => searchText.includes(term));
-  });
+  return phrases.filter(({ text }) => includesSearchTerms(text, terms));
 }
 
 /** Continues the paragraph after a finished sentence, and starts a new line after any other text. */

@@ -1,6 +1,10 @@
 import { attemptAsync, uniqBy } from 'es-toolkit';
 import type { Document } from '@/domain/document/schema';
-import { normalizeSearchText, parseSearchTerms } from '@/domain/document/search';
+import {
+  includesSearchTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from '@/domain/document/search';
 import {
   deleteAutosave,
   listRecoveredDrafts,
@@ -46,9 +50,7 @@ export function createDocumentService(
       if (terms.length === 0) return [];
       const summaries = await listDocuments({ query: name, type: null, status: null });
       const matches = summaries.filter(
-        ({ id, customerName }) =>
-          id !== excludedId &&
-          terms.every((term) => normalizeSearchText(customerName).includes(term)),
+        ({ id, customerName }) => id !== excludedId && includesSearchTerms(customerName, terms),
       );
       return uniqBy(matches, ({ customerName }) => normalizeSearchText(customerName)).slice(
         0,
