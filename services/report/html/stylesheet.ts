@@ -51,7 +51,7 @@ const COVER_RULES = `
 .address { font-size: 16px; margin-top: 2px; }
 .cover { display: flex; gap: 12px; margin-top: 2px; }
 .cover > figure { flex-shrink: 0; margin-top: 10px; }
-.cover > .keep { flex: 1; display: flex; }
+.cover > .unbreakable { flex: 1; display: flex; }
 .cover .facts { flex: 1; align-content: space-evenly; }`;
 
 const COMPONENT_RULES = `
