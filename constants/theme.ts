@@ -42,7 +42,6 @@ export const DARK_COLORS: Colors = {
 /** Colours that are the same in both appearances, such as the ground of a signature or a photo. */
 export const FIXED_COLORS = {
   white: '#FFFFFF',
-  black: '#000000',
   scrim: 'rgba(0, 0, 0, 0.5)',
   transparent: 'transparent',
 } as const;

@@ -12,7 +12,6 @@ interface SwitchRowProps {
   icon?: IconName;
   value: boolean;
   onChange(value: boolean): void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the control, so the switch itself takes no touches or focus. */
@@ -22,7 +21,6 @@ export function SwitchRow({
   icon,
   value,
   onChange,
-  isDisabled,
 }: SwitchRowProps): ReactElement {
   return (
     <Touchable
@@ -30,7 +28,6 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <ListRow

@@ -7,7 +7,7 @@ test('centres fitted bounds in the frame', () => {
   expect(fitViewport(BOUNDS, FRAME)).toEqual({ x: 0, y: 100, scale: 100 });
 });
 
-test('keeps the point under the fingers still while zooming', () => {
+test('keeps the focal point still while zooming', () => {
   const focus = { x: 100, y: 50 };
 
   expect(unprojectPoint(focus, zoomViewport({ x: 0, y: 0, scale: 50 }, focus, 2))).toEqual({
