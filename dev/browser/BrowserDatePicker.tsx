@@ -20,7 +20,7 @@ export function BrowserDatePicker(props: DatePickerProps): ReactElement {
           max={props.maximumDate ?? '9999-12-31'}
           onChange={({ target }) => target.validity.valid && setDate(target.value)}
           style={{
-            padding: SPACING.md,
+            padding: SPACING.lg,
             border: `1px solid ${colors.border}`,
             borderRadius: RADII.field,
             font: `16px ${FONTS.regular}`,

@@ -27,7 +27,9 @@ const FREE_TEXT_KEYS: unknown[] = [
 
 function lengthenText<Value>(value: Value): Value {
   return cloneDeepWith(value, (field, key) =>
-    typeof field === 'string' && FREE_TEXT_KEYS.includes(key) ? field + TEXT_SUFFIX : undefined,
+    typeof field === 'string' && field !== '' && FREE_TEXT_KEYS.includes(key)
+      ? field + TEXT_SUFFIX
+      : undefined,
   );
 }
 

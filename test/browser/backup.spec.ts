@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { chooseFiles, downloadFile, openApp } from './appActions';
+import { chooseFiles, downloadFile, openApp } from '@/dev/automation/appActions';
 
 function findButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

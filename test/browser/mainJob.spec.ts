@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { chooseFiles, downloadFile, drawSignature, openApp } from './appActions';
-import { createPhotoFile } from './createPhotoFile';
+import { chooseFiles, downloadFile, drawSignature, openApp } from '@/dev/automation/appActions';
+import { createPhotoFile } from '@/dev/automation/createPhotoFile';
 import { readPdfPages } from './readPdfText';
 
 test('takes a damp survey from first run to a shared PDF, across a reload', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { chooseFiles, dragAcross, openApp } from './appActions';
-import { createPhotoFile } from './createPhotoFile';
+import { chooseFiles, dragAcross, openApp } from '@/dev/automation/appActions';
+import { createPhotoFile } from '@/dev/automation/createPhotoFile';
 import { createSurveySteps } from './surveySteps';
 
 test.beforeEach(async ({ page }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { openApp } from './appActions';
+import { openApp } from '@/dev/automation/appActions';
 import { createSurveySteps } from './surveySteps';
 
 test('a scenario leaves the developer’s own data unchanged', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
-import { chooseFiles, downloadFile, drawSignature, openApp } from './appActions';
-import { createPhotoFile } from './createPhotoFile';
+import { chooseFiles, downloadFile, drawSignature, openApp } from '@/dev/automation/appActions';
+import { createControlSteps } from '@/dev/automation/controlSteps';
+import { createPhotoFile } from '@/dev/automation/createPhotoFile';
 import { readPdfPages } from './readPdfText';
 
 interface FindingInput {
@@ -12,17 +13,8 @@ interface FindingInput {
 
 /** Returns the steps with which a surveyor enters a damp survey on `page`. */
 export function createSurveySteps(page: Page) {
-  const getControl = (role: Parameters<Page['getByRole']>[0], name: string | RegExp) =>
-    page.getByRole(role, { name, exact: true });
-  const pressButton = (name: string | RegExp) => getControl('button', name).click();
-  const selectOption = (name: string | RegExp) => getControl('radio', name).click();
-  const selectTab = (name: string | RegExp) => getControl('tab', name).click();
-  const toggleCheckbox = (name: string | RegExp) => getControl('checkbox', name).click();
-
-  async function fillFields(textsByLabel: Record<string, string>) {
-    for (const [label, text] of Object.entries(textsByLabel))
-      await getControl('textbox', label).fill(text);
-  }
+  const controlSteps = createControlSteps(page);
+  const { fillFields, getControl, pressButton, selectOption, selectTab } = controlSteps;
 
   async function startSurvey(address: string) {
     await openApp(page);
@@ -96,18 +88,13 @@ export function createSurveySteps(page: Page) {
   }
 
   return {
+    ...controlSteps,
     completeFinding,
-    fillFields,
-    getControl,
     insertPhrase,
     issueSurvey,
-    pressButton,
     recordAir,
     recordProfile,
     saveRoom,
-    selectOption,
-    selectTab,
     startSurvey,
-    toggleCheckbox,
   };
 }

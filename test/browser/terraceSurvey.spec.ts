@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createPlanTouch } from './planActions';
+import { createPlanTouch } from '@/dev/automation/planActions';
 import { createSurveySteps } from './surveySteps';
 
 test('reports a terrace with a bridged damp-proof course, salts and condensation', async ({

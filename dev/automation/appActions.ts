@@ -8,7 +8,7 @@ const LAUNCH_TIMEOUT_MS = 180_000;
 const TOUCH_MOVE_COUNT = 6;
 
 /** Loads the app, empty or on a scenario. A second call is a kill and a relaunch on the same data. */
-export async function openApp(page: Page, scenarioName?: string) {
+export async function openApp(page: Page, scenarioName?: string): Promise<void> {
   // Metro's sockets stay unanswered, so that an edit to the source cannot reload a running test.
   await page.routeWebSocket(/\/(hot|message)\b/, () => {});
   await page.goto(scenarioName ? `/?scenario=${scenarioName}` : '/', {
@@ -22,7 +22,7 @@ export async function openApp(page: Page, scenarioName?: string) {
 }
 
 /** Drags one finger through `points`, which are in page coordinates. */
-export async function dragFinger(page: Page, points: Point[]) {
+export async function dragFinger(page: Page, points: Point[]): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [points[0]] });
   for (const [index, end] of points.slice(1).entries()) {
@@ -41,7 +41,7 @@ export async function dragFinger(page: Page, points: Point[]) {
 }
 
 /** Drags one finger through `points`, which are fractions of the size of `element`. */
-export async function dragAcross(element: Locator, points: Point[]) {
+export async function dragAcross(element: Locator, points: Point[]): Promise<void> {
   await element.scrollIntoViewIfNeeded();
   const box = (await element.boundingBox())!;
   await dragFinger(
@@ -50,7 +50,7 @@ export async function dragAcross(element: Locator, points: Point[]) {
   );
 }
 
-export function drawSignature(page: Page) {
+export function drawSignature(page: Page): Promise<void> {
   return dragAcross(page.getByTestId('signature-pad'), [
     { x: 0.15, y: 0.65 },
     { x: 0.3, y: 0.3 },
@@ -62,20 +62,25 @@ export function drawSignature(page: Page) {
 }
 
 /** Presses `button` and answers the camera, library or file picker that it opens. */
-export async function chooseFiles(button: Locator, files: Parameters<FileChooser['setFiles']>[0]) {
+export async function chooseFiles(
+  button: Locator,
+  files: Parameters<FileChooser['setFiles']>[0],
+): Promise<void> {
   const [chooser] = await Promise.all([button.page().waitForEvent('filechooser'), button.click()]);
   await chooser.setFiles(files);
 }
 
 /** Presses `button` and returns the file that it shares, emails or exports. */
-export async function downloadFile(button: Locator) {
+export async function downloadFile(
+  button: Locator,
+): Promise<{ name: string; path: string; bytes: Buffer }> {
   const [download] = await Promise.all([button.page().waitForEvent('download'), button.click()]);
   const path = await download.path();
   return { name: download.suggestedFilename(), path, bytes: await readFile(path) };
 }
 
 /** Waits until the PDF preview has drawn its first page. */
-export function waitForPdfPreview(page: Page) {
+export function waitForPdfPreview(page: Page): Promise<void> {
   return page
     .frameLocator('iframe:visible')
     .locator('canvas:not(:empty)')

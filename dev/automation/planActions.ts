@@ -1,15 +1,21 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { Point } from '@/domain/primitives';
 
 const STABLE_FRAME_COUNT = 20;
 const TOUCH_MOVE_COUNT = 10;
 
-export function getLayer(page: Page, name: string) {
+interface PlanTouch {
+  convertPoints(points: number[][]): Promise<Point[]>;
+  tapAt(point: number[]): Promise<void>;
+  dragBetween(from: number[], to: number[]): Promise<void>;
+}
+
+export function getLayer(page: Page, name: string): Locator {
   return page.getByTestId(`plan-layer-${name}`).first();
 }
 
 /** Returns the page rectangle of the walls' centre lines, once the viewport has stopped moving. */
-export function measureWalls(page: Page) {
+export function measureWalls(page: Page): Promise<Point & { width: number; height: number }> {
   return getLayer(page, 'walls').evaluate(async (path: SVGPathElement, frameCount) => {
     for (let stableCount = 0; stableCount < frameCount;) {
       const pathData = path.getAttribute('d');
@@ -23,8 +29,8 @@ export function measureWalls(page: Page) {
 }
 
 /** Returns touch actions in metres from the top left of the walls, which span `widthM` across. */
-export function createPlanTouch(page: Page, widthM: number) {
-  async function convertPoints(points: number[][]) {
+export function createPlanTouch(page: Page, widthM: number): PlanTouch {
+  async function convertPoints(points: number[][]): Promise<Point[]> {
     const walls = await measureWalls(page);
     const scale = walls.width / widthM;
     return points.map(([x, y]) => ({ x: walls.x + x * scale, y: walls.y + y * scale }));
@@ -46,14 +52,18 @@ export function createPlanTouch(page: Page, widthM: number) {
   };
 }
 
-export async function selectTool(page: Page, name: string) {
+export async function selectTool(page: Page, name: string): Promise<void> {
   const tool = page.getByRole('radiogroup', { name: 'Tool' }).getByRole('radio', { name });
   await tool.tap();
   await expect(tool).toBeChecked();
 }
 
 /** Puts a finger on each of `starts` and moves it to its `ends` entry. Returns a function that lifts them. */
-export async function moveFingers(page: Page, starts: Point[], ends: Point[]) {
+export async function moveFingers(
+  page: Page,
+  starts: Point[],
+  ends: Point[],
+): Promise<() => Promise<unknown>> {
   const session = await page.context().newCDPSession(page);
   for (let step = 0; step <= TOUCH_MOVE_COUNT; step += 1) {
     const touchPoints = starts.map(({ x, y }, id) => ({
@@ -70,7 +80,7 @@ export async function moveFingers(page: Page, starts: Point[], ends: Point[]) {
 }
 
 /** Counts React commits through the hook that React DevTools uses. Call it before the app loads. */
-export async function installCommitCounter(page: Page) {
+export async function installCommitCounter(page: Page): Promise<() => Promise<number>> {
   await page.addInitScript(`
     window.commitCount = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {

@@ -1,0 +1,15 @@
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+import browserTestConfig from '@/playwright.config';
+
+const { use, webServer = [] } = browserTestConfig;
+
+export default defineConfig({
+  testMatch: 'screenshots.spec.ts',
+  outputDir: '../../test-results/screenshots',
+  fullyParallel: true,
+  timeout: 0,
+  reporter: 'list',
+  use: { ...use, contextOptions: { reducedMotion: 'reduce' } },
+  webServer: [webServer].flat().map((server) => ({ ...server, cwd: path.dirname(__dirname) })),
+});
