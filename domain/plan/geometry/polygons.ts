@@ -17,12 +17,21 @@ export function getSignedArea(polygon: Polygon): number {
   return listEdges(polygon).reduce((sum, { x1, y1, x2, y2 }) => sum + x1 * y2 - x2 * y1, 0) / 2;
 }
 
+/** Returns the x of each point where the horizontal line at `y` crosses an edge of `polygon`. */
+function listCrossings(polygon: Polygon, y: number): number[] {
+  const crossings: number[] = [];
+  for (let index = 0; index < polygon.length; index += 1) {
+    const start = polygon[index];
+    const end = polygon[(index + 1) % polygon.length];
+    if (start.y > y !== end.y > y)
+      crossings.push(start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y));
+  }
+  return crossings;
+}
+
 /** Returns the ranges of x in which the horizontal line at `y` is inside `polygon`. */
 function listInteriorRanges(polygon: Polygon, y: number): { min: number; max: number }[] {
-  const crossings = listEdges(polygon)
-    .filter(({ y1, y2 }) => y1 > y !== y2 > y)
-    .map(({ x1, y1, x2, y2 }) => x1 + ((y - y1) * (x2 - x1)) / (y2 - y1))
-    .sort((first, second) => first - second);
+  const crossings = listCrossings(polygon, y).sort((first, second) => first - second);
   return crossings.flatMap((min, index) =>
     index % 2 === 0 ? [{ min, max: crossings[index + 1] }] : [],
   );

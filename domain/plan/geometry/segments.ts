@@ -81,11 +81,13 @@ export function getSignedDistance(segment: Segment, point: Point): number {
   return getDotProduct(getVector(getStart(segment), point), getRightNormal(segment));
 }
 
-export function getNearestPoint(segment: Segment, point: Point): Point {
-  return getPointAtOffset(
-    segment,
-    clampNumber(getOffsetOfPoint(segment, point), 0, getLength(segment)),
-  );
+/** Uses scalars, because label layout calls it thousands of times for one drawing. */
+export function getNearestPoint({ x1, y1, x2, y2 }: Segment, { x, y }: Point): Point {
+  const deltaX = x2 - x1;
+  const deltaY = y2 - y1;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY || 1;
+  const fraction = clampNumber(((x - x1) * deltaX + (y - y1) * deltaY) / squaredLength, 0, 1);
+  return { x: x1 + deltaX * fraction, y: y1 + deltaY * fraction };
 }
 
 export function getDistanceToSegment(segment: Segment, point: Point): number {
