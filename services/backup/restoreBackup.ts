@@ -77,7 +77,8 @@ export async function restoreBackup(
     await assertFreeSpace(fileStore, restoreSizeBytes);
     await extractFiles(context, entries, plannedFiles, reportItem);
     await database.runTransaction(async (transaction) => {
-      await replaceRecords(transaction, backup, reportItem);
+      // The automatic backup lacks the invalid records, so deleting them could not be reversed.
+      await replaceRecords(transaction, backup, automaticBackup?.invalidRecords ?? [], reportItem);
       await mergeSettings(transaction, manifest, options.key.fingerprint);
       await options.sync.startNewReplica(transaction);
       if (automaticBackup) await storeAutomaticBackup(context, automaticBackup);

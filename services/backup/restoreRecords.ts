@@ -1,7 +1,7 @@
-import { compact, minBy } from 'es-toolkit';
+import { compact, differenceBy, minBy } from 'es-toolkit';
 import type { Manifest } from '@/domain/backup/schema';
 import { listRecordFilePaths } from '@/domain/records/filePaths';
-import { storedRecordSchema, type RecordKind } from '@/domain/records/schema';
+import { storedRecordSchema, type RecordKey, type RecordKind } from '@/domain/records/schema';
 import { raiseCounter } from '@/services/database/counterRepository';
 import type { Transaction } from '@/services/database/database';
 import { deleteRecord, writeRecord } from '@/services/database/recordRepository';
@@ -10,24 +10,33 @@ import { BackupRefusedError } from './backupErrors';
 import { listRecordKeys } from './backupRepository';
 import type { OpenBackup } from './readBackup';
 
-/** Replaces every record with those of the backup, reading and validating one at a time. */
+const recordEntrySchema = storedRecordSchema.nullable();
+
+/**
+ * Replaces every record with those of the backup, reading and validating one at a time.
+ * `retainedKeys` are not deleted, but the backup's version of one overwrites it.
+ */
 export async function replaceRecords(
   transaction: Transaction,
   { manifest, fileIndex, entries }: OpenBackup,
+  retainedKeys: RecordKey[],
   reportItem: () => void,
 ): Promise<void> {
-  for (const key of await listRecordKeys(transaction.orm)) await deleteRecord(transaction, key);
+  const presentKeys = await listRecordKeys(transaction.orm);
+  for (const key of differenceBy(presentKeys, retainedKeys, ({ kind, id }) => `${kind} ${id}`))
+    await deleteRecord(transaction, key);
 
   const indexedPaths = new Set(fileIndex.map(({ path }) => path));
   const restoredKinds = new Set<RecordKind>();
   for (let index = 0; index < manifest.recordCount; index += 1) {
-    const record = await entries.readJson(storedRecordSchema);
+    const record = await entries.readJson(recordEntrySchema);
+    reportItem();
+    if (record === null) continue;
     const unknownPath = listRecordFilePaths(record).find((path) => !indexedPaths.has(path));
     if (unknownPath !== undefined)
       throw new BackupRefusedError('corrupt', `The file index lacks ${unknownPath}.`);
     await writeRecord(transaction, record);
     restoredKinds.add(record.kind);
-    reportItem();
   }
 
   await entries.assertEndOfFile();

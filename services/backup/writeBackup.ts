@@ -1,19 +1,12 @@
 import { invariant } from 'es-toolkit';
 import type { IndexedFile, Manifest } from '@/domain/backup/schema';
-import {
-  RECORD_SCHEMA_VERSION,
-  storedRecordSchema,
-  type RecordKey,
-  type StoredRecord,
-} from '@/domain/records/schema';
+import { RECORD_SCHEMA_VERSION } from '@/domain/records/schema';
 import type { AppearanceSetting } from '@/domain/settings/appearance';
 import { listCounters } from '@/services/database/counterRepository';
 import type { Orm } from '@/services/database/database';
 import { listReferencedPaths } from '@/services/database/fileRepository';
-import { readRecord } from '@/services/database/recordRepository';
 import { readSettings } from '@/services/database/settingsRepository';
 import type { FileStore } from '@/services/device/fileStore';
-import { AppError } from '@/services/errors';
 import type { ServiceContext } from '@/services/serviceContext';
 import { BACKUP_ID_SIZE_BYTES, encodeHeader } from './backupFormat';
 import type { BackupKey } from './backupKey';
@@ -21,6 +14,7 @@ import { createProgressReporter, type ProgressOptions } from './backupProgress';
 import { listRecordKeys, readDataSummary } from './backupRepository';
 import { createEntryWriter, type EntryWriter } from './entryWriter';
 import { assertFreeSpace, sumFileSizes } from './freeSpace';
+import { describeInvalidRecord, readValidRecord, type InvalidRecord } from './readValidRecord';
 import { runWithStream } from './runWithStream';
 
 const ESTIMATED_RECORD_SIZE_BYTES = 20_000;
@@ -44,6 +38,8 @@ export interface WrittenBackup {
   manifest: Manifest;
   /** The number of files that a record names but the device no longer has. */
   missingFileCount: number;
+  /** The entry of each is `null`. */
+  invalidRecords: InvalidRecord[];
 }
 
 async function buildManifest(
@@ -85,19 +81,6 @@ async function writeFileEntry(
   );
 }
 
-/** Applies the reader's schema, so that no backup is written that a restore would refuse. */
-async function readValidRecord(orm: Orm, key: RecordKey): Promise<StoredRecord> {
-  const record = await readRecord(orm, key);
-  const { data, error } = storedRecordSchema.safeParse(record);
-  if (data) return data;
-  const name = record?.kind === 'document' ? record.value.reference : 'One of your settings';
-  throw new AppError(
-    `Record ${key.kind} ${key.id} does not match storedRecordSchema.`,
-    `${name} holds a value that can’t be backed up. Check it and try again.`,
-    { cause: error },
-  );
-}
-
 /** Holds the database throughout, so no record changes and no file is deleted meanwhile. */
 export function writeBackup(
   { device: { clock, cryptoProvider, fileStore }, database }: ServiceContext,
@@ -119,6 +102,7 @@ export function writeBackup(
       key.fingerprint,
       cryptoProvider.getRandomBytes(BACKUP_ID_SIZE_BYTES),
     );
+    const invalidRecords: InvalidRecord[] = [];
     await runWithStream(await fileStore.openWriter(uri), async (output) => {
       const entries = await createEntryWriter(output, header, key.cipher);
       await entries.writeJson(manifest);
@@ -128,12 +112,14 @@ export function writeBackup(
         reportItem();
       }
       for (const recordKey of recordKeys) {
-        await entries.writeJson(await readValidRecord(orm, recordKey));
+        const record = await readValidRecord(orm, recordKey);
+        if (record === null) invalidRecords.push(await describeInvalidRecord(orm, recordKey));
+        await entries.writeJson(record);
         reportItem();
       }
     });
 
     const missingFileCount = fileIndex.filter(({ sizeBytes }) => sizeBytes === null).length;
-    return { uri, manifest, missingFileCount };
+    return { uri, manifest, missingFileCount, invalidRecords };
   });
 }

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
@@ -23,7 +24,7 @@ interface SaveBackupSheetProps {
 export function SaveBackupSheet({ createdBackup, onClose }: SaveBackupSheetProps): ReactElement {
   const { backup, device } = useServices();
   const [isConfirmingShare, setIsConfirmingShare] = useState(false);
-  const { uri, sizeBytes, missingFileCount, manifest } = createdBackup;
+  const { uri, sizeBytes, missingFileCount, invalidRecords, manifest } = createdBackup;
   const { documentCount, photoCount } = manifest.summary;
 
   async function markSaved(): Promise<void> {
@@ -97,6 +98,13 @@ export function SaveBackupSheet({ createdBackup, onClose }: SaveBackupSheetProps
           tone="warning"
           title={`${formatCount(missingFileCount, 'file')} couldn’t be found on this phone`}
           detail="Everything else is in this backup. Keep your earlier backups too."
+        />
+      )}
+      {invalidRecords.length > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(invalidRecords.length, 'damaged record')} couldn’t be backed up`}
+          detail={`${uniq(invalidRecords.map(({ name }) => name)).join(', ')}. Keep your earlier backups too.`}
         />
       )}
       <AppText color="textSecondary">
