@@ -1,4 +1,5 @@
 import { listMissingRequirements, REQUIREMENTS } from '@/domain/document/issueRequirements';
+import { formatReference } from '@/domain/document/reference';
 import type { Document } from '@/domain/document/schema';
 import { isBlank } from '@/domain/format/text';
 import { AppError } from '@/services/errors';
@@ -8,6 +9,8 @@ import type { ReportService } from '@/services/report/reportService';
 import type { ServiceContext } from '@/services/serviceContext';
 import { shareConcurrentCalls } from '@/services/shareConcurrentCalls';
 import type { SubscriptionService } from '@/services/subscription/subscriptionService';
+import { findIssuedDuplicateId } from '@/services/sync/referenceRepository';
+import { allocateNumbers } from '@/services/sync/renumberDrafts';
 import { loadDocument } from './documentStorage';
 import type { EditorSession } from './editorSession';
 
@@ -37,6 +40,20 @@ export function createIssueService(
   { device, database, files }: ServiceContext,
   { editorSession, profile, report, subscription }: Dependencies,
 ): IssueService {
+  /** Sync renumbers a colliding draft only after it closes, which is too late for an Issue. */
+  async function renumberIfReferenceIssued(draft: Document): Promise<Document> {
+    if ((await database.runQuery((orm) => findIssuedDuplicateId(orm, draft))) === null)
+      return draft;
+    const numbers = await database.runTransaction((transaction) =>
+      allocateNumbers(transaction, draft),
+    );
+    return editorSession.updateDocument(draft.id, (document) => ({
+      ...document,
+      ...numbers,
+      reference: formatReference({ ...document, ...numbers }),
+    }));
+  }
+
   async function issueDocument(
     documentId: string,
     onProgress?: ProgressListener,
@@ -46,6 +63,13 @@ export function createIssueService(
     if (draft.status !== 'draft') return draft;
     await subscription.assertEntitled();
     assertRequirementsMet(draft);
+    const { reference } = await renumberIfReferenceIssued(draft);
+    if (reference !== draft.reference) {
+      throw new AppError(
+        `Document ${documentId} was renumbered from ${draft.reference} to ${reference}.`,
+        `Another device has issued ${draft.reference}, so this draft is now ${reference}. Try again to issue it.`,
+      );
+    }
 
     const issuedBranding = await profile.getBranding(draft);
     const issuedAt = device.clock.getCurrentTime().toISOString();

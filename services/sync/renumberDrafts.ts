@@ -14,7 +14,8 @@ import { listCollidingDraftIds, readHighestRevision } from './referenceRepositor
 import { runUnlessDocumentOpen, storeVersion } from './storeVersion';
 import type { SyncRun } from './syncRun';
 
-async function allocateNumbers(
+/** Returns the numbers of an unused reference for `draft`. */
+export async function allocateNumbers(
   transaction: Transaction,
   draft: Document,
 ): Promise<Pick<Document, 'sequenceNumber' | 'revision'>> {
