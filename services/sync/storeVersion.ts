@@ -3,6 +3,7 @@ import { getDocument } from '@/domain/sync/recordContent';
 import type { RecordVersion } from '@/domain/sync/schema';
 import type { Transaction } from '@/services/database/database';
 import { deleteRecord, writeRecord } from '@/services/database/recordRepository';
+import { deleteCachedReports } from '@/services/report/reportCache';
 import { skipSequenceNumber } from './claimBlocks';
 import { insertConflict } from './conflictRepository';
 import type { SyncRun } from './syncRun';
@@ -42,6 +43,7 @@ export async function storeVersion(
     if (id === run.getOpenDocumentId())
       throw new OpenDocumentError(`Document ${id} is open in the editor.`);
     await (record ? writeRecord(transaction, record) : deleteRecord(transaction, { kind, id }));
+    if (kind === 'document' && record === null) await deleteCachedReports(run.device.fileStore, id);
   }
   await writeVersionMetadata(transaction, version);
 
