@@ -1,6 +1,6 @@
 import { createDecipheriv, createHash, randomBytes } from 'node:crypto';
 import { SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
-import { createInstall, createSource } from '@/test/builders/backupInstalls';
+import { createInstall, createBackupSource } from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 
 // This decoder follows docs/backup.md and shares no code with the app. A change that fails these
@@ -44,7 +44,7 @@ beforeAll(async () => {
   const { services, device } = await createInstall([{ kind: 'company', value: company }]);
   await device.fileStore.writeBytes(services.files.getUri(company.logoPath), LOGO_BYTES);
   await services.settings.raiseNextSequenceNumber('dampCert', 8);
-  bytes = Buffer.from(await device.fileStore.readBytes((await createSource(services)).uri));
+  bytes = Buffer.from(await device.fileStore.readBytes((await createBackupSource(services)).uri));
 });
 
 test('starts with the magic text, the version and the key fingerprint', () => {

@@ -1,5 +1,5 @@
 import { createSampleBackup, SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
-import { buildPhotoDocumentRecord, createInstall } from '@/test/builders/backupInstalls';
+import { buildPhotoDocumentRecord, createInstall } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
 
 const OPTIONS = { appearance: 'system' };

@@ -5,12 +5,12 @@ import { describeError } from '@/services/errors';
 import {
   buildPhotoDocumentRecord,
   createInstall,
-  createSource,
+  createBackupSource,
   OTHER_RECOVERY_CODE,
   PROFILE_RECORDS,
   readUserData,
-  restoreSource,
-} from '@/test/builders/backupInstalls';
+  restoreBackup,
+} from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 import { BackupRefusedError } from './backupErrors';
 
@@ -37,7 +37,9 @@ async function createBackupBytes(fileSizeBytes = 2_000) {
   ]);
   const logoUri = install.services.files.getUri('branding/logo.png');
   await device.fileStore.writeBytes(logoUri, randomBytes(fileSizeBytes));
-  return Buffer.from(await device.fileStore.readBytes((await createSource(install.services)).uri));
+  return Buffer.from(
+    await device.fileStore.readBytes((await createBackupSource(install.services)).uri),
+  );
 }
 
 /** Returns the bytes before the first file's two chunks, each chunk, and the bytes after them. */
@@ -51,7 +53,7 @@ async function createBackupParts() {
 
 /** Asserts that the restore fails and leaves no trace, and returns its error. */
 async function expectRefusal(overrides = {}) {
-  const error = await restoreSource(services, { ...source, ...overrides }).catch(
+  const error = await restoreBackup(services, { ...source, ...overrides }).catch(
     (reason) => reason,
   );
   expect(error).toBeInstanceOf(Error);

@@ -1,6 +1,6 @@
 import { createSampleBackup } from '@/dev/fakes/backupFiles';
 import { writeRecord } from '@/services/database/recordRepository';
-import { createInstall, createSource, restoreSource } from '@/test/builders/backupInstalls';
+import { createInstall, createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 import { buildDocument } from '@/test/builders/documentBuilders';
 import { ALL_DOCUMENTS } from '@/test/builders/storedDocuments';
@@ -23,10 +23,12 @@ test('a backup names a document with a malformed JSON column', async () => {
 });
 
 test('a backup that left out a document restores the others', async () => {
-  const source = await createSource((await createInstall([INVALID_RECORD, VALID_RECORD])).services);
+  const source = await createBackupSource(
+    (await createInstall([INVALID_RECORD, VALID_RECORD])).services,
+  );
   const { services } = await createTestServices();
 
-  await restoreSource(services, source);
+  await restoreBackup(services, source);
 
   expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toMatchObject([{ id: 'valid' }]);
 });
@@ -41,19 +43,19 @@ test('a backup is refused for an invalid company', async () => {
 
 test('a restore replaces an invalid document with its backed-up version', async () => {
   const { services } = await createInstall([{ kind: 'document', value: buildDocument() }]);
-  const source = await createSource(services);
+  const source = await createBackupSource(services);
   await services.database.runTransaction((transaction) => writeRecord(transaction, INVALID_RECORD));
 
-  await restoreSource(services, source);
+  await restoreBackup(services, source);
 
   expect((await services.documents.getDocument('document-1')).vatRatePercent).toBe(20);
 });
 
 test('a restore keeps an invalid document that no backup holds', async () => {
-  const source = await createSource((await createInstall()).services);
+  const source = await createBackupSource((await createInstall()).services);
   const { services } = await createInstall([INVALID_RECORD]);
 
-  await restoreSource(services, source);
+  await restoreBackup(services, source);
 
   expect(await services.documents.getDocument('document-1')).toEqual(INVALID_RECORD.value);
 });

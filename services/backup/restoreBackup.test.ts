@@ -5,11 +5,11 @@ import { RECORD_KINDS } from '@/domain/records/schema';
 import {
   buildPhotoDocumentRecord,
   createInstall,
-  createSource,
+  createBackupSource,
   OTHER_RECOVERY_CODE,
   readUserData,
-  restoreSource,
-} from '@/test/builders/backupInstalls';
+  restoreBackup,
+} from '@/test/support/backupInstalls';
 import { buildDocument } from '@/test/builders/documentBuilders';
 import { createTestServices } from '@/test/support/createTestServices';
 
@@ -18,7 +18,7 @@ const MEBIBYTE = 1_048_576;
 /** Restores a backup of `sourceServices` on a new install with an empty secure store. */
 async function restoreOnNewInstall(sourceServices) {
   const { services, relaunch } = await createTestServices();
-  await restoreSource(services, await createSource(sourceServices));
+  await restoreBackup(services, await createBackupSource(sourceServices));
   return relaunch();
 }
 
@@ -107,12 +107,13 @@ describe('over present data', () => {
     target = (await createInstall([buildPhotoDocumentRecord('present')])).services;
   });
 
-  const runRestore = async (options) => restoreSource(target, await createSource(source), options);
+  const runRestore = async (options) =>
+    restoreBackup(target, await createBackupSource(source), options);
 
   test('previews what the backup holds and what it replaces', async () => {
     await source.drafts.createDraft('dampCert');
 
-    expect(await target.backup.previewRestore(await createSource(source))).toMatchObject({
+    expect(await target.backup.previewRestore(await createBackupSource(source))).toMatchObject({
       manifest: { summary: { companyName: 'Example Damp Ltd', documentCount: 2, photoCount: 1 } },
       presentSummary: { documentCount: 1, photoCount: 1 },
       newerDocumentCount: 1,
@@ -130,7 +131,7 @@ describe('over present data', () => {
     await runRestore();
     const [{ uri }] = await target.backup.listAutomaticBackups();
 
-    await restoreSource(target, { uri });
+    await restoreBackup(target, { uri });
 
     expect(await readUserData(target)).toEqual(expectedData);
   });
@@ -144,7 +145,7 @@ describe('over present data', () => {
     await runRestore();
     const [{ uri }] = await target.backup.listAutomaticBackups();
 
-    await restoreSource(target, { uri });
+    await restoreBackup(target, { uri });
 
     expect((await target.documents.getDocument('present')).town).toBe('Ripon');
   });
@@ -164,7 +165,7 @@ describe('over present data', () => {
     const { uri } = await createSampleBackup(target, OTHER_RECOVERY_CODE);
     await runRestore();
 
-    await restoreSource(target, { uri });
+    await restoreBackup(target, { uri });
 
     expect((await target.documents.getDocument('present')).id).toBe('present');
   });
@@ -218,10 +219,10 @@ describe('over present data', () => {
     ['truncated', (fileStore, uri) => fileStore.writeBytes(uri, new Uint8Array(10))],
   ])('repairs a present file that is %s', async (_description, damageFile) => {
     const expectedData = await readUserData(target);
-    const ownSource = await createSource(target);
+    const ownSource = await createBackupSource(target);
     await damageFile(target.device.fileStore, target.files.getUri('photos/present.jpg'));
 
-    await restoreSource(target, ownSource);
+    await restoreBackup(target, ownSource);
 
     expect(await readUserData(target)).toEqual(expectedData);
   });

@@ -2,10 +2,10 @@ import { isEqual } from 'es-toolkit';
 import {
   buildPhotoDocumentRecord,
   createInstall,
-  createSource,
+  createBackupSource,
   readUserData,
-  restoreSource,
-} from '@/test/builders/backupInstalls';
+  restoreBackup,
+} from '@/test/support/backupInstalls';
 import { createTestServices } from '@/test/support/createTestServices';
 import { runWithFault } from '@/test/support/runWithFault';
 
@@ -22,7 +22,7 @@ let backedUpData;
 beforeAll(async () => {
   jest.spyOn(console, 'warn').mockImplementation();
   const { services } = await createInstall([buildPhotoDocumentRecord('backed-up')]);
-  source = await createSource(services);
+  source = await createBackupSource(services);
   backedUpData = await readUserData(services);
 });
 
@@ -37,7 +37,7 @@ async function describeData(install, presentData) {
 
   const [automaticBackup] = await services.backup.listAutomaticBackups();
   if (!automaticBackup) return 'restored';
-  await restoreSource(services, { uri: automaticBackup.uri });
+  await restoreBackup(services, { uri: automaticBackup.uri });
   return isEqual(await readUserData(services), presentData)
     ? 'restored and reversible'
     : 'irreversible';
@@ -51,7 +51,7 @@ async function listOutcomes(createTarget, faultKind) {
     const presentData = await readUserData(install.services);
     const fault = { kind: faultKind, operationIndex: faultIndex };
     const outcome = await runWithFault(install.device, fault, () =>
-      restoreSource(install.services, source),
+      restoreBackup(install.services, source),
     );
     if (outcome === null) return [...outcomes];
     outcomes.add(`${outcome}: ${await describeData(install, presentData)}`);
@@ -78,12 +78,12 @@ test('a restore replaces the partial file that a killed restore left', async () 
     device.onOperation = ({ name, target }) => {
       if (name === 'writeBytes' && target.includes('photos/')) resolve(device.killProcess());
     };
-    void restoreSource(services, source);
+    void restoreBackup(services, source);
   });
   device.onOperation = null;
   const relaunchedServices = await relaunch();
 
-  await restoreSource(relaunchedServices, source);
+  await restoreBackup(relaunchedServices, source);
 
   expect(await readUserData(relaunchedServices)).toEqual(backedUpData);
 });

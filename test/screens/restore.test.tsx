@@ -1,6 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
-import { createSource, OTHER_RECOVERY_CODE, restoreSource } from '@/test/builders/backupInstalls';
+import {
+  createBackupSource,
+  OTHER_RECOVERY_CODE,
+  restoreBackup,
+} from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { pressButton, selectTab, typeText } from '@/test/support/editorActions';
@@ -74,11 +78,11 @@ describe('on a phone with newer work', () => {
     const app = await renderApp({
       async seedData(services, { filePicker }) {
         await storeDraft(services, { propertyLine1: '8 Sample Row' });
-        await filePicker.exportFile((await createSource(services)).uri);
+        await filePicker.exportFile((await createBackupSource(services)).uri);
         [filePicker.selectedUri] = filePicker.exportedUris;
         services.device.clock.advanceTime({ days: 1 });
         await storeDraft(services, { propertyLine1: '9 Example Lane' });
-        if (isRestored) await restoreSource(services, { uri: filePicker.selectedUri });
+        if (isRestored) await restoreBackup(services, { uri: filePicker.selectedUri });
       },
     });
     await selectTab('Settings');

@@ -1,6 +1,7 @@
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { createSyncApp, setUpFakeTimers, syncUntilStable } from './syncDevices';
-import { createAppsWithDraft, createBackup, restoreBackup } from './userActions';
+import { createSyncApp, setUpFakeTimers, syncUntilStable } from '@/test/support/sync/syncDevices';
+import { createAppsWithDraft } from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 
@@ -16,7 +17,7 @@ test('deletes the cached PDF of a document that another device deleted', async (
 
 test('deletes the cached PDF of a document that a restore removed', async () => {
   const phone = await createSyncApp({});
-  const source = await createBackup(phone);
+  const source = await createBackupSource(phone);
   const uri = await phone.report.preparePdf((await storeDraft(phone)).id);
 
   await restoreBackup(phone, source);

@@ -8,8 +8,13 @@ import {
   setTransferOutcome,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
-import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import {
+  addPhoto,
+  createAppsWithDraft,
+  issueDocument,
+  setFindings,
+} from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 

@@ -12,8 +12,13 @@ import {
   runSync,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
-import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import {
+  addPhoto,
+  createAppsWithDraft,
+  issueDocument,
+  setFindings,
+} from '@/test/support/sync/userActions';
 
 /** Every file and store operation fails in turn, and every nth SQL statement. Set 1 for them all. */
 const SQL_STRIDE = Number(process.env.SYNC_FAULT_STRIDE ?? 37);

@@ -1,6 +1,11 @@
 import { describeError } from '@/services/errors';
 import { ISSUABLE_CONTENT, storeDraft, storeIssuedDocument } from '@/test/builders/storedDocuments';
-import { createSyncApp, expectConvergence, setUpFakeTimers, syncUntilStable } from './syncDevices';
+import {
+  createSyncApp,
+  expectConvergence,
+  setUpFakeTimers,
+  syncUntilStable,
+} from '@/test/support/sync/syncDevices';
 
 setUpFakeTimers();
 

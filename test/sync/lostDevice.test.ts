@@ -5,8 +5,13 @@ import {
   runSync,
   setTransferOutcome,
   setUpFakeTimers,
-} from './syncDevices';
-import { addPhoto, createAppsWithDraft, issueDocument, setFindings } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import {
+  addPhoto,
+  createAppsWithDraft,
+  issueDocument,
+  setFindings,
+} from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 
@@ -28,7 +33,7 @@ async function interruptUpload(selectMissingPath) {
 
 const selectFirstPhoto = ({ photos }) => photos[0].filePath;
 
-async function stopWaiting(app) {
+async function recoverIncompleteVersions(app) {
   await runSync(app);
   await app.sync.recoverIncompleteVersions(getOutcome(app).incompleteVersionPaths);
 }
@@ -36,7 +41,7 @@ async function stopWaiting(app) {
 test('recovers an issued document without the photo that never arrived', async () => {
   const { tablet, document, photos } = await interruptUpload(selectFirstPhoto);
 
-  await stopWaiting(tablet);
+  await recoverIncompleteVersions(tablet);
 
   expect(await expectConvergence(tablet)).toMatchObject([
     { reference: 'DS-0001', issuedPdf: document.issuedPdf, photos: [photos[1]] },
@@ -47,7 +52,7 @@ test('recovers an issued document without the photo that never arrived', async (
 test('recovers a document as a draft when its PDF never arrived', async () => {
   const { tablet, photos } = await interruptUpload(({ issuedPdf }) => issuedPdf.path);
 
-  await stopWaiting(tablet);
+  await recoverIncompleteVersions(tablet);
 
   expect(await expectConvergence(tablet)).toContainEqual(
     expect.objectContaining({ status: 'draft', findings: 'Finished', photos }),
@@ -58,14 +63,14 @@ test('refuses to stop waiting while an uploaded photo is still downloading', asy
   const { tablet } = await interruptUpload(selectFirstPhoto);
   setTransferOutcome(tablet, 'download', 'file.', 'delayed');
 
-  await expect(stopWaiting(tablet)).rejects.toMatchObject({
+  await expect(recoverIncompleteVersions(tablet)).rejects.toMatchObject({
     userMessage: expect.stringContaining('still downloading'),
   });
 });
 
-test('receives the whole document if the phone turns up after all', async () => {
+test('receives the whole document when the other device completes its upload later', async () => {
   const { phone, tablet, document } = await interruptUpload(selectFirstPhoto);
-  await stopWaiting(tablet);
+  await recoverIncompleteVersions(tablet);
 
   deliverAllTransfers(phone);
 

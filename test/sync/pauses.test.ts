@@ -11,8 +11,8 @@ import {
   runSync,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
-import { addPhoto, createAppsWithDraft, setFindings } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import { addPhoto, createAppsWithDraft, setFindings } from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 

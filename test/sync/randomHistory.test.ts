@@ -1,6 +1,11 @@
 import { difference } from 'es-toolkit';
 import * as fc from 'fast-check';
-import { closeEditor, listAllFacts, runHistory, stepArbitrary } from './randomHistory';
+import {
+  closeEditor,
+  listAllContentTokens,
+  runHistory,
+  stepArbitrary,
+} from '@/test/support/sync/randomHistory';
 import {
   createSyncApp,
   deliverAllTransfers,
@@ -8,7 +13,7 @@ import {
   getOutcome,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
+} from '@/test/support/sync/syncDevices';
 
 const RUN_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 6);
 const SEED = Number(process.env.SYNC_HISTORY_SEED ?? 1);
@@ -25,14 +30,14 @@ function listCollidingDrafts(documents) {
 }
 
 async function checkHistory(seed, steps) {
-  const { apps, expectedFacts } = await runHistory(seed, steps);
+  const { apps, expectedTokens } = await runHistory(seed, steps);
   for (const app of apps) {
     await closeEditor(app);
     deliverAllTransfers(app);
   }
 
   await syncUntilStable(...apps);
-  const lostFacts = difference([...expectedFacts], await listAllFacts(apps[0]));
+  const lostFacts = difference([...expectedTokens], await listAllContentTokens(apps[0]));
   // A restore can discard the only copy of a photo whose record was already uploaded.
   if (steps.some(({ name }) => name === 'restore'))
     await apps[0].sync.recoverIncompleteVersions(getOutcome(apps[0]).incompleteVersionPaths);

@@ -9,8 +9,8 @@ import {
   runSync,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
-import { createAppsWithDraft, issueDocument, setFindings } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import { createAppsWithDraft, issueDocument, setFindings } from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 

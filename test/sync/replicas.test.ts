@@ -1,4 +1,5 @@
 import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import {
   cloneApp,
@@ -6,15 +7,13 @@ import {
   listConflictTypes,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
+} from '@/test/support/sync/syncDevices';
 import {
   addPhoto,
   createAppsWithDraft,
-  createBackup,
   issueDocument,
-  restoreBackup,
   setFindings,
-} from './userActions';
+} from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 
@@ -22,7 +21,7 @@ describe('when one device restores an old backup', () => {
   test('an old tombstone does not delete the restored document again', async () => {
     const { phone, tablet, id } = await createAppsWithDraft();
     const photo = await addPhoto(phone, id);
-    const backup = await createBackup(phone);
+    const backup = await createBackupSource(phone);
     await syncUntilStable(phone, tablet);
     await tablet.documents.deleteDocument(id);
     await syncUntilStable(tablet, phone);
@@ -36,7 +35,7 @@ describe('when one device restores an old backup', () => {
     const { phone, tablet } = await createAppsWithDraft();
     const [phrase] = DEFAULT_PHRASES;
     await phone.catalog.saveItem({ kind: 'phrase', value: phrase });
-    const backup = await createBackup(phone);
+    const backup = await createBackupSource(phone);
     await phone.catalog.deleteItem('phrase', phrase.id);
     await syncUntilStable(phone, tablet);
 
@@ -48,7 +47,7 @@ describe('when one device restores an old backup', () => {
 
   test('a document made after the backup stays on the other device and comes back', async () => {
     const { phone, tablet } = await createAppsWithDraft();
-    const backup = await createBackup(phone);
+    const backup = await createBackupSource(phone);
     const { id } = await storeDraft(phone);
     const photo = await addPhoto(phone, id);
     await syncUntilStable(phone, tablet);
@@ -64,7 +63,7 @@ describe('when one device restores an old backup', () => {
 
   test('a restored draft does not overwrite the issued document', async () => {
     const { phone, tablet, id } = await createAppsWithDraft();
-    const backup = await createBackup(phone);
+    const backup = await createBackupSource(phone);
     const issuedDocument = await issueDocument(phone, id);
     await syncUntilStable(phone, tablet);
 
@@ -79,7 +78,7 @@ describe('when one device restores an old backup', () => {
   test('void wins over the restored issued document', async () => {
     const { phone, tablet, id } = await createAppsWithDraft();
     await issueDocument(phone, id);
-    const backup = await createBackup(phone);
+    const backup = await createBackupSource(phone);
     await phone.issue.voidDocument(id, 'Wrong address');
     await syncUntilStable(phone, tablet);
 
@@ -90,7 +89,7 @@ describe('when one device restores an old backup', () => {
 
   test('it leaves the numbering block of the device that made the backup', async () => {
     const { phone, tablet } = await createAppsWithDraft();
-    await restoreBackup(phone, await createBackup(tablet));
+    await restoreBackup(phone, await createBackupSource(tablet));
     await syncUntilStable(phone, tablet);
 
     expect([await storeDraft(tablet), await storeDraft(phone)]).toMatchObject([

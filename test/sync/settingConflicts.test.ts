@@ -9,8 +9,8 @@ import {
   listConflictTypes,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
-import { storeFile } from './userActions';
+} from '@/test/support/sync/syncDevices';
+import { storeFile } from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 

@@ -17,14 +17,14 @@ import {
   setTransferOutcome,
   syncUntilStable,
   setUpFakeTimers,
-} from './syncDevices';
+} from '@/test/support/sync/syncDevices';
 import {
   addPhoto,
   createAppsWithDraft,
   issueDocument,
   setFindings,
   storeFile,
-} from './userActions';
+} from '@/test/support/sync/userActions';
 
 setUpFakeTimers();
 

@@ -3,12 +3,6 @@ import { buildPhoto } from '@/test/builders/documentBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import { createJoinedApps, syncUntilStable } from './syncDevices';
 
-const BACKUP_OPTIONS = {
-  appearance: 'system',
-  signal: new AbortController().signal,
-  onProgress: () => undefined,
-};
-
 /** Returns joined apps that all hold the draft DS-0001. */
 export async function createAppsWithDraft(appCount = 2) {
   const apps = await createJoinedApps(appCount);
@@ -53,16 +47,4 @@ export async function issueDocument(app, documentId) {
     issuedBranding: buildBranding(),
     issuedPdf: { path, pageCount: 1, sizeBytes: path.length },
   }));
-}
-
-/** Returns the source from which `restoreBackup` restores, on any device. */
-export async function createBackup({ backup }) {
-  const codeStatus = await backup.getRecoveryCode();
-  await backup.confirmRecoveryCode(codeStatus.recoveryCode);
-  const { uri } = await backup.createBackup(BACKUP_OPTIONS);
-  return { uri, recoveryCode: codeStatus.recoveryCode };
-}
-
-export function restoreBackup({ backup }, source) {
-  return backup.restoreBackup(source, BACKUP_OPTIONS);
 }

@@ -4,9 +4,9 @@ import { FILE_DIRECTORIES } from '@/domain/primitives';
 import { listRecordFilePaths } from '@/domain/records/filePaths';
 import { listRecordKeys } from '@/services/backup/backupRepository';
 import { readRecord, writeRecord } from '@/services/database/recordRepository';
-import { createTestServices } from '@/test/support/createTestServices';
-import { buildCompany, buildEngineer } from './catalogBuilders';
-import { buildDocument, buildPhoto } from './documentBuilders';
+import { createTestServices } from './createTestServices';
+import { buildCompany, buildEngineer } from '@/test/builders/catalogBuilders';
+import { buildDocument, buildPhoto } from '@/test/builders/documentBuilders';
 
 export const OTHER_RECOVERY_CODE = 'ZYXWVTSRQPNMKJHGFEDCBA98765432V3';
 
@@ -33,12 +33,12 @@ export async function createInstall(records = []) {
 }
 
 /** Backs up `services`, and returns the source that another install restores from. */
-export async function createSource(services) {
+export async function createBackupSource(services) {
   const { uri } = await createSampleBackup(services);
   return { uri, recoveryCode: SAMPLE_RECOVERY_CODE };
 }
 
-export function restoreSource(services, source, options = {}) {
+export function restoreBackup(services, source, options = {}) {
   return services.backup.restoreBackup(source, { appearance: 'system', ...options });
 }
 

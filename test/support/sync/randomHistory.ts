@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { createNodeCryptoProvider } from '@/dev/node/nodeCryptoProvider';
 import { createRandom } from '@/dev/samples/createRandom';
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { buildCompany, buildEquipment } from '@/test/builders/catalogBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import {
@@ -11,19 +12,12 @@ import {
   listRecords,
   runSync,
 } from './syncDevices';
-import {
-  addPhoto,
-  createBackup,
-  issueDocument,
-  restoreBackup,
-  setFindings,
-  storeFile,
-} from './userActions';
+import { addPhoto, issueDocument, setFindings, storeFile } from './userActions';
 
 const APP_COUNT = 3;
 
-/** Returns what a user would miss if `record` were lost: its words, photos, issue and voiding. */
-export function listFacts({ kind, value }) {
+/** Returns one string for each word, photo, issue and voiding in `record`. */
+function listContentTokens({ kind, value }) {
   if (kind === 'equipment') return value.serial.split(' ');
   if (kind !== 'document') return [];
   return [
@@ -34,8 +28,8 @@ export function listFacts({ kind, value }) {
   ];
 }
 
-export async function listAllFacts(app) {
-  return (await listRecords(app)).flatMap(listFacts);
+export async function listAllContentTokens(app) {
+  return (await listRecords(app)).flatMap(listContentTokens);
 }
 
 export async function closeEditor({ editorSession }) {
@@ -49,12 +43,12 @@ function defineDocumentStep(statuses, action) {
     await closeEditor(app);
     const documents = (await listDocuments(app)).filter(({ status }) => statuses.includes(status));
     if (documents.length === 0) return;
-    const facts = await action(history, app, documents[selector % documents.length]);
-    facts.forEach((fact) => history.expectedFacts.add(fact));
+    const tokens = await action(history, app, documents[selector % documents.length]);
+    tokens.forEach((token) => history.expectedTokens.add(token));
   };
 }
 
-const listDocumentFacts = (value) => listFacts({ kind: 'document', value });
+const listDocumentTokens = (value) => listContentTokens({ kind: 'document', value });
 
 async function appendWord(history, app, { id, findings }) {
   const text = `${findings} ${history.createWord()}`;
@@ -67,7 +61,7 @@ const STEPS = {
   sync: (_history, app) => runSync(app),
   async create(history, app) {
     const { findings } = await storeDraft(app, { findings: history.createWord() });
-    history.expectedFacts.add(findings);
+    history.expectedTokens.add(findings);
   },
   edit: defineDocumentStep(['draft'], appendWord),
   editAndLeaveOpen: defineDocumentStep(['draft'], async (history, app, draft) => {
@@ -78,17 +72,17 @@ const STEPS = {
     (await addPhoto(app, id)).filePath,
   ]),
   issue: defineDocumentStep(['draft'], async (_history, app, { id }) =>
-    listDocumentFacts(await issueDocument(app, id)),
+    listDocumentTokens(await issueDocument(app, id)),
   ),
   void: defineDocumentStep(['issued'], async (history, app, { id }) =>
-    listDocumentFacts(await app.issue.voidDocument(id, history.createWord())),
+    listDocumentTokens(await app.issue.voidDocument(id, history.createWord())),
   ),
   revise: defineDocumentStep(['issued'], async (history, app, { id }) =>
     appendWord(history, app, await app.drafts.reviseDocument(id)),
   ),
   delete: defineDocumentStep(['draft', 'issued', 'void'], async (history, app, document) => {
     await app.documents.deleteDocument(document.id);
-    listDocumentFacts(document).forEach((fact) => history.expectedFacts.delete(fact));
+    listDocumentTokens(document).forEach((token) => history.expectedTokens.delete(token));
     return [];
   }),
   async editMeter(history, app, selector) {
@@ -99,7 +93,7 @@ const STEPS = {
       kind: 'equipment',
       value: { ...meter, serial: `${meter.serial} ${word}` },
     });
-    history.expectedFacts.add(word);
+    history.expectedTokens.add(word);
   },
   async editCompany(history, app) {
     const logoPath = await storeFile(app, 'branding', 'png');
@@ -115,20 +109,23 @@ const STEPS = {
   // A backup or a restore ends by starting a sync, which must not overlap the next step.
   async backUp(history, app) {
     await closeEditor(app);
-    history.backup = { facts: await listAllFacts(app), source: await createBackup(app) };
+    history.backup = {
+      tokens: await listAllContentTokens(app),
+      source: await createBackupSource(app),
+    };
     await runSync(app);
   },
   /** A restore discards, by the user's choice, what no other device holds. */
   async restore(history, app) {
     if (history.backup === null) return;
     await closeEditor(app);
-    const discardedFacts = new Set(await listAllFacts(app));
+    const discardedTokens = new Set(await listAllContentTokens(app));
     for (const otherApp of history.apps.filter((candidate) => candidate !== app))
-      (await listAllFacts(otherApp)).forEach((fact) => discardedFacts.delete(fact));
-    discardedFacts.forEach((fact) => history.expectedFacts.delete(fact));
+      (await listAllContentTokens(otherApp)).forEach((token) => discardedTokens.delete(token));
+    discardedTokens.forEach((token) => history.expectedTokens.delete(token));
 
     await restoreBackup(app, history.backup.source);
-    history.backup.facts.forEach((fact) => history.expectedFacts.add(fact));
+    history.backup.tokens.forEach((token) => history.expectedTokens.add(token));
     await runSync(app);
   },
 };
@@ -161,7 +158,7 @@ export async function runHistory(seed, steps) {
   const history = {
     apps: [],
     backup: null,
-    expectedFacts: new Set(),
+    expectedTokens: new Set(),
     createWord: () => `word${(wordCount += 1)}`,
   };
 
