@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/domain/primitives';
+import { createControlSteps } from './controlSteps';
 
 const LAUNCH_TIMEOUT_MS = 180_000;
 const TOUCH_MOVE_COUNT = 6;
@@ -86,4 +87,17 @@ export function waitForPdfPreview(page: Page): Promise<void> {
     .locator('canvas:not(:empty)')
     .first()
     .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+}
+
+/** Restores the file at `backupPath` from the setup screen of a new install. */
+export async function restoreBackup(
+  page: Page,
+  backupPath: string,
+  recoveryCode: string,
+): Promise<void> {
+  const { fillFields, getControl, pressButton } = createControlSteps(page);
+  await pressButton('Restore');
+  await chooseFiles(getControl('button', 'Choose backup file'), backupPath);
+  await fillFields({ 'Recovery code': recoveryCode });
+  for (const name of ['Open backup', 'Restore this backup', 'Done']) await pressButton(name);
 }

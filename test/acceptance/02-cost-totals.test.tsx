@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton, renderDraft, selectTab, typeText } from '@/test/support/editorActions';
+import { pressButton, renderTab, typeText } from '@/test/support/editorActions';
 
 async function addLine(description, price) {
   await pressButton('Add line');
@@ -10,8 +10,7 @@ async function addLine(description, price) {
 
 /** The company charges 20 % and shows its VAT number. */
 async function renderEstimate() {
-  const app = await renderDraft({ type: 'conditionReport' });
-  await selectTab('Costs');
+  const app = await renderTab('Costs', { type: 'conditionReport' });
   await addLine('Replastering', '100');
   await addLine('Air brick', '50');
   return app;

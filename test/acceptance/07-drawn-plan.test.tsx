@@ -1,11 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildRoom } from '@/test/builders/documentBuilders';
-import { pressButton, renderDraft, selectTab, typeText } from '@/test/support/editorActions';
+import { pressButton, renderTab, typeText } from '@/test/support/editorActions';
 
 test('hides Scan and offers drawing on a device without scanning', async () => {
-  await renderDraft({ rooms: [buildRoom()] });
-
-  await selectTab('Rooms');
+  await renderTab('Rooms', { rooms: [buildRoom()] });
 
   expect(await screen.findByRole('button', { name: 'Draw/edit plan' })).toBeEnabled();
   expect(screen.getByText('Scanning not available – draw plan')).toBeOnTheScreen();
@@ -13,8 +11,7 @@ test('hides Scan and offers drawing on a device without scanning', async () => {
 });
 
 test('prints a drawn plan in the PDF', async () => {
-  const { device } = await renderDraft({ rooms: [buildRoom()] });
-  await selectTab('Rooms');
+  const { device } = await renderTab('Rooms', { rooms: [buildRoom()] });
   await pressButton('Draw/edit plan');
   await pressButton(/Living room/);
 

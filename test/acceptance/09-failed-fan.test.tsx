@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton, renderDraft, selectTab, typeText } from '@/test/support/editorActions';
+import { pressButton, renderTab, typeText } from '@/test/support/editorActions';
 
 async function renderFanTest() {
-  const app = await renderDraft({ type: 'ventCert' });
-  await selectTab('Ventilation');
+  const app = await renderTab('Ventilation', { type: 'ventCert' });
   await pressButton('Add fan');
   await typeText('Required', '15');
   await typeText('Measured', '12');

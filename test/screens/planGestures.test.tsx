@@ -3,10 +3,9 @@ import { buildMarker, buildPlan, buildReading, buildRoom } from '@/test/builders
 import { buildOpening } from '@/test/builders/planBuilders';
 import {
   pressButton,
-  renderDraft,
   renderIssuedDocument,
+  renderTab,
   selectOption,
-  selectTab,
 } from '@/test/support/editorActions';
 import {
   dragOnPlan,
@@ -103,8 +102,10 @@ describe('markers', () => {
   });
 
   test('places the reading that the editor was opened for with one tap', async () => {
-    await renderDraft({ rooms: [buildRoom({ plan: buildPlan() })], readings: [buildReading()] });
-    await selectTab('Readings');
+    await renderTab('Readings', {
+      rooms: [buildRoom({ plan: buildPlan() })],
+      readings: [buildReading()],
+    });
     await pressButton(/Front wall/);
     await pressButton('Place on plan');
 
@@ -141,13 +142,12 @@ describe('markers', () => {
 
 describe('arranging', () => {
   async function renderArrangeScreen() {
-    await renderDraft({
+    await renderTab('Rooms', {
       rooms: [
         buildRoom({ plan: buildPlan() }),
         buildRoom({ id: 'room-2', name: 'Kitchen', plan: buildPlan() }),
       ],
     });
-    await selectTab('Rooms');
     await pressButton('Arrange Ground floor');
   }
 

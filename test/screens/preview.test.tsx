@@ -1,14 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildProfile } from '@/test/builders/catalogBuilders';
 import { ISSUABLE_CONTENT } from '@/test/builders/storedDocuments';
 import {
   pressButton,
   renderDraft,
   renderIssuedDocument,
-  selectTab,
   typeText,
 } from '@/test/support/editorActions';
-import { renderApp } from '@/test/support/renderApp';
+import { renderMainTab } from '@/test/support/mainTabActions';
 
 async function renderIssuedPreview() {
   const app = await renderIssuedDocument();
@@ -130,10 +128,7 @@ describe.each([
 });
 
 test('previews wording that has not been saved', async () => {
-  const { device } = await renderApp({
-    seedData: (services) => services.profile.completeSetup(buildProfile()),
-  });
-  await selectTab('Settings');
+  const { device } = await renderMainTab('Settings');
   await pressButton(/Wording and terms/);
   await pressButton(/Damp certificate/);
   await typeText('Terms and conditions', 'Unsaved terms');

@@ -37,14 +37,14 @@ async function checkHistory(seed, steps) {
   }
 
   await syncUntilStable(...apps);
-  const lostFacts = difference([...expectedTokens], await listAllContentTokens(apps[0]));
+  const lostTokens = difference([...expectedTokens], await listAllContentTokens(apps[0]));
   // A restore can discard the only copy of a photo whose record was already uploaded.
   if (steps.some(({ name }) => name === 'restore'))
     await apps[0].sync.recoverIncompleteVersions(getOutcome(apps[0]).incompleteVersionPaths);
   const documents = await expectConvergence(...apps);
   const newApp = await createSyncApp(apps[0].syncStore.snapshot);
 
-  expect(lostFacts).toEqual([]);
+  expect(lostTokens).toEqual([]);
   expect(listCollidingDrafts(documents)).toEqual([]);
   expect(await expectConvergence(newApp)).toEqual(documents);
 
