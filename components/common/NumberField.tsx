@@ -4,6 +4,7 @@ import { type NumberRules, validateNumberText } from '@/domain/input/validateNum
 
 import { IconButton } from './IconButton';
 import { InputField, type InputFieldProps } from './InputField';
+import { useReportInvalidText } from './invalidText';
 
 export interface NumberFieldProps
   extends NumberRules, Omit<InputFieldProps, 'value' | 'onChange' | 'onChangeText'> {
@@ -49,6 +50,8 @@ export function NumberField({
     if (value?.toFixed(decimalPlaces) !== validation.value?.toFixed(decimalPlaces))
       setText(formatValue());
   }
+
+  useReportInvalidText(validation.errorMessage !== null);
 
   function changeText(nextText: string): void {
     const nextValidation = validateNumberText(nextText, rules);

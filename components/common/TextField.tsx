@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { LIMITS } from '@/constants/limits';
 
 import { InputField, type InputFieldProps } from './InputField';
+import { useReportInvalidText } from './invalidText';
 
 export interface TextFieldProps extends InputFieldProps {
   value: string;
@@ -28,6 +29,7 @@ export function TextField({
   }
 
   const isTooLong = text.length > maxLength;
+  useReportInvalidText(isTooLong);
 
   return (
     <InputField

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/common/Button';
+import { InvalidTextCountContext } from '@/components/common/invalidText';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 
@@ -25,6 +26,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const [isSaved, setIsSaved] = useState(false);
+  const [invalidTextCount, setInvalidTextCount] = useState(0);
 
   async function saveAndClose(saveChanges: () => unknown): Promise<void> {
     await saveChanges();
@@ -64,8 +66,8 @@ export function FormScreen({
         </ActionBar>
       }
     >
-      {children}
-      <UnsavedChangesGuard hasUnsavedChanges={hasChanges && !isSaved} />
+      <InvalidTextCountContext value={setInvalidTextCount}>{children}</InvalidTextCountContext>
+      <UnsavedChangesGuard hasUnsavedChanges={(hasChanges || invalidTextCount > 0) && !isSaved} />
     </DetailScreen>
   );
 }

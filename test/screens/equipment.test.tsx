@@ -138,3 +138,13 @@ describe('the meter of a draft', () => {
     expect(await screen.findByText(/calibrated 4 Jan 2027/)).toBeOnTheScreen();
   });
 });
+
+test('asks before leaving a form whose only change is invalid text in a blank number field', async () => {
+  await renderEquipmentList({ model: 'Probe 9', relativeThresholds: null });
+  await pressButton(/Probe 9/);
+  await typeText('Relative wet from', '2000');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -99,3 +99,13 @@ test('shows the treatments as text once the customer has signed', async () => {
   expect(await screen.findByText('Front wall')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Front wall|Add treatment/ })).toBeNull();
 });
+
+test('asks before closing a sheet whose only change is invalid text in a blank number field', async () => {
+  await renderCertificate();
+  await pressButton('Add treatment');
+  await typeText('Length', '4..2');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import type { OutsideAir, RoomAir } from '@/domain/condensation/schema';
 
 interface AirFieldsProps {
   air: OutsideAir | RoomAir;
-  onChange(name: keyof RoomAir, value: number | null, isValid: boolean): void;
+  onChange(changes: Partial<RoomAir>): void;
 }
 
 export function AirFields({ air, onChange }: AirFieldsProps): ReactElement {
@@ -23,7 +23,7 @@ export function AirFields({ air, onChange }: AirFieldsProps): ReactElement {
           label="Air temperature"
           suffix="°C"
           value={air.temperatureC}
-          onChange={(value, isValid) => onChange('temperatureC', value, isValid)}
+          onChange={(temperatureC) => onChange({ temperatureC })}
           returnKeyType="next"
           onSubmitEditing={() => humidityRef.current?.focus()}
         />
@@ -33,7 +33,7 @@ export function AirFields({ air, onChange }: AirFieldsProps): ReactElement {
           label="Humidity"
           suffix="%"
           value={air.relativeHumidityPercent}
-          onChange={(value, isValid) => onChange('relativeHumidityPercent', value, isValid)}
+          onChange={(relativeHumidityPercent) => onChange({ relativeHumidityPercent })}
           returnKeyType={hasSurface ? 'next' : 'done'}
           onSubmitEditing={() => surfaceRef.current?.focus()}
         />
@@ -46,7 +46,7 @@ export function AirFields({ air, onChange }: AirFieldsProps): ReactElement {
           suffix="°C"
           hint="Often an outside corner or a window reveal"
           value={air.surfaceTemperatureC}
-          onChange={(value, isValid) => onChange('surfaceTemperatureC', value, isValid)}
+          onChange={(surfaceTemperatureC) => onChange({ surfaceTemperatureC })}
         />
       )}
     </>

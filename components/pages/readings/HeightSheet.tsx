@@ -11,7 +11,7 @@ interface HeightSheetProps {
 }
 
 export function HeightSheet({ initialHeightMm, onSave, onClose }: HeightSheetProps): ReactElement {
-  const [{ heightMm, isValid }, setInput] = useState({ heightMm: initialHeightMm, isValid: true });
+  const [heightMm, setHeightMm] = useState(initialHeightMm);
 
   function saveHeight(): void {
     onSave(heightMm);
@@ -22,7 +22,7 @@ export function HeightSheet({ initialHeightMm, onSave, onClose }: HeightSheetPro
     <Sheet
       isOpen
       title="Other height"
-      hasUnsavedChanges={!isValid || heightMm !== initialHeightMm}
+      hasUnsavedChanges={heightMm !== initialHeightMm}
       onClose={onClose}
       footer={<Button isSubmit label="Save" onPress={saveHeight} />}
     >
@@ -33,7 +33,7 @@ export function HeightSheet({ initialHeightMm, onSave, onClose }: HeightSheetPro
         decimalPlaces={0}
         max={MAX_HEIGHT_MM}
         value={heightMm}
-        onChange={(value, isTextValid) => setInput({ heightMm: value, isValid: isTextValid })}
+        onChange={setHeightMm}
       />
     </Sheet>
   );
