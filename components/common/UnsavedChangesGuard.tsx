@@ -6,8 +6,10 @@ import { DiscardChangesSheet } from './DiscardChangesSheet';
 /** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */
 export function UnsavedChangesGuard({
   hasUnsavedChanges,
+  onDiscard,
 }: {
   hasUnsavedChanges: boolean;
+  onDiscard?(): void;
 }): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -18,7 +20,10 @@ export function UnsavedChangesGuard({
     <DiscardChangesSheet
       isOpen={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      onDiscard={() => blockedAction && navigation.dispatch(blockedAction)}
+      onDiscard={() => {
+        onDiscard?.();
+        if (blockedAction) navigation.dispatch(blockedAction);
+      }}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { DocumentType, EditorTab } from '@/domain/document/documentTypes';
-import type { Room } from '@/domain/document/schema';
-import type { Plan } from '@/domain/plan/schema';
+import type { ScannedRoom } from '@/domain/settings/schema';
 import type { RequiredField, SignatureRole } from '@/domain/signatures/schema';
 
 export type MainTabParams = {
@@ -19,7 +18,7 @@ export type RootStackParams = {
   Editor: { documentId: string } & Partial<NavigatorScreenParams<EditorTabParams>>;
   // These routes are pushed above `Editor` and act on its open document.
   Room: { roomId: string };
-  PlanEditor: { roomId: string; scannedPlan?: Plan; newRoom?: Room; readingIdToPlace?: string };
+  PlanEditor: { roomId: string; scannedRoom?: ScannedRoom; readingIdToPlace?: string };
   Arrange: { storey: number };
   PhotoViewer: { photoId: string };
   PhotoAnnotation: { photoId: string };

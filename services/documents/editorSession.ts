@@ -197,9 +197,10 @@ export function createEditorSession(
     updateDocument: (documentId, update) => enqueueTask(() => updateDocument(documentId, update)),
     deleteDocument: (documentId) =>
       enqueueTask(async () => {
-        await database.runTransaction((transaction) =>
-          deleteRecord(transaction, { kind: 'document', id: documentId }),
-        );
+        await database.runTransaction(async (transaction) => {
+          await deleteRecord(transaction, { kind: 'document', id: documentId });
+          await writePendingScan(transaction, documentId, null);
+        });
         if (getOpenDocumentId() === documentId) store.dispatch(editorActions.documentClosed());
       }),
     saveOpenDocument: () => enqueueTask(saveOpenDraft),

@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 import { createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
 import { buildPlan, buildRoom } from '@/test/builders/documentBuilders';
 import { createTestDevice } from '@/test/support/createTestDevice';
 import { pressButton, renderDraft, selectOption, selectTab } from '@/test/support/editorActions';
+import { reopenServices } from '@/test/support/mainTabActions';
 
 async function renderScan(roomScan = createFakeRoomScan(), rooms = []) {
   const app = await renderDraft({ rooms }, createTestDevice({ roomScan }));
@@ -13,6 +15,11 @@ async function renderScan(roomScan = createFakeRoomScan(), rooms = []) {
 
 function createFailingScan(reason) {
   return createFakeRoomScan({ status: 'failed', reason });
+}
+
+/** The test database is synchronous, so a write that has started ends before the next timer. */
+function flushWrites() {
+  return act(() => delay(0));
 }
 
 async function reviewAsKitchen() {
@@ -38,6 +45,43 @@ test('adds no room when the review is discarded', async () => {
   await pressButton('Discard');
 
   expect(await screen.findByText('No rooms yet')).toBeOnTheScreen();
+});
+
+test('reopens a scan under review, with its edits, after a kill', async () => {
+  const app = await renderScan();
+  await reviewAsKitchen();
+  await pressButton(/^Wall A/);
+  await pressButton('Delete wall');
+
+  await flushWrites();
+  await app.relaunchApp();
+  await pressButton('Resume');
+
+  expect(await screen.findByText(/^Not closed/)).toBeOnTheScreen();
+});
+
+test('asks again for the room of a scan after a kill', async () => {
+  const app = await renderScan();
+  await screen.findByText('4 walls scanned');
+
+  await app.relaunchApp();
+  await pressButton('Resume');
+
+  expect(await screen.findByText('4 walls scanned')).toBeOnTheScreen();
+});
+
+test.each([
+  ['saved', ['Save']],
+  ['discarded', ['Back', 'Discard']],
+])('keeps no pending scan once it is %s', async (_outcome, buttonNames) => {
+  const app = await renderScan();
+  await reviewAsKitchen();
+
+  for (const name of buttonNames) await pressButton(name);
+
+  await flushWrites();
+  const { settings } = await reopenServices(app);
+  expect((await settings.getSettings()).pendingScans).toEqual({});
 });
 
 test('adds no room when the scan is cancelled', async () => {

@@ -4,6 +4,7 @@ import { LoadingState } from '@/components/common/LoadingState';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { PendingScanRecovery } from '@/components/pages/scan/PendingScanRecovery';
 import { EditorActionBar } from './EditorActionBar';
 import { EditorHeader } from './EditorHeader';
 import { EditorTabs } from './EditorTabs';
@@ -36,6 +37,7 @@ export function EditorScreen({ documentId }: { documentId: string }): ReactEleme
       <SaveErrorBanner />
       <LockBanner />
       <EditorTabs />
+      <PendingScanRecovery />
     </Screen>
   );
 }

@@ -4,30 +4,27 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { Screen } from '@/components/layout/Screen';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
-import type { Room } from '@/domain/document/schema';
 import { describePlan } from '@/domain/plan/labels';
-import type { Plan } from '@/domain/plan/schema';
+import type { ScannedRoom } from '@/domain/settings/schema';
 import { CanvasHeader } from './canvas/CanvasHeader';
 import { PlanWorkspace } from './editor/PlanWorkspace';
 import { ScanReview } from './editor/ScanReview';
 
 interface PlanEditorScreenProps {
   roomId: string;
-  scannedPlan?: Plan;
-  /** The room of `scannedPlan`, when it is not in the document yet. */
-  newRoom?: Room;
+  scannedRoom?: ScannedRoom;
   readingIdToPlace?: string;
 }
 
 export function PlanEditorScreen({
   roomId,
-  scannedPlan,
-  newRoom,
+  scannedRoom,
   readingIdToPlace,
 }: PlanEditorScreenProps): ReactElement {
-  const room = useDocument(({ rooms }) => rooms.find(({ id }) => id === roomId)) ?? newRoom;
+  const room = useDocument(({ rooms }) => rooms.find(({ id }) => id === roomId));
   const { updateItem } = useDocumentActions();
 
+  if (scannedRoom) return <ScanReview scannedRoom={scannedRoom} storedRoom={room} />;
   if (!room) {
     return (
       <DetailScreen title="Plan">
@@ -35,7 +32,6 @@ export function PlanEditorScreen({
       </DetailScreen>
     );
   }
-  if (scannedPlan) return <ScanReview room={room} scannedPlan={scannedPlan} />;
 
   return (
     <Screen header={<CanvasHeader title={room.name} subtitle={describePlan(room.plan)} />}>

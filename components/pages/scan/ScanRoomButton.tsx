@@ -5,7 +5,7 @@ import { Columns } from '@/components/common/Columns';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import type { Room } from '@/domain/document/schema';
+import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import type { Plan } from '@/domain/plan/schema';
 import type { RoomScan, RoomScanResult } from '@/services/device/roomScan';
 import { ScanFailureSheet } from './ScanFailureSheet';
@@ -24,19 +24,25 @@ function ScanControls({
   children,
 }: ScanRoomButtonProps & { roomScan: RoomScan }): ReactElement {
   const navigation = useAppNavigation();
+  const { editorSession } = useServices();
+  const { getDocument } = useDocumentActions();
   const [result, setResult] = useState<RoomScanResult | null>(null);
   const clearResult = (): void => setResult(null);
 
-  function reviewPlan(scannedPlan: Plan, targetRoomId: string, newRoom?: Room): void {
-    clearResult();
-    navigation.navigate('PlanEditor', { roomId: targetRoomId, scannedPlan, newRoom });
+  async function reviewPlan(plan: Plan): Promise<void> {
+    const room = getDocument().rooms.find(({ id }) => id === roomId);
+    if (room) {
+      navigation.navigate('PlanEditor', { roomId: room.id, scannedRoom: { ...room, plan } });
+    } else {
+      await editorSession.setPendingScan({ room: null, plan });
+      setResult({ status: 'scanned', plan });
+    }
   }
 
   const scanRoom = useAsyncAction(async () => {
     clearResult();
     const scanResult = await roomScan.scanRoom();
-    if (scanResult.status === 'scanned' && roomId !== undefined)
-      reviewPlan(scanResult.plan, roomId);
+    if (scanResult.status === 'scanned') await reviewPlan(scanResult.plan);
     else setResult(scanResult);
   });
 
@@ -53,11 +59,7 @@ function ScanControls({
         {children}
       </Columns>
       {result?.status === 'scanned' && (
-        <ScannedRoomSheet
-          plan={result.plan}
-          onRoomChosen={(chosenRoomId, newRoom) => reviewPlan(result.plan, chosenRoomId, newRoom)}
-          onDiscard={clearResult}
-        />
+        <ScannedRoomSheet plan={result.plan} onClose={clearResult} />
       )}
       {result?.status === 'failed' && (
         <ScanFailureSheet failure={result.reason} onRetry={scanRoom.run} onClose={clearResult} />

@@ -5,29 +5,23 @@ import { RowList } from '@/components/common/RowList';
 import { SelectField } from '@/components/common/SelectField';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { RoomThumbnail } from '@/components/pages/plan/RoomThumbnail';
 import { RoomFields, type RoomDetails } from '@/components/pages/rooms/RoomFields';
-import { createRoom } from '@/domain/document/createDraft';
-import type { Room } from '@/domain/document/schema';
 import { formatCount } from '@/domain/format/text';
 import { describePlan } from '@/domain/plan/labels';
 import type { Plan } from '@/domain/plan/schema';
 
 interface ScannedRoomSheetProps {
   plan: Plan;
-  /** `newRoom` is given when the room is not in the document yet. */
-  onRoomChosen(roomId: string, newRoom?: Room): void;
-  onDiscard(): void;
+  onClose(): void;
 }
 
-/** Asks which room a scan belongs to. It stores nothing: the plan editor does, on Save. */
-export function ScannedRoomSheet({
-  plan,
-  onRoomChosen,
-  onDiscard,
-}: ScannedRoomSheetProps): ReactElement {
-  const { createId } = useServices();
+/** Asks which room a pending scan belongs to, and opens the plan editor to review it. */
+export function ScannedRoomSheet({ plan, onClose }: ScannedRoomSheetProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { createId, editorSession } = useServices();
   const rooms = useDocument((document) => document.rooms);
   const [newRoomId] = useState(createId);
   const [roomId, setRoomId] = useState(newRoomId);
@@ -46,13 +40,19 @@ export function ScannedRoomSheet({
     })),
   ];
 
-  function chooseRoom(): void {
-    const newRoom = createRoom({
-      id: newRoomId,
+  function reviewPlan(): void {
+    const room = rooms.find(({ id }) => id === roomId) ?? {
+      id: roomId,
       name: details.name.trim(),
       storey: details.storey,
-    });
-    onRoomChosen(roomId, isNewRoom ? newRoom : undefined);
+    };
+    onClose();
+    navigation.navigate('PlanEditor', { roomId, scannedRoom: { ...room, plan } });
+  }
+
+  function discardScan(): void {
+    void editorSession.setPendingScan(null);
+    onClose();
   }
 
   return (
@@ -60,8 +60,8 @@ export function ScannedRoomSheet({
       isOpen
       title="Which room is this?"
       hasUnsavedChanges
-      onClose={onDiscard}
-      footer={<Button isSubmit label="Review plan" onPress={chooseRoom} />}
+      onClose={discardScan}
+      footer={<Button isSubmit label="Review plan" onPress={reviewPlan} />}
     >
       <RowList>
         <ListRow

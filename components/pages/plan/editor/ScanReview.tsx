@@ -1,27 +1,42 @@
+import { pick } from 'es-toolkit';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
+import { useServices } from '@/components/hooks/useServices';
 import { Screen } from '@/components/layout/Screen';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { CanvasHeader } from '@/components/pages/plan/canvas/CanvasHeader';
+import { createRoom } from '@/domain/document/createDraft';
 import type { Room } from '@/domain/document/schema';
 import { describePlan } from '@/domain/plan/labels';
-import type { Plan } from '@/domain/plan/schema';
+import type { ScannedRoom } from '@/domain/settings/schema';
 import { PlanWorkspace } from './PlanWorkspace';
 
 interface ScanReviewProps {
-  room: Room;
-  scannedPlan: Plan;
+  scannedRoom: ScannedRoom;
+  /** Undefined when the scan is of a new room. */
+  storedRoom: Room | undefined;
 }
 
-/** Edits a scan outside the document, so that nothing is stored unless the user saves. */
-export function ScanReview({ room, scannedPlan }: ScanReviewProps): ReactElement {
+/** Edits a scan outside the document, which changes only when the user saves. */
+export function ScanReview({ scannedRoom, storedRoom }: ScanReviewProps): ReactElement {
   const navigation = useAppNavigation();
   const { saveItem } = useDocumentActions();
-  const [draft, setDraft] = useState<Room>({ ...room, plan: scannedPlan });
+  const { editorSession } = useServices();
+  const [draft, setDraft] = useState(() => createRoom({ ...storedRoom, ...scannedRoom }));
   const [status, setStatus] = useState<'editing' | 'confirming' | 'stored'>('editing');
-  const saveScan = (): void => setStatus(saveItem('rooms', draft) ? 'stored' : 'editing');
+  const clearPendingScan = (): void => void editorSession.setPendingScan(null);
+
+  function saveScan(): void {
+    const isStored = saveItem('rooms', draft);
+    if (isStored) clearPendingScan();
+    setStatus(isStored ? 'stored' : 'editing');
+  }
+
+  useEffect(() => {
+    void editorSession.setPendingScan({ room: pick(draft, ['id', 'name', 'storey', 'plan']) });
+  }, [draft, editorSession]);
 
   // Leaving waits for the render that turns the guard off.
   useEffect(() => {
@@ -34,7 +49,7 @@ export function ScanReview({ room, scannedPlan }: ScanReviewProps): ReactElement
         <CanvasHeader
           title={draft.name}
           subtitle={describePlan(draft.plan)}
-          onSave={room.plan ? () => setStatus('confirming') : saveScan}
+          onSave={storedRoom?.plan ? () => setStatus('confirming') : saveScan}
         />
       }
     >
@@ -43,7 +58,7 @@ export function ScanReview({ room, scannedPlan }: ScanReviewProps): ReactElement
         room={draft}
         onChange={(changes) => setDraft({ ...draft, ...changes })}
       />
-      <UnsavedChangesGuard hasUnsavedChanges={status !== 'stored'} />
+      <UnsavedChangesGuard hasUnsavedChanges={status !== 'stored'} onDiscard={clearPendingScan} />
       <ConfirmSheet
         isDestructive
         isOpen={status === 'confirming'}
