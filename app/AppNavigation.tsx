@@ -4,6 +4,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { SheetHost } from '@/components/common/SheetHost';
 import { Screen } from '@/components/layout/Screen';
 import { PendingPhotoRecovery } from '@/components/pages/photos/PendingPhotoRecovery';
+import { PendingProfileFormRedirect } from '@/components/pages/settings/PendingProfileFormRedirect';
 import { useNavigationTheme } from '@/components/theme/useNavigationTheme';
 import { useGetProfileQuery } from '@/services/redux/queries';
 import { RootNavigator } from './RootNavigator';
@@ -26,6 +27,7 @@ export function AppNavigation(): ReactElement {
         <RootNavigator isSetupComplete={profile !== null} />
       </SheetHost>
       <PendingPhotoRecovery />
+      {profile !== null && <PendingProfileFormRedirect />}
     </NavigationContainer>
   );
 }

@@ -5,6 +5,7 @@ import {
 import type { Database } from '@/services/database/database';
 import { releaseReservedFiles } from '@/services/database/fileRepository';
 import { describeError } from '@/services/errors';
+import { reservePendingFormImages } from '@/services/media/profileFormRecovery';
 import { editorActions } from '@/services/redux/editorSlice';
 import type { AppStore } from '@/services/redux/store';
 import { saveDraft } from './documentStorage';
@@ -24,6 +25,7 @@ export async function recoverPreviousSession(database: Database, store: AppStore
         await markAutosaveRecovered(transaction, draft.id);
       }
       await releaseReservedFiles(transaction.orm);
+      await reservePendingFormImages(transaction.orm);
     });
   } catch (error) {
     // The editor saves one draft before it opens the next, so there is at most one autosave.

@@ -1,3 +1,4 @@
+import type { PendingProfileForm } from '@/domain/company/profileForm';
 import type { Photo } from '@/domain/photos/schema';
 import { readSettings, writeSettings } from '@/services/database/settingsRepository';
 import type { ImagePickResult, PickedImage } from '@/services/device/imagePicker';
@@ -5,12 +6,15 @@ import type { EditorSession } from '@/services/documents/editorSession';
 import type { ServiceContext } from '@/services/serviceContext';
 import { storeBrandImage, storePhoto, type BrandImageKind } from './imageStorage';
 import { createPhotoImporter, type PhotoImporter, type PhotoTarget } from './photoImporter';
+import { recoverProfileForm, type RecoveredProfileForm } from './profileFormRecovery';
 
 export type ImageSource = 'camera' | 'library';
 
 export interface PickOptions {
   /** Where the images belong if Android kills the app behind the picker. Null discards them. */
   target: PhotoTarget | null;
+  /** The form to restore if Android kills the app behind the picker. */
+  profileForm?: PendingProfileForm;
   /** At least 1. */
   selectionLimit: number;
 }
@@ -26,6 +30,8 @@ export interface MediaService extends PhotoImporter {
    * Rejects when one fails. Another call retries it.
    */
   recoverPendingPhotos(): Promise<number>;
+  /** Returns, once, the `profileForm` of a pick during which Android killed the app. */
+  recoverProfileForm(): Promise<RecoveredProfileForm | null>;
 }
 
 export function createMediaService(
@@ -43,6 +49,12 @@ export function createMediaService(
     );
   }
 
+  function savePendingForm(pendingProfileForm: PendingProfileForm | null): Promise<void> {
+    return database.runTransaction((transaction) =>
+      writeSettings(transaction, { pendingProfileForm }),
+    );
+  }
+
   async function readInterruptedPick(): Promise<typeof interruptedPick> {
     const { pendingPhotoTarget: target } = await database.runQuery(readSettings);
     return target && { target, images: await device.imagePicker.getPendingImages() };
@@ -52,14 +64,20 @@ export function createMediaService(
     importPhotos,
     storePhoto: (image) => storePhoto(context, image),
     storeBrandImage: (sourceUri, kind) => storeBrandImage(context, sourceUri, kind),
-    async pickImages(source, { target, selectionLimit }) {
+    async pickImages(source, { target, profileForm, selectionLimit }) {
       await editorSession.flushAutosave();
       // Every pick replaces the target, so pending images always belong to the stored one.
       await savePendingTarget(target);
-      return source === 'camera'
-        ? device.imagePicker.takePhoto()
-        : device.imagePicker.pickImages(selectionLimit);
+      if (profileForm) await savePendingForm(profileForm);
+      try {
+        return source === 'camera'
+          ? await device.imagePicker.takePhoto()
+          : await device.imagePicker.pickImages(selectionLimit);
+      } finally {
+        if (profileForm) await savePendingForm(null);
+      }
     },
+    recoverProfileForm: () => recoverProfileForm(context),
     async recoverPendingPhotos() {
       if (!interruptedPick?.images.length) interruptedPick = await readInterruptedPick();
       if (interruptedPick === null) return 0;

@@ -54,6 +54,14 @@ test('stores contact details without surrounding spaces', async () => {
   });
 });
 
+test('stores a landline and a mobile number in the phone field', async () => {
+  const app = await renderSetup();
+
+  await typeText('Phone', '01632 960123 / 07700 900123');
+
+  expect((await completeSetup(app)).company.phone).toBe('01632 960123 / 07700 900123');
+});
+
 test('gives a firm that is not VAT registered a rate of 0', async () => {
   const { company } = await completeSetup(await renderSetup({ vatAnswer: 'No' }));
 

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
 import { useColors } from '@/components/theme/useColors';
 import { FIXED_COLORS, RADII, SPACING } from '@/constants/theme';
+import type { PendingProfileForm } from '@/domain/company/profileForm';
 import type { PickedImage } from '@/services/device/imagePicker';
 import type { BrandImageKind } from '@/services/media/imageStorage';
 import { ImageSourceButtons } from './ImageSourceButtons';
@@ -18,6 +19,7 @@ interface BrandImageFieldProps {
   /** The path of a stored image. */
   value: string | null;
   onChange(path: string | null): void;
+  profileForm: PendingProfileForm;
 }
 
 export function BrandImageField({
@@ -25,6 +27,7 @@ export function BrandImageField({
   kind,
   value,
   onChange,
+  profileForm,
 }: BrandImageFieldProps): ReactElement {
   const { files, media } = useServices();
   const colors = useColors();
@@ -82,7 +85,12 @@ export function BrandImageField({
         title={actionLabel}
         subtitle="A white or transparent background prints best."
       >
-        <ImageSourceButtons target={null} selectionLimit={1} onPicked={storeImage} />
+        <ImageSourceButtons
+          target={null}
+          profileForm={profileForm}
+          selectionLimit={1}
+          onPicked={storeImage}
+        />
       </Sheet>
     </FieldFrame>
   );

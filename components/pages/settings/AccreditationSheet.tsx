@@ -6,6 +6,7 @@ import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
 import { useFormValues } from '@/components/common/useFormValues';
 import { BrandImageField } from '@/components/pages/photos/BrandImageField';
+import type { PendingProfileForm } from '@/domain/company/profileForm';
 import type { Accreditation } from '@/domain/company/schema';
 import { isBlank } from '@/domain/format/text';
 
@@ -14,6 +15,8 @@ const BLANK_ACCREDITATION: Accreditation = { name: '', badgePath: null };
 interface AccreditationSheetProps {
   /** Undefined for a new accreditation. */
   accreditation: Accreditation | undefined;
+  /** Returns the enclosing form as it would be with `accreditation` saved. */
+  getProfileForm(accreditation: Accreditation): PendingProfileForm;
   onSave(accreditation: Accreditation): void;
   onRemove(): void;
   onClose(): void;
@@ -22,6 +25,7 @@ interface AccreditationSheetProps {
 /** Open while mounted. */
 export function AccreditationSheet({
   accreditation,
+  getProfileForm,
   onSave,
   onRemove,
   onClose,
@@ -59,6 +63,7 @@ export function AccreditationSheet({
         kind="badge"
         value={values.badgePath}
         onChange={(badgePath) => updateValues({ badgePath })}
+        profileForm={getProfileForm(values)}
       />
     </Sheet>
   );

@@ -13,24 +13,28 @@ import { useServices } from '@/components/hooks/useServices';
 import { LIMITS } from '@/constants/limits';
 import { FIXED_COLORS, RADII, SIZES } from '@/constants/theme';
 import type { CompanyValues } from '@/domain/company/profileForm';
-import type { Accreditation } from '@/domain/company/schema';
+import type { Accreditation, Engineer } from '@/domain/company/schema';
 
 import { AccreditationSheet } from './AccreditationSheet';
 
-export function AccreditationsCard({ form }: { form: FormValues<CompanyValues> }): ReactElement {
+interface AccreditationsCardProps {
+  form: FormValues<CompanyValues>;
+  /** The unsaved engineer of the same screen, if it has one. */
+  engineer: Engineer | null;
+}
+
+export function AccreditationsCard({ form, engineer }: AccreditationsCardProps): ReactElement {
   const { accreditations } = form.values;
   const { files } = useServices();
   // An index equal to the list's length adds an accreditation.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
 
+  function spliceAccreditations(index: number, replacements: Accreditation[]): Accreditation[] {
+    return [...accreditations.slice(0, index), ...replacements, ...accreditations.slice(index + 1)];
+  }
+
   function replaceAccreditation(index: number, replacements: Accreditation[]): void {
-    form.updateValues({
-      accreditations: [
-        ...accreditations.slice(0, index),
-        ...replacements,
-        ...accreditations.slice(index + 1),
-      ],
-    });
+    form.updateValues({ accreditations: spliceAccreditations(index, replacements) });
     setEditedIndex(null);
   }
 
@@ -49,7 +53,7 @@ export function AccreditationsCard({ form }: { form: FormValues<CompanyValues> }
           {accreditations.map(({ name, badgePath }, index) => (
             <ListRow
               key={index}
-              title={name}
+              title={name || 'Unnamed accreditation'}
               icon="certificate-outline"
               leading={
                 badgePath && (
@@ -81,6 +85,14 @@ export function AccreditationsCard({ form }: { form: FormValues<CompanyValues> }
       {editedIndex !== null && (
         <AccreditationSheet
           accreditation={accreditations[editedIndex]}
+          getProfileForm={(accreditation) => ({
+            company: {
+              ...form.values,
+              accreditations: spliceAccreditations(editedIndex, [accreditation]),
+            },
+            engineer,
+            badgeIndex: editedIndex,
+          })}
           onSave={(accreditation) => replaceAccreditation(editedIndex, [accreditation])}
           onRemove={() => removeAccreditation(editedIndex)}
           onClose={() => setEditedIndex(null)}

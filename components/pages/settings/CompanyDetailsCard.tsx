@@ -42,7 +42,7 @@ export function CompanyDetailsCard({ form }: { form: FormValues<CompanyValues> }
         label="Phone"
         value={values.phone}
         onChangeText={(phone) => updateValues({ phone })}
-        error={getPhoneError(values.phone)}
+        warning={getPhoneError(values.phone)}
         inputMode="tel"
         autoComplete="tel"
         returnKeyType="next"

@@ -15,6 +15,7 @@ import { useGetProfileQuery } from '@/services/redux/queries';
 import { AccreditationsCard } from './AccreditationsCard';
 import { BrandColorField } from './BrandColorField';
 import { CompanyDetailsCard } from './CompanyDetailsCard';
+import { useProfileFormRecovery } from './useProfileFormRecovery';
 import { VatCard } from './VatCard';
 
 const TITLE = 'Company profile';
@@ -22,6 +23,7 @@ const TITLE = 'Company profile';
 function CompanyForm({ company }: { company: Company }): ReactElement {
   const { profile } = useServices();
   const form = useFormValues<CompanyValues>(company);
+  useProfileFormRecovery((recoveredForm) => form.updateValues(recoveredForm.company));
 
   async function saveCompany(): Promise<void> {
     await profile.saveCompany(convertToCompany(form.values));
@@ -38,13 +40,14 @@ function CompanyForm({ company }: { company: Company }): ReactElement {
           kind="logo"
           value={form.values.logoPath}
           onChange={(logoPath) => form.updateValues({ logoPath })}
+          profileForm={{ company: form.values, engineer: null, badgeIndex: null }}
         />
         <BrandColorField
           value={form.values.brandColor}
           onChange={(brandColor) => form.updateValues({ brandColor })}
         />
       </Card>
-      <AccreditationsCard form={form} />
+      <AccreditationsCard form={form} engineer={null} />
       <AppText variant="detail" color="textSecondary" align="center">
         Documents that you have issued don’t change.
       </AppText>

@@ -14,6 +14,7 @@ import { BrandImageField } from '@/components/pages/photos/BrandImageField';
 import { AccreditationsCard } from '@/components/pages/settings/AccreditationsCard';
 import { CompanyDetailsCard } from '@/components/pages/settings/CompanyDetailsCard';
 import { EngineerCard } from '@/components/pages/settings/EngineerCard';
+import { useProfileFormRecovery } from '@/components/pages/settings/useProfileFormRecovery';
 import { VatCard } from '@/components/pages/settings/VatCard';
 import {
   BLANK_COMPANY,
@@ -31,6 +32,11 @@ export function SetupScreen(): ReactElement {
   const { profile } = useServices();
   const companyForm = useFormValues(BLANK_COMPANY);
   const engineerForm = useFormValues(BLANK_ENGINEER);
+
+  useProfileFormRecovery(({ company, engineer }) => {
+    companyForm.updateValues(company);
+    if (engineer) engineerForm.updateValues(engineer);
+  });
 
   function completeSetup(): Promise<void> {
     return profile.completeSetup({
@@ -64,9 +70,14 @@ export function SetupScreen(): ReactElement {
             kind="logo"
             value={companyForm.values.logoPath}
             onChange={(logoPath) => companyForm.updateValues({ logoPath })}
+            profileForm={{
+              company: companyForm.values,
+              engineer: engineerForm.values,
+              badgeIndex: null,
+            }}
           />
         </Card>
-        <AccreditationsCard form={companyForm} />
+        <AccreditationsCard form={companyForm} engineer={engineerForm.values} />
         <AppText variant="detail" color="textSecondary" align="center">
           Your free {TRIAL_LENGTH_DAYS}-day trial starts when you save. There’s no account, and your
           records stay on this device.
