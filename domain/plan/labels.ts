@@ -1,12 +1,19 @@
 import { sum } from 'es-toolkit';
 import { formatCount, joinParts } from '@/domain/format/text';
+import type { Projection } from './editing/planEdit';
+import { getDirection } from './geometry/segments';
 import { calculateArea, calculatePerimeter } from './measurements';
-import type { Opening, Plan } from './schema';
+import type { Opening, Plan, Wall } from './schema';
 
 export const OPENING_LABELS: Record<Opening['type'], string> = {
   door: 'Door',
   window: 'Window',
   opening: 'Opening',
+};
+
+export const PROJECTION_LABELS: Record<Projection['type'], string> = {
+  chimneyBreast: 'Chimney breast',
+  bay: 'Bay',
 };
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -35,6 +42,13 @@ export function formatWallLetter(wallIndex: number): string {
 export function formatWallName(wallIndex: number): string {
   'worklet';
   return `Wall ${formatWallLetter(wallIndex)}`;
+}
+
+/** Names the start of `wall` as it appears on the screen. */
+export function getOffsetLabel(wall: Wall): string {
+  const { x, y } = getDirection(wall);
+  if (Math.abs(x) >= Math.abs(y)) return x > 0 ? 'From left' : 'From right';
+  return y > 0 ? 'From top' : 'From bottom';
 }
 
 /** Returns, for example, "14.3 m² · perimeter 15.2 m". An open plan has no area. */

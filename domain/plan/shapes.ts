@@ -49,6 +49,12 @@ export function createLShapePlan({
   ]);
 }
 
+/** Returns the distance along the wall that each angled side of a bay takes. */
+export function calculateBaySplay(widthM: number, depthM: number): number {
+  'worklet';
+  return Math.min(depthM, widthM / 4);
+}
+
 /** The bay projects from the middle of the top wall, and `lengthM` excludes it. */
 export function createBayPlan({
   widthM,
@@ -58,7 +64,7 @@ export function createBayPlan({
 }: RectangleSize & { bayWidthM: number; bayDepthM: number }): Plan {
   const bayLeft = (widthM - bayWidthM) / 2;
   const bayRight = bayLeft + bayWidthM;
-  const splayM = Math.min(bayDepthM, bayWidthM / 4);
+  const splayM = calculateBaySplay(bayWidthM, bayDepthM);
   return createPolygonPlan([
     { x: 0, y: 0 },
     { x: bayLeft, y: 0 },

@@ -41,6 +41,11 @@ function listPossibleEdits(plan, { elementChoice, valueM, from, to }) {
     ...createEdits(plan.walls, (index) => [
       { kind: 'setWallLength', index, lengthM: valueM },
       { kind: 'splitWall', index },
+      ...['chimneyBreast', 'bay'].map((type) => ({
+        kind: 'addProjection',
+        index,
+        projection: { type, span: { offset: valueM / 2, length: 1.2 }, depthM: 0.4 },
+      })),
       { kind: 'removeWall', index },
       { kind: 'addOpening', wallIndex: index, type: 'door', centerOffset: valueM },
       { kind: 'addOpening', wallIndex: index, type: 'window', centerOffset: valueM },

@@ -18,6 +18,18 @@ test('resizes a rectangle from a typed length', async () => {
   expect(screen.getByText('13.5 m² · perimeter 15.0 m')).toBeOnTheScreen();
 });
 
+test('adds a chimney breast to a wall from its width and depth', async () => {
+  await renderPlanEditor();
+  await pressButton('Wall A, 4.00 m');
+
+  await pressButton('Chimney breast');
+  await typeText('Width', '1.5');
+  await typeText('Depth', '0.4');
+  await pressButton('Add to wall');
+
+  expect(await screen.findByText('11.4 m² · perimeter 14.8 m')).toBeOnTheScreen();
+});
+
 test('undoes the keystrokes of one length in one step', async () => {
   await renderPlanEditor();
   await pressButton('Wall A, 4.00 m');

@@ -1,6 +1,7 @@
 'worklet';
 
 import type { Plan } from '@/domain/plan/schema';
+import { addProjection } from './addProjection';
 import { addDampSegment, setDampSpan } from './dampEdits';
 import { addMarker, moveMarker } from './markerEdits';
 import { addOpening, flipDoor, setOpeningSpan, updateOpening } from './openingEdits';
@@ -26,6 +27,8 @@ function dispatchEdit(plan: Plan, edit: PlanEdit): Plan | Refusal {
       return setWallLength(plan, edit.index, edit.lengthM);
     case 'splitWall':
       return splitWall(plan, edit.index);
+    case 'addProjection':
+      return addProjection(plan, edit.index, edit.projection);
     case 'removeWall':
       return removeWall(plan, edit.index);
     case 'addOpening':

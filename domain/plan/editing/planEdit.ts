@@ -8,6 +8,13 @@ export interface PlanElement {
   index: number;
 }
 
+/** A chimney breast projects into the room from `span` of a wall, and a bay out of it. */
+export interface Projection {
+  type: 'chimneyBreast' | 'bay';
+  span: Span;
+  depthM: number;
+}
+
 /** One change to a plan, as plain data that can pass between threads. */
 export type PlanEdit =
   | { kind: 'replacePlan'; plan: Plan }
@@ -17,6 +24,7 @@ export type PlanEdit =
   | { kind: 'moveWall'; index: number; distanceM: number }
   | { kind: 'setWallLength'; index: number; lengthM: number }
   | { kind: 'splitWall'; index: number }
+  | { kind: 'addProjection'; index: number; projection: Projection }
   | { kind: 'removeWall'; index: number }
   | { kind: 'addOpening'; wallIndex: number; type: Opening['type']; centerOffset: number }
   | { kind: 'setOpeningSpan'; index: number; changes: Partial<Span> }

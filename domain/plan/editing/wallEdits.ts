@@ -93,12 +93,8 @@ function findSplitOffset({ walls, openings }: Plan, wallIndex: number): number {
 }
 
 /** The second part is appended, so that every other wall keeps its letter. */
-export function splitWall(plan: Plan, wallIndex: number): Plan | Refusal {
+export function splitWallAt(plan: Plan, wallIndex: number, splitOffset: number): Plan {
   const wall = plan.walls[wallIndex];
-  const splitOffset = findSplitOffset(plan, wallIndex);
-  if (Math.min(splitOffset, getLength(wall) - splitOffset) < MIN_WALL_LENGTH_M) {
-    return { refusal: 'There is too little solid wall to split' };
-  }
   const joint = roundPoint(getPointAtOffset(wall, splitOffset));
   const newWallIndex = plan.walls.length;
   return {
@@ -131,6 +127,14 @@ export function splitWall(plan: Plan, wallIndex: number): Plan | Refusal {
       ].filter(({ length }) => length > SPAN_TOLERANCE_M);
     }),
   };
+}
+
+export function splitWall(plan: Plan, wallIndex: number): Plan | Refusal {
+  const splitOffset = findSplitOffset(plan, wallIndex);
+  if (Math.min(splitOffset, getLength(plan.walls[wallIndex]) - splitOffset) < MIN_WALL_LENGTH_M) {
+    return { refusal: 'There is too little solid wall to split' };
+  }
+  return splitWallAt(plan, wallIndex, splitOffset);
 }
 
 function removeWallItems<Item extends { wallIndex: number }>(

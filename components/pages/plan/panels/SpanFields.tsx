@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import { MIN_SPAN_LENGTH_M, type WallSpan } from '@/domain/plan/editing/wallSpans';
-import { getDirection } from '@/domain/plan/geometry/segments';
 import type { Span } from '@/domain/plan/geometry/spans';
-import type { Wall } from '@/domain/plan/schema';
+import { getOffsetLabel } from '@/domain/plan/labels';
 import { MetresField } from './MetresField';
 import { PanelRow } from './PanelRow';
 
@@ -14,13 +13,6 @@ interface SpanFieldsProps {
   span: WallSpan;
   lengthLabel: string;
   buttons: ReactNode;
-}
-
-/** Names the start of `wall` as it appears on the screen. */
-function getOffsetLabel(wall: Wall): string {
-  const { x, y } = getDirection(wall);
-  if (Math.abs(x) >= Math.abs(y)) return x > 0 ? 'From left' : 'From right';
-  return y > 0 ? 'From top' : 'From bottom';
 }
 
 export function SpanFields({
