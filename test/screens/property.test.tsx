@@ -23,6 +23,24 @@ test.each([
   expect(await screen.findByLabelText('Address')).toHaveDisplayValue(expectedAddress);
 });
 
+test('discards the position of a rejected address', async () => {
+  await renderDraft({ propertyLine1: '14 Albion Terrace' });
+
+  await pressButton('Use my location');
+  await pressButton('Keep what I typed');
+
+  await screen.findByLabelText('Address');
+  expect(screen.queryByText('GPS position')).toBeNull();
+});
+
+test('removes a stored position', async () => {
+  await renderDraft({ lat: 53.8, lng: -1.5 });
+
+  await pressButton('Remove GPS position');
+
+  expect(screen.queryByText('GPS position')).toBeNull();
+});
+
 test('keeps the coordinates when the address lookup has no signal', async () => {
   const { device } = await renderDraft();
   device.locationProvider.geocoderOutcome = 'rejected';

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { DetailRow } from '@/components/common/DetailRow';
+import { IconButton } from '@/components/common/IconButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
@@ -70,7 +72,17 @@ export function AddressCard(): ReactElement {
         />
       )}
       {lat !== null && lng !== null && (
-        <DetailRow label="GPS position" value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
+        <View style={styles.position}>
+          <DetailRow label="GPS position" value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
+          {!isReadOnly && (
+            <IconButton
+              icon="close"
+              color="textSecondary"
+              accessibilityLabel="Remove GPS position"
+              onPress={() => updateFields({ lat: null, lng: null })}
+            />
+          )}
+        </View>
       )}
       {lookup.proposedAddress && (
         <ConfirmSheet
@@ -87,3 +99,12 @@ export function AddressCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  position: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

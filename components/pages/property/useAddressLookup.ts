@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { pick } from 'es-toolkit';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '@/components/hooks/useServices';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
+import type { Document } from '@/domain/document/schema';
 import type { Address } from '@/domain/format/address';
 import { isBlank } from '@/domain/format/text';
 import type { GeocodedAddress } from '@/services/device/locationProvider';
@@ -32,9 +34,11 @@ export function useAddressLookup(): AddressLookup {
   const { getDocument, updateFields } = useDocumentActions();
   const [status, setStatus] = useState<LocationResult['status'] | null>(null);
   const [proposedAddress, setProposedAddress] = useState<Address | null>(null);
+  const previousPositionRef = useRef<Pick<Document, 'lat' | 'lng'>>({ lat: null, lng: null });
 
   async function findAddress(): Promise<void> {
     const { id } = getDocument();
+    previousPositionRef.current = pick(getDocument(), ['lat', 'lng']);
     const isStillOpen = (): boolean => editorSession.getOpenDocumentId() === id;
     Keyboard.dismiss();
     setStatus(null);
@@ -63,6 +67,8 @@ export function useAddressLookup(): AddressLookup {
       setProposedAddress(null);
     },
     rejectProposedAddress() {
+      // The position belongs to the rejected address, and the PDF would print it as the property's.
+      updateFields(previousPositionRef.current);
       setProposedAddress(null);
       setStatus(null);
     },
