@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { findSignature } from '@/domain/document/issueRequirements';
 import { PROPERTY_TYPE_LABELS, type Branding, type Document } from '@/domain/document/schema';
 import { formatLongDate } from '@/domain/format/dates';
 import { isBlank, joinParts } from '@/domain/format/text';
@@ -44,6 +45,12 @@ function describePosition({ lat, lng }: Document): string {
   return lat === null || lng === null ? '' : `GPS ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
+/** The profile's engineer is only a default: whoever signs is named, without another's qualification. */
+function describeEngineer(document: Document, engineer: Branding['engineer']): Omit<Fact, 'label'> {
+  const name = findSignature(document, 'engineer')?.signerName ?? engineer.name;
+  return { value: name, detail: name === engineer.name ? engineer.qualification : '' };
+}
+
 export function listCoverFacts(document: Document, { engineer }: Branding): Fact[] {
   const { type, customerName, customerPhone, customerEmail, reference, propertyType } = document;
   const isCertificate = type === 'dampCert' || type === 'ventCert';
@@ -56,8 +63,7 @@ export function listCoverFacts(document: Document, { engineer }: Branding): Fact
     { label: 'Reference', value: reference, detail: describeIssue(document) },
     {
       label: isCertificate ? 'Engineer' : 'Surveyor',
-      value: engineer.name,
-      detail: engineer.qualification,
+      ...describeEngineer(document, engineer),
     },
     {
       label: 'Property',
