@@ -47,6 +47,14 @@ test('warns about an overdue calibration and still issues', async () => {
   expect(await screen.findByText('DS-0001 issued')).toBeOnTheScreen();
 });
 
+test('shows the overall result before a ventilation certificate is issued', async () => {
+  await renderDraft({ ...ISSUABLE_CONTENT, type: 'ventCert' });
+
+  await pressButton('Issue');
+
+  expect(await screen.findByText('Overall result: Incomplete')).toBeOnTheScreen();
+});
+
 test('issues on a retry after a failed print', async () => {
   const { device } = await renderDraft(ISSUABLE_CONTENT);
   device.printer.outcome = 'rejected';

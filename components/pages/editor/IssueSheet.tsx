@@ -7,6 +7,7 @@ import { ProgressView } from '@/components/common/ProgressView';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { OverallResultBanner } from '@/components/pages/ventilation/OverallResultBanner';
 import { listMissingRequirements } from '@/domain/document/issueRequirements';
 import { formatAddress } from '@/domain/format/address';
 import { formatCount } from '@/domain/format/text';
@@ -66,6 +67,7 @@ export function IssueSheet({ onClose }: { onClose(): void }): ReactElement {
     >
       <DetailRow label="Property" value={formatAddress(document)} />
       <DetailRow label="Customer" value={document.customerName} />
+      {document.type === 'ventCert' && <OverallResultBanner />}
       <AppText variant="detail" color="textSecondary">
         This makes the final PDF and locks the document. You can revise it later.
       </AppText>
