@@ -74,9 +74,11 @@ export function Banner({
             onPress={handlePress}
             style={styles.action}
           >
-            <AppText variant="label" color={foreground}>
-              {action.label}
-            </AppText>
+            <View style={[styles.actionFill, { backgroundColor: colors.surface }]}>
+              <AppText variant="label" color={foreground}>
+                {action.label}
+              </AppText>
+            </View>
           </Touchable>
         )}
       </View>
@@ -100,13 +102,13 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     borderRadius: RADII.card,
   },
-  endPadding: { paddingRight: SPACING.lg },
+  endPadding: { paddingRight: SPACING.md },
   body: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.md,
+    columnGap: SPACING.sm,
     marginLeft: SPACING.md,
   },
   texts: { paddingVertical: 10 },
@@ -115,5 +117,11 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  actionFill: {
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: RADII.pill,
+    marginVertical: SPACING.sm,
   },
 });

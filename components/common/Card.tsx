@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IsOnSurfaceContext } from './contexts';
 import { useColumnStyle } from './useColumnStyle';
 
-const MIN_TEXT_WIDTH = 96;
+const MIN_TEXT_WIDTH = 88;
 
 interface CardProps {
   title?: string;

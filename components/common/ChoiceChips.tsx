@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+
+import { SIZES } from '@/constants/theme';
 
 import { FieldFrame } from './FieldFrame';
 import { Pill } from './Pill';
-import { PillRow } from './PillRow';
+import { PillRow, type PillScrollView } from './PillRow';
 import type { Option, OptionValue } from './types';
 
 interface ChoiceChipsProps<Value extends OptionValue> {
@@ -23,10 +25,18 @@ export function ChoiceChips<Value extends OptionValue>({
   onChange,
   isScrollable,
 }: ChoiceChipsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<PillScrollView>(null);
+  const rowWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
+
+  function scrollIntoView({ x, width }: LayoutRectangle): void {
+    if (x + width > rowWidth)
+      scrollViewRef.current?.scrollTo({ x: x + (width - rowWidth) / 2, animated: false });
+  }
+
   return (
     <FieldFrame label={isLabelHidden ? undefined : label}>
       <View role="radiogroup" aria-label={label}>
-        <PillRow isScrollable={isScrollable}>
+        <PillRow ref={scrollViewRef} isScrollable={isScrollable}>
           {options.map((option) => (
             <Pill
               key={String(option.value)}
@@ -35,6 +45,9 @@ export function ChoiceChips<Value extends OptionValue>({
               icon={option.icon}
               isSelected={option.value === value}
               onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent }) => {
+                if (option.value === value) scrollIntoView(nativeEvent.layout);
+              }}
             />
           ))}
         </PillRow>

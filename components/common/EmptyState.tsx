@@ -32,7 +32,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
-      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 96} />
+      <IconTile icon={icon} tone={tone} size={isCompact ? 56 : 96} isRound={tone === 'success'} />
       <View style={styles.texts}>
         <AppText role="heading" variant={isCompact ? 'bodyStrong' : 'title'} align="center">
           {title}

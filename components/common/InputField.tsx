@@ -15,7 +15,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -80,7 +80,10 @@ export function InputField({
   const shownError = isErrorShown || isErrorImmediate ? error : null;
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: !!shownError });
   const focusInput = (): void => inputRef.current?.focus();
-  const multilineHeight = minLineCount * TYPOGRAPHY.body.lineHeight + 2 * SPACING.md;
+  const multilineHeight = Math.max(
+    SIZES.field,
+    minLineCount * TYPOGRAPHY.body.lineHeight + 2 * SPACING.md,
+  );
 
   useImperativeHandle(ref, () => ({ focus: focusInput }));
   useFormField({

@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: SIZES.pill,
     minWidth: SIZES.touchTarget,
+    // A scrolling row sets no limit, so a long label would run off the narrowest screen.
+    maxWidth: 288,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -6,17 +6,21 @@ import { SPACING } from '@/constants/theme';
 
 import { PILL_HIT_SLOP } from './Pill';
 
+export type PillScrollView = ComponentRef<typeof ScrollView>;
+
 interface PillRowProps {
+  ref?: Ref<PillScrollView>;
   children: ReactNode;
   /** Keeps the pills on one line that scrolls through the parent's gutter, instead of wrapping. */
   isScrollable?: boolean;
 }
 
-export function PillRow({ children, isScrollable }: PillRowProps): ReactElement {
+export function PillRow({ ref, children, isScrollable }: PillRowProps): ReactElement {
   if (!isScrollable) return <View style={styles.wrapped}>{children}</View>;
 
   return (
     <ScrollView
+      ref={ref}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -24,6 +24,8 @@ interface SegmentedControlProps<Value extends OptionValue> {
   onClear?(): void;
   /** Colours the selected segment. */
   tone?: Tone;
+  /** Matches the height of a field beside it. */
+  isTall?: boolean;
   error?: string | null;
   hint?: string;
   style?: StyleProp<ViewStyle>;
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
   onClear,
   tone,
+  isTall,
   error,
   hint,
   style,
@@ -46,7 +49,12 @@ export function SegmentedControl<Value extends OptionValue>({
   const shownError = useSubmitError(label, error);
   // The selected segment is lighter than the track in both appearances.
   const plainColors = { foreground: 'text', background: isDark ? 'border' : 'surface' } as const;
-  const { foreground, background } = tone && tone !== 'neutral' ? TONE_COLORS[tone] : plainColors;
+  const { foreground, background } =
+    tone && tone !== 'neutral'
+      ? ({ foreground: 'surface', background: TONE_COLORS[tone].foreground } as const)
+      : plainColors;
+  // With no selection, secondary text would make the control look disabled.
+  const unselectedColor = value === null ? 'text' : 'textSecondary';
   const trackColor = isDark ? colors.background : colors.surfaceVariant;
 
   return (
@@ -71,11 +79,15 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-checked={isSelected}
               hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
               onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
-              style={[styles.segment, isSelected && { backgroundColor: colors[background] }]}
+              style={[
+                styles.segment,
+                isTall && styles.tallSegment,
+                isSelected && { backgroundColor: colors[background] },
+              ]}
             >
               <AppText
                 variant={isSelected ? 'label' : 'detail'}
-                color={isSelected ? foreground : 'textSecondary'}
+                color={isSelected ? foreground : unselectedColor}
                 align="center"
               >
                 {option.label}
@@ -103,4 +115,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill - 2,
   },
+  tallSegment: { minHeight: SIZES.field - SPACING.xs },
 });

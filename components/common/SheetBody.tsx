@@ -1,16 +1,10 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import {
-  AccessibilityInfo,
-  type LayoutChangeEvent,
-  StyleSheet,
-  TextInput,
-  View,
-  type ViewInstance,
-} from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/components/theme/useColors';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -40,13 +34,16 @@ export function SheetBody({
   onRequestClose,
   onHeightChange,
 }: SheetBodyProps): ReactElement {
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<ViewInstance>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
   const height = headerHeight + contentHeight + footerHeight;
+  const dividerColor = contentHeight > viewportHeight + SPACING.sm ? colors.border : colors.surface;
 
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
@@ -55,15 +52,14 @@ export function SheetBody({
   }, [title]);
 
   /** The keyboard shortens a tall sheet, which can leave the focused input outside the viewport. */
-  function scrollToFocusedInput(event: LayoutChangeEvent): void {
+  function scrollToFocusedInput(visibleHeight: number): void {
     if (!contentRef.current) return;
-    const viewportHeight = event.nativeEvent.layout.height;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, inputHeight) => {
         scrollViewRef.current?.scrollTo({
           animated: false,
-          y: Math.max(0, top + inputHeight + SPACING.xl - viewportHeight),
+          y: Math.max(0, top + inputHeight + SPACING.xl - visibleHeight),
         });
       },
     );
@@ -72,15 +68,25 @@ export function SheetBody({
   return (
     <>
       <View
-        style={styles.header}
+        style={[styles.header, { borderColor: dividerColor }]}
         onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
       >
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}
@@ -98,7 +104,10 @@ export function SheetBody({
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedInput}
+        onLayout={({ nativeEvent: { layout } }) => {
+          setViewportHeight(layout.height);
+          scrollToFocusedInput(layout.height);
+        }}
       >
         <View
           ref={contentRef}
@@ -109,7 +118,13 @@ export function SheetBody({
         </View>
       </BottomSheetScrollView>
       <View
-        style={[styles.footer, { paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg) }]}
+        style={[
+          styles.footer,
+          {
+            borderColor: dividerColor,
+            paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg),
+          },
+        ]}
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
       >
         {footer}
@@ -125,8 +140,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
+    borderBottomWidth: 1,
   },
-  titles: { flex: 1, paddingVertical: SPACING.sm },
+  titles: { flex: 1, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });

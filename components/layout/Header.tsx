@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
   },
   side: { minWidth: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
 });
