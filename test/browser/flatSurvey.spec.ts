@@ -9,7 +9,7 @@ test('reports a mould risk and a failed bathroom fan in a flat', async ({ page }
     await survey.selectTab('Readings');
     await survey.pressButton('Add room');
     await survey.saveRoom('Bedroom', '3.6', '3.1');
-    await survey.recordAir('Air conditions in Bedroom', {
+    await survey.recordAir('Add air conditions in Bedroom', {
       'Air temperature': '20',
       Humidity: '65',
       'Coldest surface': '16.5',

@@ -38,7 +38,7 @@ test('reports a terrace with a bridged damp-proof course, salts and condensation
   await test.step('kitchen: condensation', async () => {
     await survey.pressButton('Add next room');
     await survey.saveRoom('Kitchen', '3.2', '3');
-    await survey.recordAir('Air conditions in Kitchen', {
+    await survey.recordAir('Add air conditions in Kitchen', {
       'Air temperature': '20',
       Humidity: '65',
       'Coldest surface': '12',

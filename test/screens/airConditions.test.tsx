@@ -6,7 +6,7 @@ const ROOM_AIR = { temperatureC: 20, relativeHumidityPercent: 65, surfaceTempera
 
 async function openRoomAirSheet() {
   await renderTab('Readings', { rooms: [buildRoom()] });
-  await pressButton('Air conditions in Living room');
+  await pressButton('Add air conditions in Living room');
 }
 
 test('shows a mould risk at 20 °C and 65 % with a 16.5 °C surface', async () => {

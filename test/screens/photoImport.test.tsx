@@ -135,7 +135,7 @@ test('offers no way to add a photo to an issued document', async () => {
 
   await selectTab('Photos');
 
-  expect(await screen.findByText('No photos')).toBeOnTheScreen();
+  expect(await screen.findByText('No photos were added')).toBeOnTheScreen();
   expect(screen.queryByText('Take photo')).toBeNull();
 });
 

@@ -29,6 +29,22 @@ describe('the Rooms tab', () => {
     expect(await screen.findByText('1 room · 14.3 m²')).toBeOnTheScreen();
   });
 
+  test('shows the plan of the selected floor', async () => {
+    await renderTab('Rooms', {
+      rooms: [LIVING_ROOM, { ...KITCHEN, storey: 1, plan: buildPlan() }],
+    });
+
+    await selectOption('First floor');
+
+    expect(await screen.findByLabelText('First floor plan')).toBeOnTheScreen();
+  });
+
+  test('shows the lowest plan when the ground floor has none', async () => {
+    await renderTab('Rooms', { rooms: [{ ...LIVING_ROOM, storey: 1 }] });
+
+    expect(await screen.findByLabelText('First floor plan')).toBeOnTheScreen();
+  });
+
   test('numbers a second room of the same name', async () => {
     await renderTab('Rooms', { rooms: [buildRoom({ name: 'Bedroom' })] });
 
@@ -144,8 +160,16 @@ describe('the room screen', () => {
   });
 
   test.each([
-    ['dampSurvey', ['Add reading in Living room', 'Add finding', 'Add photo']],
-    ['dampCert', ['Add reading in Living room', 'Add photo']],
+    [
+      'dampSurvey',
+      [
+        'Add reading in Living room',
+        'Add air conditions in Living room',
+        'Add finding',
+        'Add photo',
+      ],
+    ],
+    ['dampCert', ['Add reading in Living room', 'Add air conditions in Living room', 'Add photo']],
     ['conditionReport', ['Add defect', 'Add photo']],
   ])('offers only what a %s records', async (type, expected) => {
     await renderLivingRoom({ type });

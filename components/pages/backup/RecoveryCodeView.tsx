@@ -1,21 +1,24 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SPACING } from '@/constants/theme';
 import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
 
-const GROUPS_PER_ROW = 4;
+/** The window width that four groups need at the default text size. */
+const MIN_FOUR_GROUP_WIDTH = 320;
 
 /** A grid of the code's groups. A screen reader spells out one group at a time. */
 export function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElement {
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const groupsPerRow = width / fontScale >= MIN_FOUR_GROUP_WIDTH ? 4 : 2;
 
   return (
     <View style={[styles.grid, { backgroundColor: colors.background, borderColor: colors.border }]}>
-      {chunk(splitRecoveryCode(recoveryCode), GROUPS_PER_ROW).map((groups, rowIndex) => (
+      {chunk(splitRecoveryCode(recoveryCode), groupsPerRow).map((groups, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {groups.map((group, groupIndex) => (
             <AppText

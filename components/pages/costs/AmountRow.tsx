@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
 import { formatPence } from '@/domain/format/numbers';
+
+const MIN_TEXT_WIDTH = 140;
 
 interface AmountRowProps {
   description: string;
@@ -18,9 +21,10 @@ export function AmountRow({
   amountPence,
   onPress,
 }: AmountRowProps): ReactElement {
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
   const content = (
     <>
-      <View style={styles.texts}>
+      <View style={textColumnStyle}>
         <AppText numberOfLines={onPress ? 3 : undefined}>
           {description.trim() || 'No description'}
         </AppText>
@@ -52,5 +56,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  texts: { flexGrow: 1, flexBasis: 140 },
 });

@@ -53,14 +53,7 @@ export function CostsTab(): ReactElement {
   };
 
   if (isReadOnly && costLines.length === 0)
-    return (
-      <EmptyState
-        icon="currency-gbp"
-        tone="neutral"
-        title="No costs"
-        message="This document has no estimate."
-      />
-    );
+    return <EmptyState icon="currency-gbp" tone="neutral" title="No costs were recorded" />;
 
   return (
     <ScrollContent>

@@ -33,7 +33,6 @@ export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): R
     onClose();
     showToast({
       message: 'Price removed',
-      tone: 'neutral',
       action: { label: 'Undo', onPress: restoreItem.run },
     });
   });

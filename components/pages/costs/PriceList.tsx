@@ -19,7 +19,10 @@ export function PriceList({ isCompact, onSelect }: PriceListProps): ReactElement
   const query = useListPriceItemsQuery();
   const [searchText, setSearchText] = useState('');
 
-  if (!query.data) return <QueryFallback query={query} isCompact={isCompact} />;
+  if (!query.data)
+    return (
+      <QueryFallback query={query} errorTitle="Couldn’t load your prices" isCompact={isCompact} />
+    );
   if (query.data.length === 0) {
     return (
       <EmptyState

@@ -40,6 +40,7 @@ export function DocumentMenu({ document, onClose, onDuplicated }: DocumentMenuPr
           <ListRow
             icon="content-copy"
             title="Duplicate"
+            hasChevron={false}
             onPress={() => setOpenSheet('duplicate')}
           />
           <ListRow
@@ -47,6 +48,7 @@ export function DocumentMenu({ document, onClose, onDuplicated }: DocumentMenuPr
             iconTone="error"
             title="Delete"
             titleColor="error"
+            hasChevron={false}
             onPress={() => setOpenSheet('delete')}
           />
         </RowList>

@@ -14,7 +14,7 @@ export function NoMatchCard({ hasQuery, onShowAll }: NoMatchCardProps): ReactEle
     <Card>
       <EmptyState
         isCompact
-        icon="text-search"
+        icon="magnify"
         title="No matching documents"
         message={
           hasQuery ? 'Try part of a name, address or reference.' : 'Try another type or status.'

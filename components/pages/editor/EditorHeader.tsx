@@ -27,7 +27,7 @@ export function EditorHeader(): ReactElement {
   const saveLabel =
     writtenAt === null
       ? 'Not saved'
-      : `Saved ${formatRelativeDate(writtenAt, clock.getCurrentTime())}`;
+      : `Saved ${formatRelativeDate(writtenAt, clock.getCurrentTime()).replace('Yesterday', 'yesterday')}`;
 
   return (
     <>

@@ -33,7 +33,7 @@ export function VoidSheet({ onClose }: { onClose(): void }): ReactElement {
         label="Reason"
         value={reason}
         onChangeText={setReason}
-        placeholder="Issued to the wrong customer"
+        placeholder="For example, wrong customer"
         error={isBlank(reason) ? 'Say why this document is void' : null}
       />
     </Sheet>

@@ -66,7 +66,7 @@ function createDocumentActions(
       const source = getDocument();
       if (!submitEdit({ kind: 'removeItem', list, id })) return false;
       const restoreItem = (): void => void submitEdit({ kind: 'restoreItem', list, id, source });
-      showToast({ message, tone: 'neutral', action: { label: 'Undo', onPress: restoreItem } });
+      showToast({ message, action: { label: 'Undo', onPress: restoreItem } });
       return true;
     },
     removeRoom: (id) => submitEdit({ kind: 'removeItem', list: 'rooms', id }),

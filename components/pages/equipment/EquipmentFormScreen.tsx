@@ -74,7 +74,7 @@ export function EquipmentFormScreen({
   const { createId } = useServices();
   const query = useListEquipmentQuery();
   const [blankEquipment] = useState(() => createEquipment(createId(), 'dampMeter'));
-  const title = equipmentId ? 'Edit equipment' : 'Add equipment';
+  const title = equipmentId ? 'Edit equipment' : 'New equipment';
 
   return (
     <QueryScreen title={title} query={query}>

@@ -17,8 +17,18 @@ import { DefectLocationField } from './DefectLocationField';
 const CAUSE_OPTIONS = [...listOptions(CAUSE_LABELS), { value: null, label: 'Not stated' }];
 
 const TEXT_FIELDS = {
-  description: { label: 'What was seen', category: 'finding', minLineCount: 3 },
-  action: { label: 'Action', category: 'recommendation', minLineCount: 2 },
+  description: {
+    label: 'What was seen',
+    category: 'finding',
+    placeholder: 'The signs, and how far they reach',
+    minLineCount: 3,
+  },
+  action: {
+    label: 'Action',
+    category: 'recommendation',
+    placeholder: 'What should be done about it',
+    minLineCount: 2,
+  },
 } as const;
 
 interface DefectTextFieldProps {

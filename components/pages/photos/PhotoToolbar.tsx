@@ -47,7 +47,7 @@ export function PhotoToolbar({
     <ActionBar isRow>
       <ToolbarButton
         label="Mark"
-        icon="draw"
+        icon="arrow-bottom-left"
         onPress={() => navigation.navigate('PhotoAnnotation', { photoId })}
       />
       <ToolbarButton

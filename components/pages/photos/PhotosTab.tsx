@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
+import { layoutStyles } from '@/components/layout/layoutStyles';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { LIMITS } from '@/constants/limits';
+import { SPACING } from '@/constants/theme';
 import { ImageSourceButtons } from './ImageSourceButtons';
 import { PhotoImportSheet } from './PhotoImportSheet';
 import { PhotoLimitBanner } from './PhotoLimitBanner';
@@ -22,14 +25,11 @@ export function PhotosTab(): ReactElement {
   return (
     <>
       <ScrollContent>
-        {!isReadOnly && isDocumentFull && <PhotoLimitBanner />}
-        {!isReadOnly && !isDocumentFull && (
-          <ImageSourceButtons {...pickOptions} onPicked={importImages} />
-        )}
         {photos.length === 0 ? (
           <EmptyState
             icon="camera-outline"
-            title={isReadOnly ? 'No photos' : 'No photos yet'}
+            tone={isReadOnly ? 'neutral' : 'accent'}
+            title={isReadOnly ? 'No photos were added' : 'No photos yet'}
             message={
               isReadOnly
                 ? undefined
@@ -53,7 +53,18 @@ export function PhotosTab(): ReactElement {
           </Card>
         )}
       </ScrollContent>
+      {!isReadOnly && (
+        <View style={[layoutStyles.column, styles.dock]}>
+          {isDocumentFull ? (
+            <PhotoLimitBanner />
+          ) : (
+            <ImageSourceButtons {...pickOptions} onPicked={importImages} />
+          )}
+        </View>
+      )}
       <PhotoImportSheet state={state} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ dock: { gap: SPACING.sm, paddingVertical: SPACING.md } });

@@ -2,17 +2,11 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { isBlank } from '@/domain/format/text';
 
-export function NoPhrases({
-  query,
-  isCompact,
-}: {
-  query: string;
-  isCompact?: boolean;
-}): ReactElement {
+export function NoPhrases({ query }: { query: string }): ReactElement {
   if (!isBlank(query)) {
     return (
       <EmptyState
-        isCompact={isCompact}
+        isCompact
         icon="magnify"
         title="No matching phrases"
         message="Try fewer or different words."
@@ -21,8 +15,8 @@ export function NoPhrases({
   }
   return (
     <EmptyState
-      isCompact={isCompact}
-      icon="message-text-outline"
+      isCompact
+      icon="comment-text-outline"
       title="No saved phrases"
       message="Save wording that you use often, then insert it with one tap."
     />

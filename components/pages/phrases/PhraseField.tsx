@@ -48,7 +48,7 @@ export function PhraseField({
         <Button
           isCompact
           variant="text"
-          icon="message-text-outline"
+          icon="comment-text-outline"
           label="Insert phrase"
           accessibilityLabel={`Insert phrase: ${label}`}
           onPress={() => setIsPicking(true)}

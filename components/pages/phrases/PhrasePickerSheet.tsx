@@ -41,7 +41,7 @@ export function PhrasePickerSheet({
       {!phrasesQuery.data && (
         <QueryFallback isCompact query={phrasesQuery} errorTitle="Couldn’t load your phrases" />
       )}
-      {phrasesQuery.data && phrases.length === 0 && <NoPhrases isCompact query={searchText} />}
+      {phrasesQuery.data && phrases.length === 0 && <NoPhrases query={searchText} />}
       {phrases.length > 0 && <PhraseList phrases={phrases} icon="plus" onPhrasePress={onPick} />}
     </Sheet>
   );

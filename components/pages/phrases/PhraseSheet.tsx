@@ -33,7 +33,6 @@ export function PhraseSheet({ phrase, isNew, onClose }: PhraseSheetProps): React
     await catalog.deleteItem('phrase', phrase.id);
     showToast({
       message: 'Phrase removed',
-      tone: 'neutral',
       action: { label: 'Undo', onPress: () => catalog.saveItem({ kind: 'phrase', value: phrase }) },
     });
     onClose();

@@ -1,15 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
-import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/common/FloatingButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { SearchField } from '@/components/common/SearchField';
 import { useServices } from '@/components/hooks/useServices';
-import { Header } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
-import { ScrollContent } from '@/components/layout/ScrollContent';
-import { useAppNavigation } from '@/components/navigation/useAppNavigation';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { DetailScreen } from '@/components/layout/DetailScreen';
 import { searchPhrases } from '@/domain/phrases/phraseText';
 import { PHRASE_CATEGORY_LABELS, type Phrase, type PhraseCategory } from '@/domain/phrases/schema';
 import { listKeys, listOptions } from '@/domain/primitives';
@@ -21,7 +18,6 @@ import { PhraseSheet } from './PhraseSheet';
 const FILTER_OPTIONS = [{ value: null, label: 'All' }, ...listOptions(PHRASE_CATEGORY_LABELS)];
 
 export function PhrasesScreen(): ReactElement {
-  const navigation = useAppNavigation();
   const { createId } = useServices();
   const phrasesQuery = useListPhrasesQuery();
   const [searchText, setSearchText] = useState('');
@@ -44,40 +40,46 @@ export function PhrasesScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<Header title="Saved phrases" onBack={navigation.goBack} />}>
-      <ScrollContent contentStyle={styles.list}>
-        <SearchField
-          placeholder="Search phrases"
-          accessibilityLabel="Search phrases"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-        <ChoiceChips<PhraseCategory | null>
-          isScrollable
-          isLabelHidden
-          label="Category"
-          options={FILTER_OPTIONS}
-          value={categoryFilter}
-          onChange={setCategoryFilter}
-        />
-        {!phrasesQuery.data && (
-          <QueryFallback query={phrasesQuery} errorTitle="Couldn’t load your phrases" />
-        )}
-        {phrasesQuery.data && groups.length === 0 && <NoPhrases query={searchText} />}
-        {groups.map(({ category, phrases }) => (
-          <Card key={category} title={PHRASE_CATEGORY_LABELS[category]}>
-            <PhraseList
-              phrases={phrases}
-              icon="pencil-outline"
-              onPhrasePress={(phrase) => setSheet({ phrase, isNew: false })}
-            />
-          </Card>
-        ))}
-      </ScrollContent>
-      <FloatingButton icon="plus" label="Add" accessibilityLabel="Add phrase" onPress={addPhrase} />
+    <DetailScreen
+      title="Saved phrases"
+      footer={
+        <ActionBar>
+          <Button icon="plus" label="Add phrase" onPress={addPhrase} />
+        </ActionBar>
+      }
+    >
+      <SearchField
+        placeholder="Search phrases"
+        accessibilityLabel="Search phrases"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ChoiceChips<PhraseCategory | null>
+        isScrollable
+        isLabelHidden
+        label="Category"
+        options={FILTER_OPTIONS}
+        value={categoryFilter}
+        onChange={setCategoryFilter}
+      />
+      {!phrasesQuery.data && (
+        <QueryFallback query={phrasesQuery} errorTitle="Couldn’t load your phrases" />
+      )}
+      {phrasesQuery.data && groups.length === 0 && (
+        <Card>
+          <NoPhrases query={searchText} />
+        </Card>
+      )}
+      {groups.map(({ category, phrases }) => (
+        <Card key={category} title={PHRASE_CATEGORY_LABELS[category]}>
+          <PhraseList
+            phrases={phrases}
+            icon="pencil-outline"
+            onPhrasePress={(phrase) => setSheet({ phrase, isNew: false })}
+          />
+        </Card>
+      ))}
       {sheet && <PhraseSheet {...sheet} onClose={() => setSheet(null)} />}
-    </Screen>
+    </DetailScreen>
   );
 }
-
-const styles = StyleSheet.create({ list: { paddingBottom: FLOATING_BUTTON_INSET } });

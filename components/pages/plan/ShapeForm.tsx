@@ -45,6 +45,7 @@ export function ShapeForm({
   const fieldHandles = useRef<Partial<Record<ShapeField, FieldHandle | null>>>({});
   const fields = SHAPE_FIELDS[shape];
   const plan = createShapePlan(shape, lengths);
+  const areLengthsRequired = isRequired || hasAnyInput(shape, lengths);
 
   function updateForm(nextShape: ShapeKind, nextLengths: ShapeLengths): void {
     setShape(nextShape);
@@ -72,8 +73,9 @@ export function ShapeForm({
                 }}
                 label={SHAPE_FIELD_LABELS[field]}
                 suffix="m"
+                placeholder={areLengthsRequired ? undefined : 'Optional'}
                 {...LENGTH_RULES}
-                isRequired={isRequired || hasAnyInput(shape, lengths)}
+                isRequired={areLengthsRequired}
                 value={lengths[field] ?? null}
                 error={getShapeFieldError(field, lengths)}
                 returnKeyType={nextField ? 'next' : 'done'}

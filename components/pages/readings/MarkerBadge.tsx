@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
-import { SPACING } from '@/constants/theme';
+import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import { getBandColor } from '@/domain/moisture/bandTones';
 
@@ -14,7 +14,7 @@ export function MarkerBadge({ location }: { location: ReadingLocation }): ReactE
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[getBandColor(location.band)] }]}>
-      <AppText variant="captionStrong" color="surface">
+      <AppText variant="captionStrong" color="surface" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {location.number}
       </AppText>
     </View>

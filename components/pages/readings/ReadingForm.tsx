@@ -15,7 +15,9 @@ import { MaterialChips } from './MaterialChips';
 import { ValueDisplay } from './ValueDisplay';
 
 /** The safe-area height that the sheet needs to show the four-row keypad without scrolling. */
-const MIN_STANDARD_LAYOUT_HEIGHT = 645;
+const MIN_STANDARD_LAYOUT_HEIGHT = 647;
+/** The part of that height that grows with the text size. */
+const TEXT_HEIGHT = 200;
 
 interface ReadingFormProps {
   draft: ReadingDraft;
@@ -24,9 +26,11 @@ interface ReadingFormProps {
 }
 
 export function ReadingForm({ draft, roomReadings, onChange }: ReadingFormProps): ReactElement {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isCompact = height - insets.top - insets.bottom < MIN_STANDARD_LAYOUT_HEIGHT;
+  const isCompact =
+    height - insets.top - insets.bottom <
+    MIN_STANDARD_LAYOUT_HEIGHT + TEXT_HEIGHT * (fontScale - 1);
 
   function updateDraft(changes: Partial<ReadingDraft>): void {
     onChange((current) => ({ ...current, ...changes }));

@@ -67,8 +67,8 @@ export function RoomReadingsCard({
               isCompact
               variant="text"
               icon="thermometer"
-              label="Air conditions"
-              accessibilityLabel={`Air conditions in ${room.name}`}
+              label="Add air conditions"
+              accessibilityLabel={`Add air conditions in ${room.name}`}
               onPress={() => onOpenSheet({ kind: 'air' })}
             />
           )}

@@ -39,7 +39,7 @@ export function DrawPlanButton(): ReactElement {
             <Button
               variant="tonal"
               icon="plus"
-              label="New room"
+              label="Add room"
               onPress={() => setSheet('addRoom')}
             />
           }

@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { RoomPlanView } from '@/components/pages/plan/RoomPlanView';
 import { ScanRoomButton } from '@/components/pages/scan/ScanRoomButton';
+import { SIZES } from '@/constants/theme';
 import type { Room } from '@/domain/document/schema';
 import { describePlan } from '@/domain/plan/labels';
 
 /** Leaves the first readings in view beneath the plan. */
 const MAX_PLAN_HEIGHT = 240;
+const MAX_TABLET_PLAN_HEIGHT = 400;
 
 export function RoomPlanCard({ room }: { room: Room }): ReactElement {
   const navigation = useAppNavigation();
   const isReadOnly = useIsReadOnly();
+  const isTablet = useWindowDimensions().width >= SIZES.maxContentWidth;
   const openPlan = (): void => navigation.navigate('PlanEditor', { roomId: room.id });
 
   if (room.plan === null) {
@@ -50,7 +54,7 @@ export function RoomPlanCard({ room }: { room: Room }): ReactElement {
         />
       }
     >
-      <RoomPlanView room={room} maxHeight={MAX_PLAN_HEIGHT} />
+      <RoomPlanView room={room} maxHeight={isTablet ? MAX_TABLET_PLAN_HEIGHT : MAX_PLAN_HEIGHT} />
     </Card>
   );
 }

@@ -29,9 +29,7 @@ export function RoomsTab(): ReactElement {
           action={{ label: 'Add room', icon: 'plus', onPress: addRoom }}
         />
       )}
-      {storeys.map((storey) => (
-        <StoreyCard key={storey} storey={storey} />
-      ))}
+      {storeys.length > 0 && <StoreyCard storeys={storeys} />}
       {!isReadOnly && (
         <ScanRoomButton>
           <DrawPlanButton />

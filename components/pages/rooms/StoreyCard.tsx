@@ -1,18 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { StoreyPlanView } from '@/components/pages/plan/StoreyPlanView';
 import { formatStorey } from '@/domain/format/storey';
 import { describeRooms } from '@/domain/plan/labels';
 
+const GROUND_STOREY = 0;
 /** One room drawn at full width would push the room list off the screen. */
 const SINGLE_ROOM_PLAN_HEIGHT = 170;
 
-export function StoreyCard({ storey }: { storey: number }): ReactElement {
+/** Shows the plan of one of `storeys` at a time, which keeps the room list in view. */
+export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
   const navigation = useAppNavigation();
   const isReadOnly = useIsReadOnly();
+  const [selectedStorey, setSelectedStorey] = useState(GROUND_STOREY);
+  const storey = storeys.includes(selectedStorey) ? selectedStorey : storeys[0];
   const rooms = useDocument((document) => document.rooms.filter((room) => room.storey === storey));
   const plannedRoomCount = rooms.filter(({ plan }) => plan !== null).length;
   const title = formatStorey(storey);
@@ -37,6 +42,16 @@ export function StoreyCard({ storey }: { storey: number }): ReactElement {
         storey={storey}
         maxHeight={plannedRoomCount === 1 ? SINGLE_ROOM_PLAN_HEIGHT : undefined}
       />
+      {storeys.length > 1 && (
+        <ChoiceChips<number>
+          isScrollable
+          isLabelHidden
+          label="Floor shown"
+          options={storeys.map((value) => ({ value, label: formatStorey(value) }))}
+          value={storey}
+          onChange={setSelectedStorey}
+        />
+      )}
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { LinkRow } from '@/components/common/LinkRow';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { RowList } from '@/components/common/RowList';
@@ -33,13 +34,15 @@ export function ConflictsCard(): ReactElement | null {
       title={`${formatCount(conflicts.length, 'thing')} to check`}
       action={
         notices.length > 1 && (
-          <Button
-            isCompact
-            variant="text"
-            label="Clear"
-            accessibilityLabel="Clear notices"
-            onPress={() => sync.dismissConflicts(notices)}
-          />
+          <LinkRow>
+            <Button
+              isCompact
+              variant="text"
+              label="Clear"
+              accessibilityLabel="Clear notices"
+              onPress={() => sync.dismissConflicts(notices)}
+            />
+          </LinkRow>
         )
       }
     >

@@ -37,7 +37,7 @@ export function TerminalRateFields({
           onChange={(valueLps) => onChange({ ...terminal, requiredLps: valueLps })}
         />
         <AirflowField
-          label={isContinuous ? 'Boost' : 'Measured'}
+          label={isContinuous ? 'Measured on boost' : 'Measured'}
           unit={inputUnit}
           hint={describeConversion(measuredLps, requiredLps)}
           valueLps={measuredLps}
@@ -47,6 +47,7 @@ export function TerminalRateFields({
       <Columns>
         <SegmentedControl
           label="Instrument reads in"
+          isTall={isContinuous}
           options={listOptions(AIRFLOW_UNIT_LABELS)}
           value={inputUnit}
           onChange={(unit) => onChange(changeInputUnit(terminal, unit))}

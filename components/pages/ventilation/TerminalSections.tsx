@@ -58,7 +58,6 @@ export function TerminalSections({ fan, onChange }: TerminalSectionsProps): Reac
     onChange(terminals.filter(({ id }) => id !== terminal.id));
     showToast({
       message: 'Terminal removed',
-      tone: 'neutral',
       action: { label: 'Undo', onPress: () => restoreTerminal(terminal, index) },
     });
   }

@@ -50,7 +50,7 @@ export function PlaceReadingSheet({
       title="Which reading was taken here?"
       subtitle="These have no pin yet"
       onClose={finishPlacement}
-      footer={<Button label="New reading" icon="plus" onPress={() => setIsEnteringReading(true)} />}
+      footer={<Button label="Add reading" icon="plus" onPress={() => setIsEnteringReading(true)} />}
     >
       <RowList>
         {unplacedLocations.map((location) => (

@@ -67,6 +67,6 @@ export function Toolbar({ activeTool, isToolEnabled, onChange }: ToolbarProps): 
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: SPACING.sm, borderTopWidth: 1 },
-  tool: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tool: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: 6 },
   icon: { paddingHorizontal: SPACING.md, paddingVertical: 3, borderRadius: RADII.pill },
 });

@@ -1,7 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
+
+const MIN_TEXT_WIDTH = 120;
 
 interface PanelHintProps {
   title: string;
@@ -11,9 +14,11 @@ interface PanelHintProps {
 }
 
 export function PanelHint({ title, detail, children }: PanelHintProps): ReactElement {
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+
   return (
     <View style={styles.row}>
-      <View accessible aria-live="polite" style={styles.texts}>
+      <View accessible aria-live="polite" style={textColumnStyle}>
         <AppText variant="label" numberOfLines={3}>
           {title}
         </AppText>
@@ -30,5 +35,4 @@ export function PanelHint({ title, detail, children }: PanelHintProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  texts: { flexGrow: 1, flexBasis: 120 },
 });

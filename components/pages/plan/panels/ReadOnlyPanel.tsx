@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { IconTile } from '@/components/common/IconTile';
+import { Icon } from '@/components/common/Icon';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import type { DocumentStatus } from '@/domain/document/schema';
 import { PanelHint } from './PanelHint';
@@ -15,7 +15,7 @@ export function ReadOnlyPanel(): ReactElement {
 
   return (
     <PanelHint title="View only" detail={REASONS[status]}>
-      <IconTile icon="lock-outline" tone="neutral" />
+      <Icon name="lock-outline" color="textSecondary" />
     </PanelHint>
   );
 }
