@@ -13,3 +13,8 @@ export function formatAddress({ propertyLine1, propertyLine2, town, postcode }: 
   const locality = joinParts([town, normalizePostcode(postcode) ?? postcode], ' ');
   return joinParts([propertyLine1, propertyLine2, locality], ', ');
 }
+
+/** Five decimal places locate a point to about a metre. */
+export function formatCoordinates(lat: number, lng: number): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

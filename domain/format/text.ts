@@ -19,3 +19,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function formatThousands(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
+
+/** Replaces the spaces in `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}

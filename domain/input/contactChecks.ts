@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { isBlank } from '@/domain/format/text';
 import { normalizePostcode } from './normalizePostcode';
 
 // Each check returns the message that its field shows, or null. Blank text passes.
@@ -16,11 +17,11 @@ export function getEmailError(text: string): string | null {
 export function getPhoneError(text: string): string | null {
   // Numbers copied from Contacts carry invisible direction marks and non-breaking hyphens.
   const phone = text.replace(/[\s().\-\u2010-\u2013\u202A-\u202E]/g, '');
-  if (text.trim() === '' || PHONE_PATTERN.test(phone)) return null;
+  if (isBlank(text) || PHONE_PATTERN.test(phone)) return null;
   return 'Enter a phone number, such as 07700 900123';
 }
 
 export function getPostcodeError(text: string): string | null {
-  if (text.trim() === '' || normalizePostcode(text)) return null;
+  if (isBlank(text) || normalizePostcode(text)) return null;
   return 'Enter a full postcode, such as YO10 4AB';
 }

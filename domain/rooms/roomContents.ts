@@ -4,7 +4,7 @@ import { DOCUMENT_TYPES, type DocumentType, type EditorTab } from '@/domain/docu
 import type { Document, Room } from '@/domain/document/schema';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import type { Defect } from '@/domain/findings/schema';
-import { formatCount, joinParts } from '@/domain/format/text';
+import { formatCount, joinParts, preventLineBreaks } from '@/domain/format/text';
 
 export interface RoomContents extends Pick<Document, 'type' | 'readings' | 'photos'> {
   defects: Pick<Defect, 'roomId'>[];
@@ -42,7 +42,7 @@ export function describeRoomContents(
     formatItemCount(defects, noun),
     formatItemCount(photos, 'photo'),
   ]);
-  if (counts.length > 0) return counts.map((count) => count.replace(' ', '\u00A0')).join(' · ');
+  if (counts.length > 0) return counts.map(preventLineBreaks).join(' · ');
   if (hasAirMeasurement(room.air)) return 'Air conditions only';
   return hasTab(type, 'Readings') ? 'No readings' : `No ${noun}s`;
 }

@@ -3,7 +3,8 @@ import { calculateCostTotals, calculateLineNetPence } from '@/domain/costs/total
 import type { Document } from '@/domain/document/schema';
 import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
-import { CAUSE_LABELS, DAMP_TYPE_LABELS } from '@/domain/findings/schema';
+import { formatDampTypes } from '@/domain/findings/formatDampTypes';
+import { CAUSE_LABELS } from '@/domain/findings/schema';
 import { sortDefectsBySeverity } from '@/domain/findings/severity';
 import { formatPence } from '@/domain/format/numbers';
 import { isBlank, joinParts } from '@/domain/format/text';
@@ -73,7 +74,7 @@ function hasContent({ entries }: SigningSection): boolean {
 
 /** Returns what the signer of `document` reads, in order and without its empty sections. */
 export function listSigningSections(document: Document, template: TemplateText): SigningSection[] {
-  const dampTypes = document.dampTypes.map((dampType) => DAMP_TYPE_LABELS[dampType]).join(' · ');
+  const dampTypes = formatDampTypes(document.dampTypes);
   return [
     { title: 'Summary', entries: [{ heading: dampTypes, text: document.findings }] },
     { title: getDefectTerms(document.type).heading, entries: listDefectEntries(document) },

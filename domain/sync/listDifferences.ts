@@ -1,5 +1,6 @@
 import { compact, difference, isEqual, zip } from 'es-toolkit';
 import type { Company } from '@/domain/company/schema';
+import { formatVatRate } from '@/domain/costs/formatCosts';
 import type { SingletonRecord } from './conflicts';
 
 /** One labelled value of a record, as the user sees it. */
@@ -21,7 +22,7 @@ function listCompanyFields(company: Company): RecordField[] {
     { label: 'VAT registered', text: formatBoolean(company.isVatRegistered) },
     { label: 'VAT number', text: company.vatNumber },
     { label: 'Show VAT number', text: formatBoolean(company.showVatNumber) },
-    { label: 'Default VAT rate', text: `${company.defaultVatRatePercent} %` },
+    { label: 'Default VAT rate', text: formatVatRate(company.defaultVatRatePercent) },
     { label: 'Logo', imagePaths: compact([company.logoPath]) },
     {
       label: 'Accreditations',

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
-import { preventLineBreaks } from '@/components/common/preventLineBreaks';
 import { StatusChip } from '@/components/common/StatusChip';
 import { Touchable } from '@/components/common/Touchable';
 import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { STATUS_LABELS } from '@/domain/document/schema';
-import { joinParts } from '@/domain/format/text';
+import { joinParts, preventLineBreaks } from '@/domain/format/text';
 import type { DocumentSummary } from '@/services/database/documentListRepository';
 
 import { DOCUMENT_ICONS, STATUS_TONES } from './documentDisplay';

@@ -1,12 +1,11 @@
 import { sortBy, upperFirst } from 'es-toolkit';
 
 import type { IconName } from '@/components/common/Icon';
-import { preventLineBreaks } from '@/components/common/preventLineBreaks';
 import { needsCalibration } from '@/domain/equipment/equipmentForm';
 import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';
 import type { Equipment, EquipmentKind } from '@/domain/equipment/schema';
 import { formatShortDate } from '@/domain/format/dates';
-import { joinParts } from '@/domain/format/text';
+import { joinParts, preventLineBreaks } from '@/domain/format/text';
 
 export const EQUIPMENT_ICONS: Record<EquipmentKind, IconName> = {
   dampMeter: 'gauge',

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { PROPERTY_TYPE_LABELS } from '@/domain/document/schema';
-import { formatAddress } from '@/domain/format/address';
+import { formatAddress, formatCoordinates } from '@/domain/format/address';
 import { getPostcodeError } from '@/domain/input/contactChecks';
 import { listOptions } from '@/domain/primitives';
 import { LocationNotice } from './LocationNotice';
@@ -73,7 +73,7 @@ export function AddressCard(): ReactElement {
       )}
       {lat !== null && lng !== null && (
         <View style={styles.position}>
-          <DetailRow label="GPS position" value={`${lat.toFixed(5)}, ${lng.toFixed(5)}`} />
+          <DetailRow label="GPS position" value={formatCoordinates(lat, lng)} />
           {!isReadOnly && (
             <IconButton
               icon="close"

@@ -4,7 +4,7 @@ import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
 import { Touchable } from '@/components/common/Touchable';
-import { joinParts } from '@/domain/format/text';
+import { formatMakeAndModel } from '@/domain/equipment/formatEquipmentName';
 import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { hasTerminalList, isContinuousSystem } from '@/domain/ventilation/requiredRates';
 import { getFanResult } from '@/domain/ventilation/results';
@@ -18,7 +18,7 @@ interface FanCardProps {
 }
 
 export const FanCard = memo(function FanCard({ fan, onEdit }: FanCardProps): ReactElement {
-  const productName = joinParts([fan.make, fan.model], ' ');
+  const productName = formatMakeAndModel(fan);
   const card = (
     <Card>
       <RowList>

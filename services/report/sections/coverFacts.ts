@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { findSignature } from '@/domain/document/issueRequirements';
 import { PROPERTY_TYPE_LABELS, type Branding, type Document } from '@/domain/document/schema';
+import { formatCoordinates } from '@/domain/format/address';
 import { formatLongDate } from '@/domain/format/dates';
 import { isBlank, joinParts } from '@/domain/format/text';
 import { FAN_SYSTEM_LABELS, VENTILATION_PURPOSE_LABELS } from '@/domain/ventilation/schema';
@@ -42,7 +43,7 @@ function describeIssue({ issuedAt, revision }: Document): string {
 }
 
 function describePosition({ lat, lng }: Document): string {
-  return lat === null || lng === null ? '' : `GPS ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+  return lat === null || lng === null ? '' : `GPS ${formatCoordinates(lat, lng)}`;
 }
 
 /** The profile's engineer is only a default: whoever signs is named, without another's qualification. */

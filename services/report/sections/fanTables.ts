@@ -1,4 +1,5 @@
 import { partition, without } from 'es-toolkit';
+import { formatMakeAndModel } from '@/domain/equipment/formatEquipmentName';
 import { formatDecimal } from '@/domain/format/numbers';
 import { joinParts } from '@/domain/format/text';
 import { AIRFLOW_DECIMAL_PLACES, convertFromLps } from '@/domain/ventilation/airflowUnits';
@@ -32,10 +33,6 @@ interface TerminalRow {
 
 function listTerminalRows(fan: Fan): TerminalRow[] {
   return fan.airflowReadings.map((reading) => ({ fan, reading }));
-}
-
-function formatMakeAndModel({ make, model }: Fan): string {
-  return joinParts([make, model], ' ');
 }
 
 /** Returns the terminal's location and kind of room, other than what `name` already says. */

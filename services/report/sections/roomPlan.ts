@@ -1,4 +1,5 @@
 import type { Document, Room } from '@/domain/document/schema';
+import { preventLineBreaks } from '@/domain/format/text';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
 import { renderSvg } from '@/domain/plan/drawing/renderSvg';
 import type { Size } from '@/domain/plan/geometry/bounds';
@@ -9,7 +10,7 @@ import { html, trustMarkup, type Html } from '../html/html';
 /** Returns, for example, "Damp by wall: A 2.00 m, D 1.50 m". The drawing states the total. */
 function describeDampSegments(plan: Plan): string {
   const segments = plan.dampSegments.map(({ wallIndex, length }) =>
-    `${formatWallLetter(wallIndex)} ${formatLength(length)}`.replace(/ /g, '\u00A0'),
+    preventLineBreaks(`${formatWallLetter(wallIndex)} ${formatLength(length)}`),
   );
   return `Damp by wall: ${segments.join(', ')}`;
 }

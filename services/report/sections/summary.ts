@@ -3,7 +3,8 @@ import { calculateCostTotals } from '@/domain/costs/totals';
 import type { Document } from '@/domain/document/schema';
 import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
-import { CAUSE_LABELS, DAMP_TYPE_LABELS, type Defect } from '@/domain/findings/schema';
+import { formatDampTypes } from '@/domain/findings/formatDampTypes';
+import { CAUSE_LABELS, type Defect } from '@/domain/findings/schema';
 import { groupDefectsBySeverity } from '@/domain/findings/severity';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { formatPence } from '@/domain/format/numbers';
@@ -84,7 +85,7 @@ export function renderSummary(document: Document): Blocks {
     dampTypes.length > 0 &&
       html`<p>
         <strong>Damp found:</strong>
-        ${dampTypes.map((dampType) => DAMP_TYPE_LABELS[dampType]).join(' · ')}
+        ${formatDampTypes(dampTypes)}
       </p>`,
     // Long text would push the table off the first page.
     isShortText(findings, 0.5) ? [text, table] : [table, text],

@@ -1,5 +1,5 @@
 import type { Document, Room } from '@/domain/document/schema';
-import { DAMP_TYPE_LABELS } from '@/domain/findings/schema';
+import { formatDampTypes } from '@/domain/findings/formatDampTypes';
 import { formatDecimal } from '@/domain/format/numbers';
 import type { Treatment } from '@/domain/treatments/schema';
 import { html } from '../html/html';
@@ -22,7 +22,7 @@ export function renderTreatments({ dampTypes, findings, rooms, treatments }: Doc
     dampTypes.length > 0 &&
       html`<p>
         <strong>Covers:</strong>
-        ${dampTypes.map((dampType) => DAMP_TYPE_LABELS[dampType]).join(' · ')}
+        ${formatDampTypes(dampTypes)}
       </p>`,
     renderText(findings),
     renderTable(treatments, [

@@ -1,4 +1,0 @@
-/** Replaces the spaces in `text` with no-break spaces. */
-export function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00A0');
-}
