@@ -137,3 +137,7 @@ export const DOCUMENT_TYPES: Record<DocumentType, DocumentTypeDefinition> = {
     ],
   },
 };
+
+export function hasTab(type: DocumentType, tab: EditorTab): boolean {
+  return DOCUMENT_TYPES[type].tabs.includes(tab);
+}

@@ -1,6 +1,6 @@
 import { compact, initial, last } from 'es-toolkit';
 import { hasAirMeasurement } from '@/domain/condensation/assessRoomAir';
-import { DOCUMENT_TYPES, type DocumentType, type EditorTab } from '@/domain/document/documentTypes';
+import { hasTab } from '@/domain/document/documentTypes';
 import type { Document, Room } from '@/domain/document/schema';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import type { Defect } from '@/domain/findings/schema';
@@ -8,10 +8,6 @@ import { formatCount, joinParts, preventLineBreaks } from '@/domain/format/text'
 
 export interface RoomContents extends Pick<Document, 'type' | 'readings' | 'photos'> {
   defects: Pick<Defect, 'roomId'>[];
-}
-
-export function hasTab(type: DocumentType, tab: EditorTab): boolean {
-  return DOCUMENT_TYPES[type].tabs.includes(tab);
 }
 
 export function selectRoomContents(

@@ -11,6 +11,7 @@ import {
 } from '@/domain/findings/defectLocation';
 import { EXTERIOR_ELEMENT_LABELS, type Defect } from '@/domain/findings/schema';
 import { listOptions } from '@/domain/primitives';
+import { listRoomOptions } from '@/domain/rooms/roomOptions';
 
 interface DefectLocationFieldProps {
   defect: Pick<Defect, 'id'> & DefectLocation;
@@ -42,7 +43,7 @@ export function DefectLocationField({ defect }: DefectLocationFieldProps): React
         {rooms.length > 0 && (
           <ChoiceChips
             label="In a room"
-            options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+            options={listRoomOptions(rooms)}
             value={defect.roomId}
             onChange={(roomId) => moveDefect({ roomId, exteriorElement: null })}
           />

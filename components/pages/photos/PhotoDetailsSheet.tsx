@@ -9,6 +9,7 @@ import { useDocumentActions } from '@/components/pages/editor/useDocumentActions
 import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import type { Photo } from '@/domain/photos/schema';
+import { listRoomOptions } from '@/domain/rooms/roomOptions';
 import { formatDefectName } from './photoLabels';
 
 /** Open while mounted. Each change goes straight to the document, so closing loses nothing. */
@@ -58,10 +59,7 @@ export function PhotoDetailsSheet({
         <SelectField
           label="Room"
           value={photo.roomId}
-          options={[
-            { value: null, label: 'No room' },
-            ...rooms.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
+          options={[{ value: null, label: 'No room' }, ...listRoomOptions(rooms)]}
           onChange={linkRoom}
         />
       )}

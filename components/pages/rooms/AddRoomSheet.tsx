@@ -7,6 +7,7 @@ import { ShapeForm } from '@/components/pages/plan/ShapeForm';
 import { createRoom } from '@/domain/document/createDraft';
 import { isBlank } from '@/domain/format/text';
 import type { Plan } from '@/domain/plan/schema';
+import { getDefaultStorey } from '@/domain/rooms/roomOptions';
 import { RoomFields, type RoomDetails } from './RoomFields';
 
 interface AddRoomSheetProps {
@@ -21,7 +22,7 @@ export function AddRoomSheet({ onAdded, onClose }: AddRoomSheetProps): ReactElem
   const [id] = useState(createId);
   const [details, setDetails] = useState<RoomDetails>(() => ({
     name: '',
-    storey: Math.max(0, getDocument().rooms.at(-1)?.storey ?? 0),
+    storey: getDefaultStorey(getDocument().rooms),
   }));
   const [shape, setShape] = useState<{ plan: Plan | null; hasInput: boolean }>({
     plan: null,

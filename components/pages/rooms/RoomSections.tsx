@@ -6,8 +6,8 @@ import { DefectsCard } from '@/components/pages/findings/DefectsCard';
 import { PhotoTiles } from '@/components/pages/photos/PhotoTiles';
 import { RoomMeasurements } from '@/components/pages/readings/RoomMeasurements';
 import { useReadingLocations } from '@/components/pages/readings/useReadingLocations';
+import { hasTab } from '@/domain/document/documentTypes';
 import type { Room } from '@/domain/document/schema';
-import { hasTab } from '@/domain/rooms/roomContents';
 import { RoomPlanCard } from './RoomPlanCard';
 
 /** Everything that the document's type records about `room`. */

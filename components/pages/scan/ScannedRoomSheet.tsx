@@ -12,6 +12,7 @@ import { RoomFields, type RoomDetails } from '@/components/pages/rooms/RoomField
 import { formatCount } from '@/domain/format/text';
 import { describePlan } from '@/domain/plan/labels';
 import type { Plan } from '@/domain/plan/schema';
+import { getDefaultStorey } from '@/domain/rooms/roomOptions';
 
 interface ScannedRoomSheetProps {
   plan: Plan;
@@ -27,7 +28,7 @@ export function ScannedRoomSheet({ plan, onClose }: ScannedRoomSheetProps): Reac
   const [roomId, setRoomId] = useState(newRoomId);
   const [details, setDetails] = useState<RoomDetails>({
     name: '',
-    storey: Math.max(0, rooms.at(-1)?.storey ?? 0),
+    storey: getDefaultStorey(rooms),
   });
   const isNewRoom = roomId === newRoomId;
 

@@ -8,6 +8,7 @@ import { ItemSheet } from '@/components/pages/editor/ItemSheet';
 import { useItemEditor } from '@/components/pages/editor/useItemEditor';
 import { LIMITS } from '@/constants/limits';
 import { isBlank } from '@/domain/format/text';
+import { listRoomOptions } from '@/domain/rooms/roomOptions';
 import { TREATMENT_METHODS } from '@/domain/treatments/presets';
 import type { Treatment } from '@/domain/treatments/schema';
 
@@ -52,7 +53,7 @@ export function TreatmentSheet({ initialTreatment, onClose }: TreatmentSheetProp
           label="Room"
           isLabelHidden
           isScrollable
-          options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listRoomOptions(rooms)}
           value={treatment.roomId}
           onChange={selectRoom}
         />

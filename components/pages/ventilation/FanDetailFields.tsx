@@ -11,6 +11,7 @@ import { EquipmentPickerSheet } from '@/components/pages/equipment/EquipmentPick
 import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
 import { listOptions } from '@/domain/primitives';
+import { listRoomOptions } from '@/domain/rooms/roomOptions';
 import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { hasTerminalList } from '@/domain/ventilation/requiredRates';
 import { INSTALL_TYPE_LABELS, type Fan } from '@/domain/ventilation/schema';
@@ -70,7 +71,7 @@ export function FanDetailFields({ fan, onChange }: FanDetailFieldsProps): ReactE
           label="Rooms of this document"
           isLabelHidden
           isScrollable
-          options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listRoomOptions(rooms)}
           value={fan.roomId}
           onChange={selectRoom}
         />
