@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { showToast } from '@/components/common/showToast';
 import { useFormValues } from '@/components/common/useFormValues';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
-import { SaveOrRemoveButtons } from '@/components/common/SaveOrRemoveButtons';
 import { extractPriceItem } from '@/domain/costs/priceList';
 import type { PriceItem } from '@/domain/costs/schema';
 import { isBlank } from '@/domain/format/text';
@@ -44,11 +45,9 @@ export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): R
       hasUnsavedChanges={hasChanges}
       onClose={onClose}
       footer={
-        <SaveOrRemoveButtons
-          noun="price"
-          onSave={saveItem.run}
-          onRemove={isNew ? undefined : removeItem.run}
-        />
+        <SheetButtonRow submitLabel="Save price" onSubmit={saveItem.run}>
+          {!isNew && <RemoveButton accessibilityLabel="Remove price" onPress={removeItem.run} />}
+        </SheetButtonRow>
       }
     >
       <PriceFields item={values} onChange={updateValues} />

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
-import { SaveOrRemoveButtons } from '@/components/common/SaveOrRemoveButtons';
+import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import type { ItemEditor } from './useItemEditor';
 
 interface ItemSheetProps<Item> {
@@ -46,11 +47,11 @@ export function ItemSheet<Item>({
       hasUnsavedChanges={editor.hasChanges}
       onClose={discardAndClose}
       footer={
-        <SaveOrRemoveButtons
-          noun={noun}
-          onSave={saveAndClose}
-          onRemove={editor.isNew ? undefined : removeAndClose}
-        />
+        <SheetButtonRow submitLabel={`Save ${noun}`} onSubmit={saveAndClose}>
+          {!editor.isNew && (
+            <RemoveButton accessibilityLabel={`Remove ${noun}`} onPress={removeAndClose} />
+          )}
+        </SheetButtonRow>
       }
     >
       {children}

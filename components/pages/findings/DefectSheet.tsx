@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
-import { IconButton } from '@/components/common/IconButton';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { useDocument } from '@/components/pages/editor/useDocument';
@@ -34,12 +34,7 @@ export const DefectSheet = memo(function DefectSheet({
       onClose={onClose}
       footer={
         <SheetButtonRow submitLabel="Done" onSubmit={onClose}>
-          <IconButton
-            icon="trash-can-outline"
-            variant="danger"
-            accessibilityLabel={`Remove ${noun}`}
-            onPress={removeDefect}
-          />
+          <RemoveButton accessibilityLabel={`Remove ${noun}`} onPress={removeDefect} />
         </SheetButtonRow>
       }
     >

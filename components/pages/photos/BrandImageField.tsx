@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { IconButton } from '@/components/common/IconButton';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
 import { useColors } from '@/components/theme/useColors';
@@ -71,12 +72,7 @@ export function BrandImageField({
             accessibilityLabel={actionLabel}
             onPress={chooseSource}
           />
-          <IconButton
-            icon="trash-can-outline"
-            variant="danger"
-            accessibilityLabel={`Remove ${kind}`}
-            onPress={() => onChange(null)}
-          />
+          <RemoveButton accessibilityLabel={`Remove ${kind}`} onPress={() => onChange(null)} />
         </View>
       )}
       <Sheet

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ChoiceChips } from '@/components/common/ChoiceChips';
-import { IconButton } from '@/components/common/IconButton';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { showToast } from '@/components/common/showToast';
@@ -46,14 +46,7 @@ export function PhraseSheet({ phrase, isNew, onClose }: PhraseSheetProps): React
       onClose={onClose}
       footer={
         <SheetButtonRow submitLabel="Save phrase" onSubmit={savePhrase}>
-          {!isNew && (
-            <IconButton
-              icon="trash-can-outline"
-              variant="danger"
-              accessibilityLabel="Remove phrase"
-              onPress={removePhrase}
-            />
-          )}
+          {!isNew && <RemoveButton accessibilityLabel="Remove phrase" onPress={removePhrase} />}
         </SheetButtonRow>
       }
     >

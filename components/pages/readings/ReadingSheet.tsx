@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { DiscardChangesSheet } from '@/components/common/DiscardChangesSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { useDocument } from '@/components/pages/editor/useDocument';
@@ -60,12 +60,7 @@ export function ReadingSheet({ onPlace, onClose, ...options }: ReadingSheetProps
 
   const footer = reading ? (
     <SheetButtonRow submitLabel="Save" onSubmit={() => saveAndClose()}>
-      <IconButton
-        icon="trash-can-outline"
-        variant="danger"
-        accessibilityLabel="Remove reading"
-        onPress={removeReading}
-      />
+      <RemoveButton accessibilityLabel="Remove reading" onPress={removeReading} />
       {onPlace && (
         <Button
           isSubmit

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
-import { IconButton } from '@/components/common/IconButton';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { SPACING } from '@/constants/theme';
 
 interface SignatureActionsProps {
@@ -38,12 +38,7 @@ export function SignatureActions({
         onPress={onSignAgain}
         style={styles.signButton}
       />
-      <IconButton
-        variant="danger"
-        icon="trash-can-outline"
-        accessibilityLabel={`Remove ${name}`}
-        onPress={() => setIsConfirming(true)}
-      />
+      <RemoveButton accessibilityLabel={`Remove ${name}`} onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import { SIZES, SPACING } from '@/constants/theme';
 import { getOpeningSpan } from '@/domain/plan/editing/wallSpans';
 import { OPENING_LABELS } from '@/domain/plan/labels';
 import { listOptions } from '@/domain/primitives';
-import { DeleteButton } from './DeleteButton';
 import { SpanFields } from './SpanFields';
 
 export function OpeningPanel({
@@ -48,8 +48,8 @@ export function OpeningPanel({
         span={getOpeningSpan(opening)}
         lengthLabel={`${OPENING_LABELS[opening.type]} width`}
         buttons={
-          <DeleteButton
-            noun={opening.type}
+          <RemoveButton
+            accessibilityLabel={`Delete ${opening.type}`}
             onPress={() => submitEdit({ kind: 'removeOpening', index })}
           />
         }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import { formatCornerName, formatMarkerName } from '@/domain/plan/editing/elementDescriptions';
 import { getBounds } from '@/domain/plan/geometry/bounds';
 import { isSameJoint, listEndpoints } from '@/domain/plan/geometry/segments';
 import { getVector, translatePoint } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
-import { DeleteButton } from './DeleteButton';
 import { PanelHint } from './PanelHint';
 import { PositionFields } from './PositionFields';
 
@@ -40,8 +40,10 @@ export function PointPanel({ editor, kind, index }: PointPanelProps): ReactEleme
         <PanelHint title={formatCornerName(plan, index)} />
       ) : (
         <PanelHint title={formatMarkerName(plan, index)} detail="Drag it, or type its position.">
-          <DeleteButton
-            noun={plan.markers[index].kind === 'reading' ? 'pin' : 'damp spot'}
+          <RemoveButton
+            accessibilityLabel={
+              plan.markers[index].kind === 'reading' ? 'Delete pin' : 'Delete damp spot'
+            }
             onPress={() => submitEdit({ kind: 'removeMarker', index })}
           />
         </PanelHint>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import type { PlanElement } from '@/domain/plan/editing/planEdit';
-import { DeleteButton } from './DeleteButton';
 import { OpeningPanel } from './OpeningPanel';
 import { PointPanel } from './PointPanel';
 import { SpanFields } from './SpanFields';
@@ -36,8 +36,8 @@ export function SelectionPanel({
           span={editor.plan.dampSegments[index]}
           lengthLabel="Damp length"
           buttons={
-            <DeleteButton
-              noun="damp"
+            <RemoveButton
+              accessibilityLabel="Delete damp"
               onPress={() => editor.submitEdit({ kind: 'removeDampSegment', index })}
             />
           }

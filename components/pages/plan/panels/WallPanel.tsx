@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import type { FieldHandle } from '@/components/common/InputField';
+import { RemoveButton } from '@/components/common/RemoveButton';
 import { ProjectionSheet } from '@/components/pages/plan/editor/ProjectionSheet';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
 import { SPACING } from '@/constants/theme';
@@ -9,7 +10,6 @@ import type { PlanElement, Projection } from '@/domain/plan/editing/planEdit';
 import { formatWallName, PROJECTION_LABELS } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
 import { listKeys } from '@/domain/primitives';
-import { DeleteButton } from './DeleteButton';
 import { MetresField } from './MetresField';
 import { PanelRow } from './PanelRow';
 
@@ -54,7 +54,10 @@ export function WallPanel({ editor, index, focusedElement }: WallPanelProps): Re
               variant="tonal"
               onPress={() => submitEdit({ kind: 'splitWall', index })}
             />
-            <DeleteButton noun="wall" onPress={() => submitEdit({ kind: 'removeWall', index })} />
+            <RemoveButton
+              accessibilityLabel="Delete wall"
+              onPress={() => submitEdit({ kind: 'removeWall', index })}
+            />
           </>
         }
       >
