@@ -1,5 +1,5 @@
 import type { Plan } from '@/domain/plan/schema';
-import type { RoomScan, RoomScanResult } from '@/services/device/roomScan';
+import type { RoomScan, RoomScanFailure, RoomScanResult } from '@/services/device/roomScan';
 
 const FOUR_WALL_PLAN: Plan = {
   walls: [
@@ -32,4 +32,8 @@ export function createFakeRoomScan(
 ): FakeRoomScan {
   const roomScan: FakeRoomScan = { result, scanRoom: async () => roomScan.result };
   return roomScan;
+}
+
+export function createFailingScan(reason: RoomScanFailure): FakeRoomScan {
+  return createFakeRoomScan({ status: 'failed', reason });
 }

@@ -1,25 +1,16 @@
 import { subMonths } from 'date-fns';
 import type { PriceItem } from '@/domain/costs/schema';
+import { createEquipment } from '@/domain/equipment/equipmentForm';
 import type { Equipment } from '@/domain/equipment/schema';
 import { getCalendarDate } from '@/domain/format/dates';
 
 export function buildSampleEquipment(currentTime: Date): Equipment[] {
   const getEarlierDate = (monthCount: number): string =>
     getCalendarDate(subMonths(currentTime, monthCount));
-  const defaults = {
-    make: 'Example',
-    serial: '',
-    calibrationDate: null,
-    calibrationCertRef: '',
-    wmeThresholds: null,
-    relativeThresholds: null,
-    archived: false,
-  };
   return [
     {
-      ...defaults,
-      id: 'pin-meter',
-      kind: 'dampMeter',
+      ...createEquipment('pin-meter', 'dampMeter'),
+      make: 'Example',
       model: 'Pin meter P200',
       serial: '40417',
       calibrationDate: getEarlierDate(7),
@@ -27,24 +18,22 @@ export function buildSampleEquipment(currentTime: Date): Equipment[] {
       relativeThresholds: { atRiskFrom: 170, wetFrom: 200 },
     },
     {
-      ...defaults,
-      id: 'overdue-meter',
-      kind: 'dampMeter',
+      ...createEquipment('overdue-meter', 'dampMeter'),
+      make: 'Example',
       model: 'Scanner S5',
       serial: '18062',
       calibrationDate: getEarlierDate(15),
       calibrationCertRef: 'CAL-2987',
     },
     {
-      ...defaults,
-      id: 'anemometer',
-      kind: 'anemometer',
+      ...createEquipment('anemometer', 'anemometer'),
+      make: 'Example',
       model: 'Vane anemometer with hood',
       serial: '77120',
       calibrationDate: getEarlierDate(4),
       calibrationCertRef: 'CAL-5521',
     },
-    { ...defaults, id: 'fan', kind: 'fan', model: 'Axial 100' },
+    { ...createEquipment('fan', 'fan'), make: 'Example', model: 'Axial 100' },
   ];
 }
 

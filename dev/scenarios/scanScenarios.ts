@@ -1,6 +1,6 @@
-import { createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
+import { createFailingScan, createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
-import type { RoomScan, RoomScanFailure } from '@/services/device/roomScan';
+import type { RoomScan } from '@/services/device/roomScan';
 import type { Scenario } from './scenario';
 
 function createScanScenario(
@@ -9,10 +9,6 @@ function createScanScenario(
   roomScan: RoomScan | null,
 ): Scenario {
   return { name, description, seedData: seedSampleData, overrideAdapters: () => ({ roomScan }) };
-}
-
-function createFailingScan(reason: RoomScanFailure): RoomScan {
-  return createFakeRoomScan({ status: 'failed', reason });
 }
 
 export const SCAN_SCENARIOS: Scenario[] = [

@@ -1,3 +1,4 @@
+import { buildFakePhoto } from '@/dev/fakes/fakePhoto';
 import { createDraft, createRoom } from '@/domain/document/createDraft';
 
 const TAKEN_AT = '2027-01-08T09:30:00.000Z';
@@ -118,20 +119,7 @@ export function buildCostLine(overrides = {}) {
 /** The photo's files are named after its id and are not created. */
 export function buildPhoto(overrides = {}) {
   const { id = 'photo-1' } = overrides;
-  return {
-    id,
-    roomId: null,
-    defectId: null,
-    filePath: `photos/${id}.jpg`,
-    printImagePath: `photos/${id}-print.jpg`,
-    thumbnailPath: `photos/${id}-thumbnail.jpg`,
-    widthPx: 2000,
-    heightPx: 1500,
-    caption: '',
-    annotations: [],
-    takenAt: TAKEN_AT,
-    ...overrides,
-  };
+  return { ...buildFakePhoto(id), takenAt: TAKEN_AT, ...overrides };
 }
 
 /** The signature's image file is not created. */

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
+import { createFailingScan, createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
 import { buildPlan, buildRoom } from '@/test/builders/documentBuilders';
 import { createTestDevice } from '@/test/support/createTestDevice';
 import { pressButton, renderDraft, selectOption, selectTab } from '@/test/support/editorActions';
@@ -11,10 +11,6 @@ async function renderScan(roomScan = createFakeRoomScan(), rooms = []) {
   await selectTab('Rooms');
   await pressButton('Scan room');
   return app;
-}
-
-function createFailingScan(reason) {
-  return createFakeRoomScan({ status: 'failed', reason });
 }
 
 /** The test database is synchronous, so a write that has started ends before the next timer. */
