@@ -22,19 +22,19 @@ export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): R
   const { values, updateValues, hasChanges } = useFormValues(initialItem);
   const isNew = isBlank(initialItem.description);
 
-  const saveItem = useAsyncAction(async () => {
+  const saveAction = useAsyncAction(async () => {
     await catalog.saveItem({ kind: 'priceItem', value: extractPriceItem(values.id, values) });
     onClose();
   });
-  const restoreItem = useAsyncAction(() =>
+  const restoreAction = useAsyncAction(() =>
     catalog.saveItem({ kind: 'priceItem', value: initialItem }),
   );
-  const removeItem = useAsyncAction(async () => {
+  const removeAction = useAsyncAction(async () => {
     await catalog.deleteItem('priceItem', initialItem.id);
     onClose();
     showToast({
       message: 'Price removed',
-      action: { label: 'Undo', onPress: restoreItem.run },
+      action: { label: 'Undo', onPress: restoreAction.run },
     });
   });
 
@@ -45,8 +45,8 @@ export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): R
       hasUnsavedChanges={hasChanges}
       onClose={onClose}
       footer={
-        <SheetButtonRow submitLabel="Save price" onSubmit={saveItem.run}>
-          {!isNew && <RemoveButton accessibilityLabel="Remove price" onPress={removeItem.run} />}
+        <SheetButtonRow submitLabel="Save price" onSubmit={saveAction.run}>
+          {!isNew && <RemoveButton accessibilityLabel="Remove price" onPress={removeAction.run} />}
         </SheetButtonRow>
       }
     >

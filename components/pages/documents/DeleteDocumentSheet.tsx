@@ -21,7 +21,7 @@ export function DeleteDocumentSheet({
   onDeleted,
 }: DeleteDocumentSheetProps): ReactElement {
   const { documents } = useServices();
-  const deleteDocument = useAsyncAction(async () => {
+  const deleteAction = useAsyncAction(async () => {
     await documents.deleteDocument(id);
     onClose();
     onDeleted?.();
@@ -37,7 +37,7 @@ export function DeleteDocumentSheet({
       message={`Its ${contents} go with it. This can’t be undone, and the reference won’t be used again.`}
       confirmLabel="Delete"
       isDestructive
-      onConfirm={deleteDocument.run}
+      onConfirm={deleteAction.run}
     >
       {status === 'issued' && (
         <Banner

@@ -21,7 +21,7 @@ export function DuplicateDocumentSheet({
   onDuplicated,
 }: DuplicateDocumentSheetProps): ReactElement {
   const { drafts } = useServices();
-  const duplicateDocument = useAsyncAction(async () => {
+  const duplicateAction = useAsyncAction(async () => {
     onClose();
     const duplicate = await drafts.duplicateDocument(document.id);
     onDuplicated(duplicate.id);
@@ -34,7 +34,7 @@ export function DuplicateDocumentSheet({
       title={`Duplicate ${document.reference}?`}
       message="The copy is a new draft with its own reference, ready for another visit."
       confirmLabel="Duplicate"
-      onConfirm={duplicateDocument.run}
+      onConfirm={duplicateAction.run}
     >
       <RowList>
         <InfoRow

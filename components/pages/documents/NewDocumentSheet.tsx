@@ -19,7 +19,7 @@ export function NewDocumentSheet({
   onCreated,
 }: NewDocumentSheetProps): ReactElement {
   const { drafts } = useServices();
-  const createDraft = useAsyncAction(async (type: DocumentType) => {
+  const createAction = useAsyncAction(async (type: DocumentType) => {
     onClose();
     const draft = await drafts.createDraft(type);
     onCreated(draft.id);
@@ -29,7 +29,7 @@ export function NewDocumentSheet({
     <Sheet isOpen={isOpen} onClose={onClose} title="New document">
       <DocumentTypeList
         getSubtitle={(type) => DOCUMENT_TYPES[type].description}
-        onSelect={createDraft.run}
+        onSelect={createAction.run}
       />
     </Sheet>
   );

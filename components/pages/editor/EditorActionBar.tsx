@@ -18,7 +18,7 @@ export function EditorActionBar(): ReactElement {
   const { id, status } = useDocument(({ id, status }) => ({ id, status }));
   const { getDocument } = useDocumentActions();
   const validateForm = useValidateForm();
-  const revision = useOpenNewDraft(drafts.reviseDocument);
+  const reviseAction = useOpenNewDraft(drafts.reviseDocument);
   const [isIssueSheetOpen, setIsIssueSheetOpen] = useState(false);
 
   async function saveDraft(): Promise<void> {
@@ -56,7 +56,7 @@ export function EditorActionBar(): ReactElement {
             label="Revise"
             variant="tonal"
             icon="file-edit-outline"
-            onPress={revision.run}
+            onPress={reviseAction.run}
             style={styles.wideButton}
           />
           <Button

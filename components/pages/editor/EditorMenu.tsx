@@ -24,8 +24,8 @@ export function EditorMenu({ isOpen, onClose }: EditorMenuProps): ReactElement {
     reference,
     status,
   }));
-  const revision = useOpenNewDraft(drafts.reviseDocument);
-  const certificate = useOpenNewDraft(drafts.createCertificateFromSurvey);
+  const reviseAction = useOpenNewDraft(drafts.reviseDocument);
+  const createCertificateAction = useOpenNewDraft(drafts.createCertificateFromSurvey);
   const [openSheet, setOpenSheet] = useState<'duplicate' | 'void' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -34,14 +34,14 @@ export function EditorMenu({ isOpen, onClose }: EditorMenuProps): ReactElement {
       label: 'Revise',
       description: 'Start a new revision and keep this one',
       icon: 'file-edit-outline',
-      onPress: revision.run,
+      onPress: reviseAction.run,
     },
     document.type === 'dampSurvey' &&
       document.status !== 'void' && {
         label: 'Create certificate from this survey',
         description: 'Carries over the customer, rooms and plans',
         icon: 'shield-check-outline',
-        onPress: certificate.run,
+        onPress: createCertificateAction.run,
       },
     {
       label: 'Duplicate',

@@ -38,7 +38,7 @@ export function ImageSourceButtons({
     (source) => !deniedSources.includes(source),
   );
 
-  const pick = useAsyncAction(async (source: ImageSource) => {
+  const pickAction = useAsyncAction(async (source: ImageSource) => {
     const result = await media.pickImages(source, pickOptions);
     if (result.status === 'picked') await onPicked(result.images);
     if (result.status === 'denied') {
@@ -69,7 +69,7 @@ export function ImageSourceButtons({
               {...SOURCE_BUTTONS[source]}
               variant="tonal"
               isCompact
-              onPress={() => pick.run(source)}
+              onPress={() => pickAction.run(source)}
             />
           ))}
         </Columns>

@@ -39,7 +39,7 @@ function ScanControls({
     }
   }
 
-  const scanRoom = useAsyncAction(async () => {
+  const scanAction = useAsyncAction(async () => {
     clearResult();
     const scanResult = await roomScan.scanRoom();
     if (scanResult.status === 'scanned') await reviewPlan(scanResult.plan);
@@ -54,7 +54,7 @@ function ScanControls({
           variant="tonal"
           icon="cube-scan"
           label="Scan room"
-          onPress={scanRoom.run}
+          onPress={scanAction.run}
         />
         {children}
       </Columns>
@@ -62,7 +62,7 @@ function ScanControls({
         <ScannedRoomSheet plan={result.plan} onClose={clearResult} />
       )}
       {result?.status === 'failed' && (
-        <ScanFailureSheet failure={result.reason} onRetry={scanRoom.run} onClose={clearResult} />
+        <ScanFailureSheet failure={result.reason} onRetry={scanAction.run} onClose={clearResult} />
       )}
     </>
   );

@@ -11,7 +11,7 @@ const APPEARANCE_OPTIONS = APPEARANCES.map((value) => ({ value, label: capitaliz
 
 export function AppearanceCard(): ReactElement {
   const { appearance, setAppearance } = useAppearance();
-  const saveAppearance = useAsyncAction(setAppearance);
+  const saveAction = useAsyncAction(setAppearance);
 
   return (
     <Card title="Appearance">
@@ -20,7 +20,7 @@ export function AppearanceCard(): ReactElement {
         isLabelHidden
         options={APPEARANCE_OPTIONS}
         value={appearance}
-        onChange={saveAppearance.run}
+        onChange={saveAction.run}
       />
     </Card>
   );

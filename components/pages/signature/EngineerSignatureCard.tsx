@@ -12,18 +12,13 @@ export function EngineerSignatureCard(): ReactElement {
   const { signatures } = useServices();
   const documentId = useDocument(({ id }) => id);
   const engineer = useGetProfileQuery().data?.engineer;
-  const applySavedSignature = useAsyncAction(() => signatures.applySavedSignature(documentId));
+  const signAction = useAsyncAction(() => signatures.applySavedSignature(documentId));
   const openPad = (): void => navigation.navigate('Signature', { role: 'engineer' });
 
   return (
     <SignatureCard role="engineer" defaultName={engineer?.name} onSignAgain={openPad}>
       {engineer?.savedSignature && (
-        <Button
-          isCompact
-          icon="check"
-          label="Use my saved signature"
-          onPress={applySavedSignature.run}
-        />
+        <Button isCompact icon="check" label="Use my saved signature" onPress={signAction.run} />
       )}
       <Button isCompact variant="tonal" icon="draw" label="Sign as engineer" onPress={openPad} />
     </SignatureCard>

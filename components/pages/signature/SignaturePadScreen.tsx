@@ -42,7 +42,7 @@ export function SignaturePadScreen({
   const [padStatus, setPadStatus] = useState<'blank' | 'drawn' | 'refused'>('blank');
   const [isAccepted, setIsAccepted] = useState(false);
 
-  const acceptSignature = useAsyncAction(async () => {
+  const acceptAction = useAsyncAction(async () => {
     const capture = await padRef.current?.captureSignature();
     if (!capture || isSignatureEmpty(capture.strokes)) {
       setPadStatus('refused');
@@ -71,12 +71,7 @@ export function SignaturePadScreen({
       footer={
         <ActionBar isRow>
           <Button label="Clear" variant="tonal" onPress={clearPad} style={styles.clearButton} />
-          <Button
-            isSubmit
-            label="Accept"
-            onPress={acceptSignature.run}
-            style={styles.acceptButton}
-          />
+          <Button isSubmit label="Accept" onPress={acceptAction.run} style={styles.acceptButton} />
         </ActionBar>
       }
     >

@@ -34,7 +34,7 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
   const currentTime = useCurrentTime();
   const status = { ...storedStatus, ...useSyncActivity() };
 
-  const setEnabled = useAsyncAction(async (isEnabled: boolean) => {
+  const setEnabledAction = useAsyncAction(async (isEnabled: boolean) => {
     await sync.setSyncEnabled(isEnabled);
     if (!isEnabled)
       showToast({ message: 'Sync is off. Your records stay on this device and in iCloud.' });
@@ -42,7 +42,7 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
 
   const mainButton =
     getPause(status)?.reason === 'accountChanged' ? (
-      <Button label="Sync with this account" onPress={() => setEnabled.run(true)} />
+      <Button label="Sync with this account" onPress={() => setEnabledAction.run(true)} />
     ) : (
       <Button
         icon="sync"
@@ -64,7 +64,7 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
               status.isEnabled ? formatLastSync(status.lastSyncedAt, currentTime) : undefined
             }
             value={status.isEnabled}
-            onChange={setEnabled.run}
+            onChange={setEnabledAction.run}
           />
         </RowList>
       </Card>
