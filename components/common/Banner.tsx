@@ -20,7 +20,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH_PT = 120;
 
 interface BannerProps {
   title: string;
@@ -42,7 +42,7 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const colors = useColors();
-  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH_PT);
   const { isPending, handlePress } = usePressHandler(action?.onPress);
   const { foreground, background } = TONE_COLORS[tone];
 

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { IsOnSurfaceContext } from './contexts';
 import { useColumnStyle } from './useColumnStyle';
 
-const MIN_TEXT_WIDTH = 88;
+const MIN_TEXT_WIDTH_PT = 88;
 
 interface CardProps {
   title?: string;
@@ -21,7 +21,7 @@ interface CardProps {
 
 export function Card({ title, subtitle, action, children, style }: CardProps): ReactElement {
   const colors = useColors();
-  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH_PT);
 
   return (
     <IsOnSurfaceContext value>

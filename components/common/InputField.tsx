@@ -21,7 +21,7 @@ import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 import { useFormField } from './Form';
-import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';
+import { FIELD_PADDING_PT, useFieldBoxStyle } from './useFieldBoxStyle';
 
 export interface FieldHandle {
   focus(): void;
@@ -149,15 +149,15 @@ export function InputField({
 }
 
 const styles = StyleSheet.create({
-  input: { paddingLeft: FIELD_PADDING, paddingRight: FIELD_PADDING },
+  input: { paddingLeft: FIELD_PADDING_PT, paddingRight: FIELD_PADDING_PT },
   multiline: {
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     lineHeight: TYPOGRAPHY.body.lineHeight,
     textAlignVertical: 'top',
   },
-  prefix: { paddingLeft: FIELD_PADDING },
-  suffix: { paddingRight: FIELD_PADDING },
+  prefix: { paddingLeft: FIELD_PADDING_PT },
+  suffix: { paddingRight: FIELD_PADDING_PT },
   afterPrefix: { paddingLeft: SPACING.xs },
   beforeSuffix: { paddingRight: SPACING.xs },
 });

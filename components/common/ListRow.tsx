@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 import { useColumnStyle } from './useColumnStyle';
 import { usePressHandler } from './usePressHandler';
 
-const MIN_TEXT_WIDTH = 80;
+const MIN_TEXT_WIDTH_PT = 80;
 
 interface ListRowProps {
   title: string;
@@ -50,7 +50,7 @@ export function ListRow({
   hasChevron = onPress !== undefined && isSelected === undefined,
 }: ListRowProps): ReactElement {
   const { handlePress } = usePressHandler(onPress);
-  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH_PT);
 
   const content = (
     <>

@@ -8,7 +8,7 @@ import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
-import { FIELD_PADDING, useFieldBoxStyle } from './useFieldBoxStyle';
+import { FIELD_PADDING_PT, useFieldBoxStyle } from './useFieldBoxStyle';
 import { useSubmitError } from './useSubmitError';
 
 export interface PickerFieldBaseProps {
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: FIELD_PADDING,
+    paddingHorizontal: FIELD_PADDING_PT,
   },
   value: { flex: 1 },
 });

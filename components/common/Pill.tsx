@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 /** The touch area above and below a pill. A parent that clips needs this much vertical padding. */
-export const PILL_HIT_SLOP = (SIZES.touchTarget - SIZES.pill) / 2;
+export const PILL_HIT_SLOP_PT = (SIZES.touchTarget - SIZES.pill) / 2;
 
 interface PillProps {
   label: string;
@@ -49,7 +49,7 @@ export function Pill({
       aria-checked={isCheckable ? isSelected : undefined}
       aria-selected={isCheckable ? undefined : isSelected}
       accessibilityHint={accessibilityHint}
-      hitSlop={{ top: PILL_HIT_SLOP, bottom: PILL_HIT_SLOP }}
+      hitSlop={{ top: PILL_HIT_SLOP_PT, bottom: PILL_HIT_SLOP_PT }}
       onPress={() => onPress()}
       onLayout={onLayout}
       style={[styles.pill, { backgroundColor: isSelected ? colors.primary : unselectedFill }]}

@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 
 import { SPACING } from '@/constants/theme';
 
-import { PILL_HIT_SLOP } from './Pill';
+import { PILL_HIT_SLOP_PT } from './Pill';
 
 export type PillScrollView = ComponentRef<typeof ScrollView>;
 
@@ -37,8 +37,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    rowGap: 2 * PILL_HIT_SLOP,
+    rowGap: 2 * PILL_HIT_SLOP_PT,
   },
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -PILL_HIT_SLOP },
-  scrollContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: PILL_HIT_SLOP },
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -PILL_HIT_SLOP_PT },
+  scrollContent: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: PILL_HIT_SLOP_PT,
+  },
 });

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
-const BAR_HEIGHT = 8;
+const BAR_HEIGHT_PT = 8;
 
 interface ProgressViewProps {
   label: string;
@@ -34,5 +34,5 @@ export function ProgressView({ label, progress }: ProgressViewProps): ReactEleme
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', gap: SPACING.sm },
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  bar: { height: BAR_HEIGHT_PT, borderRadius: BAR_HEIGHT_PT / 2 },
 });

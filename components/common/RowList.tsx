@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
 
-const DIVIDER_HEIGHT = 1;
+const DIVIDER_HEIGHT_PT = 1;
 
 /**
  * Divides rows with lines. Each line is clipped to its row, so a child that renders nothing has
@@ -30,7 +30,7 @@ export function RowList({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { marginVertical: -SPACING.md, overflow: 'hidden' },
-  rows: { marginTop: -DIVIDER_HEIGHT },
+  rows: { marginTop: -DIVIDER_HEIGHT_PT },
   row: { overflow: 'hidden' },
-  divider: { position: 'absolute', top: 0, left: 0, right: 0, height: DIVIDER_HEIGHT },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0, height: DIVIDER_HEIGHT_PT },
 });

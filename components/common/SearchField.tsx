@@ -8,7 +8,7 @@ import { AppTextInput } from './AppTextInput';
 import { IsOnSurfaceContext } from './contexts';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { FIELD_PADDING } from './useFieldBoxStyle';
+import { FIELD_PADDING_PT } from './useFieldBoxStyle';
 
 interface SearchFieldProps {
   value: string;
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: FIELD_PADDING,
+    paddingLeft: FIELD_PADDING_PT,
     borderRadius: RADII.field,
   },
   input: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },

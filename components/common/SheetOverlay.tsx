@@ -12,7 +12,7 @@ import { Form } from './Form';
 import { SheetBody, type SheetContentProps } from './SheetBody';
 import { useIsSheetCovered } from './SheetHost';
 
-const HANDLE_HEIGHT = 16;
+const HANDLE_HEIGHT_PT = 16;
 const ANIMATION_DURATION_MS = 220;
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
@@ -32,7 +32,7 @@ export function SheetOverlay({
   const insets = useSafeAreaInsets();
   const isCovered = useIsSheetCovered();
   const [bodyHeight, setBodyHeight] = useState(0);
-  const snapPoints = useMemo(() => [Math.ceil(bodyHeight) + HANDLE_HEIGHT], [bodyHeight]);
+  const snapPoints = useMemo(() => [Math.ceil(bodyHeight) + HANDLE_HEIGHT_PT], [bodyHeight]);
 
   const handleBackPress = useEffectEvent(() => {
     onRequestClose?.();
@@ -112,6 +112,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  handle: { height: HANDLE_HEIGHT, padding: 0, justifyContent: 'flex-end' },
+  handle: { height: HANDLE_HEIGHT_PT, padding: 0, justifyContent: 'flex-end' },
   handleIndicator: { width: 32 },
 });

@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES } from '@/constants/theme';
 
-export const FIELD_PADDING = 14;
+export const FIELD_PADDING_PT = 14;
 
 /** Returns the filled, outlined box that every field shares. */
 export function useFieldBoxStyle({

@@ -2,7 +2,7 @@ import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Pill, PILL_HIT_SLOP } from '@/components/common/Pill';
+import { Pill, PILL_HIT_SLOP_PT } from '@/components/common/Pill';
 import { SPACING } from '@/constants/theme';
 
 import { selectTab } from './selectTab';
@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: PILL_HIT_SLOP,
+    paddingVertical: PILL_HIT_SLOP_PT,
   },
 });

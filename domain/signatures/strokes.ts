@@ -3,7 +3,7 @@ import { getBounds, getSize, type Bounds, type Size } from '@/domain/plan/geomet
 import type { Point } from '@/domain/primitives';
 
 /** An accidental touch draws a stroke smaller than this, in pad coordinates. */
-const MIN_SIGNATURE_EXTENT = 12;
+const MIN_SIGNATURE_EXTENT_PT = 12;
 
 /** Returns the bounding box of `strokes`, which is empty when they have no points. */
 export function measureStrokes(strokes: Point[][]): Bounds & Size {
@@ -13,7 +13,7 @@ export function measureStrokes(strokes: Point[][]): Bounds & Size {
 
 export function isSignatureEmpty(strokes: Point[][]): boolean {
   const { width, height } = measureStrokes(strokes);
-  return Math.max(width, height) < MIN_SIGNATURE_EXTENT;
+  return Math.max(width, height) < MIN_SIGNATURE_EXTENT_PT;
 }
 
 function formatPoint({ x, y }: Point): string {

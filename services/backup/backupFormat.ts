@@ -4,13 +4,13 @@ import { BackupRefusedError } from './backupErrors';
 
 const MAGIC = 'TIDEMARK';
 const FORMAT_VERSION = 1;
-const VERSION_OFFSET = 8;
-const FINGERPRINT_OFFSET = 12;
-const BACKUP_ID_OFFSET = 28;
+const VERSION_OFFSET_BYTES = 8;
+const FINGERPRINT_OFFSET_BYTES = 12;
+const BACKUP_ID_OFFSET_BYTES = 28;
 
 export const FINGERPRINT_LENGTH = 16;
 export const BACKUP_ID_SIZE_BYTES = 16;
-export const HEADER_SIZE_BYTES = BACKUP_ID_OFFSET + BACKUP_ID_SIZE_BYTES;
+export const HEADER_SIZE_BYTES = BACKUP_ID_OFFSET_BYTES + BACKUP_ID_SIZE_BYTES;
 export const UINT32_SIZE_BYTES = 4;
 export const CHUNK_SIZE_BYTES = 1_048_576;
 /** The IV and the tag that encryption adds to a chunk. */
@@ -51,16 +51,16 @@ export function parseHeader(header: Uint8Array): { keyFingerprint: string } {
   const decodeText = (start: number, end: number): string =>
     String.fromCharCode(...header.subarray(start, end));
 
-  if (decodeText(0, VERSION_OFFSET) !== MAGIC)
+  if (decodeText(0, VERSION_OFFSET_BYTES) !== MAGIC)
     throw new BackupRefusedError('wrongFormat', `The file does not start with ${MAGIC}.`);
   if (header.length < HEADER_SIZE_BYTES)
     throw new BackupRefusedError('truncated', `The header has only ${header.length} bytes.`);
 
-  const version = decodeUint32(header.subarray(VERSION_OFFSET));
+  const version = decodeUint32(header.subarray(VERSION_OFFSET_BYTES));
   if (version > FORMAT_VERSION)
     throw new BackupRefusedError('newerVersion', `Format version ${version} is not supported.`);
 
-  const keyFingerprint = decodeText(FINGERPRINT_OFFSET, BACKUP_ID_OFFSET);
+  const keyFingerprint = decodeText(FINGERPRINT_OFFSET_BYTES, BACKUP_ID_OFFSET_BYTES);
   if (!/^[0-9a-f]+$/.test(keyFingerprint))
     throw new BackupRefusedError('corrupt', 'The key fingerprint is not hexadecimal.');
   return { keyFingerprint };

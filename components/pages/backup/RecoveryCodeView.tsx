@@ -8,13 +8,13 @@ import { RADII, SPACING } from '@/constants/theme';
 import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
 
 /** The window width that four groups need at the default text size. */
-const MIN_FOUR_GROUP_WIDTH = 320;
+const MIN_FOUR_GROUP_WIDTH_PT = 320;
 
 /** A grid of the code's groups. A screen reader spells out one group at a time. */
 export function RecoveryCodeView({ recoveryCode }: { recoveryCode: string }): ReactElement {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
-  const groupsPerRow = width / fontScale >= MIN_FOUR_GROUP_WIDTH ? 4 : 2;
+  const groupsPerRow = width / fontScale >= MIN_FOUR_GROUP_WIDTH_PT ? 4 : 2;
 
   return (
     <View style={[styles.grid, { backgroundColor: colors.background, borderColor: colors.border }]}>

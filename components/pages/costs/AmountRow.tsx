@@ -6,7 +6,7 @@ import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
 import { formatPence } from '@/domain/format/numbers';
 
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH_PT = 140;
 
 interface AmountRowProps {
   description: string;
@@ -21,7 +21,7 @@ export function AmountRow({
   amountPence,
   onPress,
 }: AmountRowProps): ReactElement {
-  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH_PT);
   const content = (
     <>
       <View style={textColumnStyle}>

@@ -15,7 +15,7 @@ import type { DocumentSummary } from '@/services/database/documentListRepository
 
 import { DOCUMENT_ICONS, STATUS_TONES } from './documentDisplay';
 
-const MIN_TITLE_WIDTH = 120;
+const MIN_TITLE_WIDTH_PT = 120;
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Duplicate or delete' }];
 
 interface DocumentCardProps {
@@ -32,7 +32,7 @@ export const DocumentCard = memo(function DocumentCard({
   onOpenMenu,
 }: DocumentCardProps): ReactElement {
   const { type, status, isSuperseded, hasDuplicateReference } = document;
-  const titleStyle = useColumnStyle(MIN_TITLE_WIDTH);
+  const titleStyle = useColumnStyle(MIN_TITLE_WIDTH_PT);
   const street = joinParts([document.propertyLine1, document.propertyLine2], ', ');
   const details = joinParts(
     [document.customerName, joinParts([document.town, preventLineBreaks(document.postcode)], ' ')],

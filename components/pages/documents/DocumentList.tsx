@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FLOATING_BUTTON_INSET } from '@/components/common/FloatingButton';
+import { FLOATING_BUTTON_INSET_PT } from '@/components/common/FloatingButton';
 import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { SPACING } from '@/constants/theme';
@@ -63,7 +63,7 @@ export function DocumentList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: FLOATING_BUTTON_INSET },
+  content: { paddingBottom: FLOATING_BUTTON_INSET_PT },
   banners: { gap: SPACING.md },
   item: { paddingBottom: SPACING.md },
 });

@@ -5,7 +5,7 @@ import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react
 import { Keyboard } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/common/FloatingButton';
+import { FLOATING_BUTTON_INSET_PT, FloatingButton } from '@/components/common/FloatingButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import type { LabelledAction } from '@/components/common/types';
 import { Header } from '@/components/layout/Header';
@@ -98,7 +98,7 @@ export function DocumentsScreen(): ReactElement {
           onOpenMenu={setMenuDocument}
         />
       ) : (
-        <ScrollContent contentStyle={isSearchable && { paddingBottom: FLOATING_BUTTON_INSET }}>
+        <ScrollContent contentStyle={isSearchable && { paddingBottom: FLOATING_BUTTON_INSET_PT }}>
           {renderPlaceholder()}
         </ScrollContent>
       )}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
-import { FLOATING_BUTTON_INSET, FloatingButton } from '@/components/common/FloatingButton';
+import { FLOATING_BUTTON_INSET_PT, FloatingButton } from '@/components/common/FloatingButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { RowList } from '@/components/common/RowList';
 import type { LabelledAction } from '@/components/common/types';
@@ -78,5 +78,5 @@ export function EquipmentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: FLOATING_BUTTON_INSET },
+  list: { paddingBottom: FLOATING_BUTTON_INSET_PT },
 });

@@ -20,7 +20,7 @@ import { LENGTH_RULES } from '@/domain/plan/shapes';
 import { listOptions } from '@/domain/primitives';
 import { FittedDrawing } from './FittedDrawing';
 
-const PREVIEW_HEIGHT = 190;
+const PREVIEW_HEIGHT_PT = 190;
 
 interface ShapeFormProps {
   /** `plan` is null until the lengths are complete. `hasInput` is true when any has been typed. */
@@ -93,7 +93,11 @@ export function ShapeForm({
         <FittedDrawing
           accessibilityLabel="Preview of the room’s shape"
           createDrawing={(width) =>
-            drawRoom({ readings: [], equipment: [] }, { plan }, { width, height: PREVIEW_HEIGHT })
+            drawRoom(
+              { readings: [], equipment: [] },
+              { plan },
+              { width, height: PREVIEW_HEIGHT_PT },
+            )
           }
         />
       )}

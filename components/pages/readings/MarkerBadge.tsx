@@ -6,7 +6,7 @@ import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import { getBandColor } from '@/domain/moisture/bandTones';
 
-const BADGE_SIZE = 24;
+const BADGE_SIZE_PT = 24;
 
 /** The number of a location in the colour of its band, as its marker shows it on the plan. */
 export function MarkerBadge({ location }: { location: ReadingLocation }): ReactElement {
@@ -23,11 +23,11 @@ export function MarkerBadge({ location }: { location: ReadingLocation }): ReactE
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: BADGE_SIZE,
-    minHeight: BADGE_SIZE,
+    minWidth: BADGE_SIZE_PT,
+    minHeight: BADGE_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
-    borderRadius: BADGE_SIZE,
+    borderRadius: BADGE_SIZE_PT,
   },
 });

@@ -12,8 +12,8 @@ import { getBandColor } from '@/domain/moisture/bandTones';
 import { ProfilePlot } from './ProfilePlot';
 import { ReadingValue } from './ReadingValue';
 
-const HEIGHT_COLUMN_WIDTH = 76;
-const VALUE_COLUMN_WIDTH = 92;
+const HEIGHT_COLUMN_WIDTH_PT = 76;
+const VALUE_COLUMN_WIDTH_PT = 92;
 
 interface ProfileRowsProps {
   location: ReadingLocation;
@@ -32,8 +32,8 @@ export function ProfileRows({
   const { width, fontScale } = useWindowDimensions();
   // Larger text wraps onto a second line instead of taking all the width from the chart.
   const columnScale = clamp(fontScale, 1, 1.25);
-  const heightColumnWidth = HEIGHT_COLUMN_WIDTH * columnScale;
-  const valueColumnWidth = VALUE_COLUMN_WIDTH * columnScale;
+  const heightColumnWidth = HEIGHT_COLUMN_WIDTH_PT * columnScale;
+  const valueColumnWidth = VALUE_COLUMN_WIDTH_PT * columnScale;
 
   return (
     <View style={styles.rows}>

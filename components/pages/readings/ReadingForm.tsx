@@ -15,9 +15,9 @@ import { MaterialChips } from './MaterialChips';
 import { ValueDisplay } from './ValueDisplay';
 
 /** The safe-area height that the sheet needs to show the four-row keypad without scrolling. */
-const MIN_STANDARD_LAYOUT_HEIGHT = 647;
+const MIN_STANDARD_LAYOUT_HEIGHT_PT = 647;
 /** The part of that height that grows with the text size. */
-const TEXT_HEIGHT = 200;
+const TEXT_HEIGHT_PT = 200;
 
 interface ReadingFormProps {
   draft: ReadingDraft;
@@ -30,7 +30,7 @@ export function ReadingForm({ draft, roomReadings, onChange }: ReadingFormProps)
   const insets = useSafeAreaInsets();
   const isCompact =
     height - insets.top - insets.bottom <
-    MIN_STANDARD_LAYOUT_HEIGHT + TEXT_HEIGHT * (fontScale - 1);
+    MIN_STANDARD_LAYOUT_HEIGHT_PT + TEXT_HEIGHT_PT * (fontScale - 1);
 
   function updateDraft(changes: Partial<ReadingDraft>): void {
     onChange((current) => ({ ...current, ...changes }));

@@ -12,7 +12,7 @@ import { MarkerBadge } from './MarkerBadge';
 import { ReadingValue } from './ReadingValue';
 
 /** Below this window width, at the default text size, the band goes beneath the value. */
-const MIN_INLINE_WIDTH = 360;
+const MIN_INLINE_WIDTH_PT = 360;
 
 interface ReadingRowProps {
   reading: Reading;
@@ -46,7 +46,7 @@ export function ReadingRow({
           </AppText>
         )}
       </View>
-      <View style={width / fontScale >= MIN_INLINE_WIDTH && styles.inlineResult}>
+      <View style={width / fontScale >= MIN_INLINE_WIDTH_PT && styles.inlineResult}>
         <ReadingValue reading={reading} />
         <View style={styles.band}>
           <BandChip band={band} />

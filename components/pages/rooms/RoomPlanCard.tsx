@@ -11,8 +11,8 @@ import type { Room } from '@/domain/document/schema';
 import { describePlan } from '@/domain/plan/labels';
 
 /** Leaves the first readings in view beneath the plan. */
-const MAX_PLAN_HEIGHT = 240;
-const MAX_TABLET_PLAN_HEIGHT = 400;
+const MAX_PLAN_HEIGHT_PT = 240;
+const MAX_TABLET_PLAN_HEIGHT_PT = 400;
 
 export function RoomPlanCard({ room }: { room: Room }): ReactElement {
   const navigation = useAppNavigation();
@@ -54,7 +54,10 @@ export function RoomPlanCard({ room }: { room: Room }): ReactElement {
         />
       }
     >
-      <RoomPlanView room={room} maxHeight={isTablet ? MAX_TABLET_PLAN_HEIGHT : MAX_PLAN_HEIGHT} />
+      <RoomPlanView
+        room={room}
+        maxHeight={isTablet ? MAX_TABLET_PLAN_HEIGHT_PT : MAX_PLAN_HEIGHT_PT}
+      />
     </Card>
   );
 }

@@ -8,8 +8,8 @@ import { useColors } from '@/components/theme/useColors';
 import { FIXED_COLORS, LIGHT_COLORS, MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import type { SignaturePadProps } from '@/services/device/nativeViews';
 
-const MIN_HEIGHT = 140;
-const MAX_HEIGHT = 260;
+const MIN_HEIGHT_PT = 140;
+const MAX_HEIGHT_PT = 260;
 const WINDOW_HEIGHT_RATIO = 0.23;
 
 interface SignatureBoxProps extends SignaturePadProps {
@@ -22,7 +22,11 @@ interface SignatureBoxProps extends SignaturePadProps {
 export function SignatureBox({ caption, error, ...padProps }: SignatureBoxProps): ReactElement {
   const { SignaturePad } = useNativeViews();
   const colors = useColors();
-  const height = clamp(useWindowDimensions().height * WINDOW_HEIGHT_RATIO, MIN_HEIGHT, MAX_HEIGHT);
+  const height = clamp(
+    useWindowDimensions().height * WINDOW_HEIGHT_RATIO,
+    MIN_HEIGHT_PT,
+    MAX_HEIGHT_PT,
+  );
 
   return (
     <FieldFrame error={error} style={styles.frame}>

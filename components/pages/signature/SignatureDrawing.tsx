@@ -6,9 +6,9 @@ import { RADII, SPACING } from '@/constants/theme';
 import type { Point } from '@/domain/primitives';
 import { buildSignaturePathData, measureStrokes } from '@/domain/signatures/strokes';
 
-const DRAWING_HEIGHT = 80;
+const DRAWING_HEIGHT_PT = 80;
 /** In pad coordinates, so the line scales with the signature. */
-const PEN_WIDTH = 3;
+const PEN_WIDTH_PT = 3;
 
 interface SignatureDrawingProps {
   strokes: Point[][];
@@ -22,8 +22,13 @@ export function SignatureDrawing({
   const colors = useColors();
   const { left, top, width, height } = measureStrokes(strokes);
   // The vertical margin grows for a small signature, which would otherwise be enlarged to fit.
-  const marginY = Math.max(PEN_WIDTH, (DRAWING_HEIGHT - height) / 2);
-  const viewBox = [left - PEN_WIDTH, top - marginY, width + 2 * PEN_WIDTH, height + 2 * marginY];
+  const marginY = Math.max(PEN_WIDTH_PT, (DRAWING_HEIGHT_PT - height) / 2);
+  const viewBox = [
+    left - PEN_WIDTH_PT,
+    top - marginY,
+    width + 2 * PEN_WIDTH_PT,
+    height + 2 * marginY,
+  ];
 
   return (
     <View
@@ -32,12 +37,12 @@ export function SignatureDrawing({
       aria-label={accessibilityLabel}
       style={[styles.frame, { backgroundColor: colors.background }]}
     >
-      <Svg width="100%" height={DRAWING_HEIGHT} viewBox={viewBox.join(' ')}>
+      <Svg width="100%" height={DRAWING_HEIGHT_PT} viewBox={viewBox.join(' ')}>
         <Path
           d={buildSignaturePathData(strokes)}
           fill="none"
           stroke={colors.text}
-          strokeWidth={PEN_WIDTH}
+          strokeWidth={PEN_WIDTH_PT}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

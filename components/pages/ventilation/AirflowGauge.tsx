@@ -12,7 +12,7 @@ import {
 
 /** The position of the required rate along the track. */
 const TICK_PERCENT = 75;
-const TRACK_HEIGHT = 8;
+const TRACK_HEIGHT_PT = 8;
 
 function calculateFillPercent({ measuredLps, requiredLps }: AirflowTest): number {
   if (measuredLps === null || !requiredLps) return 0;
@@ -57,8 +57,8 @@ export function AirflowGauge({ test, measuredLabel }: AirflowGaugeProps): ReactE
 
 const styles = StyleSheet.create({
   gauge: { gap: SPACING.xs },
-  bar: { height: 2 * TRACK_HEIGHT, justifyContent: 'center' },
-  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2 },
+  bar: { height: 2 * TRACK_HEIGHT_PT, justifyContent: 'center' },
+  track: { height: TRACK_HEIGHT_PT, borderRadius: TRACK_HEIGHT_PT / 2 },
   tick: { position: 'absolute', top: 0, bottom: 0, left: `${TICK_PERCENT}%`, width: 2 },
   rates: {
     flexDirection: 'row',

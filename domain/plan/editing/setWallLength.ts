@@ -24,7 +24,7 @@ import type { Refusal } from './planEdit';
 import { checkWallLength, reshapeWalls } from './reshapeWalls';
 
 /** The cosine of 14°. A wall within that angle of an axis can stretch along it. */
-const MIN_ALIGNMENT = 0.97;
+const MIN_PARALLEL_COSINE = 0.97;
 
 const AXES: Point[] = [
   { x: 1, y: 0 },
@@ -74,7 +74,7 @@ function listMovements(segment: Segment, otherWalls: Wall[]): { axis: Point; poi
   const points = listFollowingPoints(
     otherWalls,
     getEnd(segment),
-    (direction) => getDotProduct(direction, wallAxis) < -MIN_ALIGNMENT,
+    (direction) => getDotProduct(direction, wallAxis) < -MIN_PARALLEL_COSINE,
   );
   if (!includesJoint(points, getStart(segment))) return [{ axis: wallAxis, points }];
   // No wall is opposite, as for the side of a bay. A horizontal and a vertical wall share the change.
@@ -83,7 +83,7 @@ function listMovements(segment: Segment, otherWalls: Wall[]): { axis: Point; poi
     points: listFollowingPoints(
       otherWalls,
       getEnd(segment),
-      (direction) => Math.abs(getDotProduct(direction, axis)) > MIN_ALIGNMENT,
+      (direction) => Math.abs(getDotProduct(direction, axis)) > MIN_PARALLEL_COSINE,
     ),
   }));
 }

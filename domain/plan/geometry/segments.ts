@@ -17,7 +17,7 @@ export type Segment = Wall;
 /** Points that are closer than this are one joint. */
 export const JOINT_TOLERANCE_M = 0.01;
 
-const PARALLEL_TOLERANCE = 0.02;
+const MAX_PARALLEL_SINE = 0.02;
 
 export function createSegment(start: Point, end: Point): Segment {
   return { x1: start.x, y1: start.y, x2: end.x, y2: end.y };
@@ -103,7 +103,7 @@ export function isPointOnSegment(segment: Segment, point: Point): boolean {
 }
 
 export function areParallel(first: Segment, second: Segment): boolean {
-  return Math.abs(getCrossProduct(getDirection(first), getDirection(second))) < PARALLEL_TOLERANCE;
+  return Math.abs(getCrossProduct(getDirection(first), getDirection(second))) < MAX_PARALLEL_SINE;
 }
 
 /** Returns the point where the lines through two segments meet, or null when they are parallel. */

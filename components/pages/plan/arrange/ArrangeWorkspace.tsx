@@ -16,7 +16,7 @@ import { RoomHighlight } from './RoomHighlight';
 import type { Arrangement } from './useArrangement';
 import { useRoomDrag } from './useRoomDrag';
 
-const STOREY_MARGIN = 20;
+const STOREY_MARGIN_PT = 20;
 
 export function ArrangeWorkspace({ arrangement }: { arrangement: Arrangement }): ReactElement {
   const { rooms, history } = arrangement;
@@ -29,7 +29,7 @@ export function ArrangeWorkspace({ arrangement }: { arrangement: Arrangement }):
   );
   const canvas = useCanvasViewport(
     useMemo(() => getSceneBounds(buildScene(scenes)), [scenes]),
-    STOREY_MARGIN,
+    STOREY_MARGIN_PT,
   );
   const { viewport } = canvas;
 

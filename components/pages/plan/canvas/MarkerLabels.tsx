@@ -15,7 +15,7 @@ import { getLabelScale, projectPoint, type Viewport } from '@/domain/plan/drawin
 import { ORIGIN } from '@/domain/plan/geometry/vectors';
 import type { Marker } from '@/domain/plan/schema';
 
-export const MARKER_DIAMETER = 26;
+export const MARKER_DIAMETER_PT = 26;
 
 interface LiveSceneProps {
   scene: DerivedValue<Scene>;
@@ -90,13 +90,13 @@ export function MarkerLabels({
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    left: -MARKER_DIAMETER / 2,
-    top: -MARKER_DIAMETER / 2,
-    width: MARKER_DIAMETER,
-    height: MARKER_DIAMETER,
+    left: -MARKER_DIAMETER_PT / 2,
+    top: -MARKER_DIAMETER_PT / 2,
+    width: MARKER_DIAMETER_PT,
+    height: MARKER_DIAMETER_PT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: MARKER_DIAMETER / 2,
+    borderRadius: MARKER_DIAMETER_PT / 2,
     borderWidth: 1.5,
     pointerEvents: 'none',
   },

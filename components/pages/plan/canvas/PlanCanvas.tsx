@@ -13,7 +13,7 @@ import { unprojectPoint } from '@/domain/plan/drawing/viewport';
 import type { Segment } from '@/domain/plan/geometry/segments';
 import { listKeys, type Point } from '@/domain/primitives';
 import { LivePath } from './LivePath';
-import { type DragHandlers, MIN_DRAG_DISTANCE, useCanvasGestures } from './useCanvasGestures';
+import { type DragHandlers, MIN_DRAG_DISTANCE_PT, useCanvasGestures } from './useCanvasGestures';
 import type { CanvasViewport } from './useCanvasViewport';
 
 /** What a canvas shows, and how a drag changes it. */
@@ -64,7 +64,7 @@ export function PlanCanvas({
   const panAndPinch = useCanvasGestures(canvas, content);
   const tap = useTapGesture({
     testID: 'plan-tap',
-    maxDistance: MIN_DRAG_DISTANCE,
+    maxDistance: MIN_DRAG_DISTANCE_PT,
     onActivate: (event) => {
       'worklet';
       scheduleOnRN(handleTap, unprojectPoint(event, viewport.get()), viewport.get().scale);

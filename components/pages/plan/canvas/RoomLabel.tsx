@@ -16,8 +16,8 @@ import { calculateArea } from '@/domain/plan/measurements';
 import { IDENTITY_PLACEMENT } from '@/domain/plan/placement';
 import type { Placement, Plan } from '@/domain/plan/schema';
 
-const LABEL_WIDTH = 150;
-const LABEL_HEIGHT = 38;
+const LABEL_WIDTH_PT = 150;
+const LABEL_HEIGHT_PT = 38;
 /** A label that would have to shrink further to fit its room is hidden until the user zooms in. */
 const MIN_TEXT_SCALE = 0.55;
 
@@ -33,7 +33,7 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
   const areaM2 = useMemo(() => calculateArea(plan), [plan]);
   const areaText = areaM2 === null ? '' : formatArea(areaM2);
   const textWidth = Math.min(
-    LABEL_WIDTH,
+    LABEL_WIDTH_PT,
     Math.max(estimateTextWidth(name, 14), estimateTextWidth(areaText, 12)),
   );
 
@@ -47,7 +47,7 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
     const scale = Math.min(
       getLabelScale(viewport.get()),
       (isVertical ? roomHeight : roomWidth) / (textWidth + 8),
-      (isVertical ? roomWidth : roomHeight) / LABEL_HEIGHT,
+      (isVertical ? roomWidth : roomHeight) / LABEL_HEIGHT_PT,
     );
     return {
       opacity: scale < MIN_TEXT_SCALE ? 0 : 1,
@@ -77,10 +77,10 @@ export function RoomLabel({ name, plan, viewport, placement }: RoomLabelProps): 
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    left: -LABEL_WIDTH / 2,
-    top: -LABEL_HEIGHT / 2,
-    width: LABEL_WIDTH,
-    height: LABEL_HEIGHT,
+    left: -LABEL_WIDTH_PT / 2,
+    top: -LABEL_HEIGHT_PT / 2,
+    width: LABEL_WIDTH_PT,
+    height: LABEL_HEIGHT_PT,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -12,7 +12,7 @@ import type { Point } from '@/domain/primitives';
 import type { CanvasViewport } from './useCanvasViewport';
 
 /** A touch that moves less than this is a tap. */
-export const MIN_DRAG_DISTANCE = 8;
+export const MIN_DRAG_DISTANCE_PT = 8;
 
 /** Each of these is a worklet, and runs on the UI thread. */
 export interface DragHandlers {
@@ -32,7 +32,7 @@ export function useCanvasGestures(
 
   const pan = usePanGesture({
     testID: 'plan-pan',
-    minDistance: MIN_DRAG_DISTANCE,
+    minDistance: MIN_DRAG_DISTANCE_PT,
     averageTouches: true,
     // The translation restarts from zero on activation, so it cannot give the first point.
     onBegin: (event) => {

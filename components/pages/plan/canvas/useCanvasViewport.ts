@@ -9,10 +9,10 @@ import {
 } from '@/domain/plan/drawing/viewport';
 import { type Bounds, getCenter, type Size } from '@/domain/plan/geometry/bounds';
 
-const CONTROLS_HEIGHT = 60;
+const CONTROLS_HEIGHT_PT = 60;
 /** The height kept clear for the panel even when it is shorter, so that the plan rarely has to move. */
-const RESERVED_PANEL_HEIGHT = 196;
-const MIN_FRAME_HEIGHT = 110;
+const RESERVED_PANEL_HEIGHT_PT = 196;
+const MIN_FRAME_HEIGHT_PT = 110;
 const ANIMATION_CONFIG = { duration: 200 };
 
 export interface CanvasViewport {
@@ -28,11 +28,11 @@ export interface CanvasViewport {
 }
 
 function getFrame({ width, height }: Size, coveredHeight: number, margin: number): Bounds {
-  const bottom = height - Math.max(coveredHeight, RESERVED_PANEL_HEIGHT) - margin;
+  const bottom = height - Math.max(coveredHeight, RESERVED_PANEL_HEIGHT_PT) - margin;
   return {
     left: margin,
     right: width - margin,
-    top: Math.min(CONTROLS_HEIGHT + margin, bottom - MIN_FRAME_HEIGHT),
+    top: Math.min(CONTROLS_HEIGHT_PT + margin, bottom - MIN_FRAME_HEIGHT_PT),
     bottom,
   };
 }

@@ -12,7 +12,7 @@ import { getLength } from '@/domain/plan/geometry/segments';
 import { formatLength } from '@/domain/plan/labels';
 import { getLabelTransform } from './getLabelTransform';
 
-export const DAMP_LABEL_SIZE = { width: 50, height: 16 };
+export const DAMP_LABEL_SIZE_PT = { width: 50, height: 16 };
 
 interface DampLengthLabelProps {
   segmentIndex: number;
@@ -35,17 +35,17 @@ export function DampLengthLabel({
 
   return (
     <Animated.View style={[styles.label, positionStyle]}>
-      <LiveText text={text} color="error" width={DAMP_LABEL_SIZE.width} align="center" />
+      <LiveText text={text} color="error" width={DAMP_LABEL_SIZE_PT.width} align="center" />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   label: {
-    ...DAMP_LABEL_SIZE,
+    ...DAMP_LABEL_SIZE_PT,
     position: 'absolute',
-    left: -DAMP_LABEL_SIZE.width / 2,
-    top: -DAMP_LABEL_SIZE.height / 2,
+    left: -DAMP_LABEL_SIZE_PT.width / 2,
+    top: -DAMP_LABEL_SIZE_PT.height / 2,
     justifyContent: 'center',
     pointerEvents: 'none',
   },

@@ -17,8 +17,8 @@ import { formatLength, formatWallLetter } from '@/domain/plan/labels';
 import type { Wall } from '@/domain/plan/schema';
 import { getLabelTransform } from './getLabelTransform';
 
-export const DIMENSION_LABEL_SIZE = { width: 72, height: 26 };
-export const COMPACT_LABEL_SIZE = { width: 36, height: 22 };
+export const DIMENSION_LABEL_SIZE_PT = { width: 72, height: 26 };
+export const COMPACT_LABEL_SIZE_PT = { width: 36, height: 22 };
 
 interface DimensionLabelProps {
   wallIndex: number;
@@ -54,7 +54,7 @@ export function DimensionLabel({
     transform: getLabelTransform(layouts.get().walls[wallIndex]),
   }));
   const sizeStyle = useAnimatedStyle(() => {
-    const { width, height } = isCompact.get() ? COMPACT_LABEL_SIZE : DIMENSION_LABEL_SIZE;
+    const { width, height } = isCompact.get() ? COMPACT_LABEL_SIZE_PT : DIMENSION_LABEL_SIZE_PT;
     return { width, height };
   });
   const letterStyle = useAnimatedStyle(() => ({ display: isCompact.get() ? 'none' : 'flex' }));
@@ -99,9 +99,9 @@ export function DimensionLabel({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    left: -DIMENSION_LABEL_SIZE.width / 2,
-    top: -DIMENSION_LABEL_SIZE.height / 2,
-    ...DIMENSION_LABEL_SIZE,
+    left: -DIMENSION_LABEL_SIZE_PT.width / 2,
+    top: -DIMENSION_LABEL_SIZE_PT.height / 2,
+    ...DIMENSION_LABEL_SIZE_PT,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,19 +1,19 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { type SharedValue, useDerivedValue } from 'react-native-reanimated';
-import { MARKER_DIAMETER } from '@/components/pages/plan/canvas/MarkerLabels';
+import { MARKER_DIAMETER_PT } from '@/components/pages/plan/canvas/MarkerLabels';
 import { layOutDimensions } from '@/domain/plan/drawing/dimensionLayout';
 import { projectPoint, type Viewport } from '@/domain/plan/drawing/viewport';
 import { createBounds } from '@/domain/plan/geometry/bounds';
 import { formatLength, formatWallName } from '@/domain/plan/labels';
 import { getWallLength } from '@/domain/plan/measurements';
 import type { Plan } from '@/domain/plan/schema';
-import { DAMP_LABEL_SIZE, DampLengthLabel } from './DampLengthLabel';
-import { COMPACT_LABEL_SIZE, DIMENSION_LABEL_SIZE, DimensionLabel } from './DimensionLabel';
+import { DAMP_LABEL_SIZE_PT, DampLengthLabel } from './DampLengthLabel';
+import { COMPACT_LABEL_SIZE_PT, DIMENSION_LABEL_SIZE_PT, DimensionLabel } from './DimensionLabel';
 import type { PlanDrag } from './usePlanDrag';
 
-const WALL_GAP = 15;
-const MARKER_SIZE = { width: MARKER_DIAMETER, height: MARKER_DIAMETER };
+const WALL_GAP_PT = 15;
+const MARKER_SIZE_PT = { width: MARKER_DIAMETER_PT, height: MARKER_DIAMETER_PT };
 
 interface DimensionLabelsProps {
   plan: Plan;
@@ -33,13 +33,15 @@ export function DimensionLabels({
   const layouts = useDerivedValue(() => {
     const { selection } = liveMode.get();
     return layOutDimensions(scene.get(), viewport.get(), {
-      wallLabelSize: DIMENSION_LABEL_SIZE,
-      compactLabelSize: COMPACT_LABEL_SIZE,
-      dampLabelSize: DAMP_LABEL_SIZE,
-      wallGapPx: WALL_GAP,
+      wallLabelSize: DIMENSION_LABEL_SIZE_PT,
+      compactLabelSize: COMPACT_LABEL_SIZE_PT,
+      dampLabelSize: DAMP_LABEL_SIZE_PT,
+      wallGapPx: WALL_GAP_PT,
       obstacles: scene
         .get()
-        .markers.map((marker) => createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE)),
+        .markers.map((marker) =>
+          createBounds(projectPoint(marker, viewport.get()), MARKER_SIZE_PT),
+        ),
       priorityWallIndex: selection?.kind === 'wall' ? selection.index : undefined,
     });
   });

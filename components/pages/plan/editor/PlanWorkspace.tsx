@@ -31,9 +31,9 @@ import { usePlanEditor } from './usePlanEditor';
 import { useReadingPlacement } from './useReadingPlacement';
 
 /** Leaves space for a dimension label on each side of the plan. */
-const PLAN_MARGIN = 50;
+const PLAN_MARGIN_PT = 50;
 /** Small, so that the plan does not shift between two taps of the wall tool. */
-const WALL_TOOL_MARGIN = 16;
+const WALL_TOOL_MARGIN_PT = 16;
 const BLANK_CANVAS_BOUNDS: Bounds = { left: 0, top: 0, right: 5, bottom: 5 };
 
 interface PlanWorkspaceProps {
@@ -69,8 +69,8 @@ export function PlanWorkspace({
   const drag = usePlanDrag(editor, isReadOnly);
   const canvas = useCanvasViewport(
     useMemo(() => getPlanBounds(plan), [plan]),
-    PLAN_MARGIN,
-    editor.mode.tool === 'wall' ? WALL_TOOL_MARGIN : PLAN_MARGIN,
+    PLAN_MARGIN_PT,
+    editor.mode.tool === 'wall' ? WALL_TOOL_MARGIN_PT : PLAN_MARGIN_PT,
   );
   const [openMarker, setOpenMarker] = useState<{ index: number; location: ReadingLocation } | null>(
     null,

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { SPACING } from '@/constants/theme';
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH_PT = 120;
 
 interface PanelHintProps {
   title: string;
@@ -14,7 +14,7 @@ interface PanelHintProps {
 }
 
 export function PanelHint({ title, detail, children }: PanelHintProps): ReactElement {
-  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH);
+  const textColumnStyle = useColumnStyle(MIN_TEXT_WIDTH_PT);
 
   return (
     <View style={styles.row}>

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Columns } from '@/components/common/Columns';
 import { MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
-const MIN_FIELD_WIDTH = 88;
+const MIN_FIELD_WIDTH_PT = 88;
 
 interface PanelRowProps {
   /** Labelled fields. */
@@ -18,8 +18,8 @@ export function PanelRow({ children, buttons }: PanelRowProps): ReactElement {
 
   return (
     <View style={styles.row}>
-      <View style={[styles.fields, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
-        <Columns minColumnWidth={MIN_FIELD_WIDTH}>{children}</Columns>
+      <View style={[styles.fields, { flexBasis: MIN_FIELD_WIDTH_PT * fontScale }]}>
+        <Columns minColumnWidth={MIN_FIELD_WIDTH_PT}>{children}</Columns>
       </View>
       <View style={[styles.buttons, { paddingTop: labelHeight }]}>{buttons}</View>
     </View>

@@ -11,7 +11,7 @@ import { SHAPE_LABELS, type ShapeKind } from '@/domain/plan/shapeInput';
 import { createBayPlan, createLShapePlan, createRectanglePlan } from '@/domain/plan/shapes';
 import { listKeys } from '@/domain/primitives';
 
-const TILE_SIZE = 60;
+const TILE_SIZE_PT = 60;
 const ICON_ROOM_SIZE = { widthM: 4, lengthM: 3 };
 const ICON_PLANS: Record<ShapeKind, Plan> = {
   rectangle: createRectanglePlan(ICON_ROOM_SIZE),
@@ -26,7 +26,7 @@ interface StartPanelProps {
 
 export function StartPanel({ onCreatePlan, onDrawWalls }: StartPanelProps): ReactElement {
   const [shape, setShape] = useState<ShapeKind | null>(null);
-  const flexBasis = TILE_SIZE * useWindowDimensions().fontScale;
+  const flexBasis = TILE_SIZE_PT * useWindowDimensions().fontScale;
 
   function renderOption(label: string, tile: ReactElement, onPress: () => void): ReactElement {
     return (
@@ -49,13 +49,13 @@ export function StartPanel({ onCreatePlan, onDrawWalls }: StartPanelProps): Reac
       {listKeys(SHAPE_LABELS).map((kind) =>
         renderOption(
           SHAPE_LABELS[kind],
-          <RoomThumbnail plan={ICON_PLANS[kind]} size={TILE_SIZE} />,
+          <RoomThumbnail plan={ICON_PLANS[kind]} size={TILE_SIZE_PT} />,
           () => setShape(kind),
         ),
       )}
       {renderOption(
         'Draw walls',
-        <IconTile icon="vector-polyline" size={TILE_SIZE} />,
+        <IconTile icon="vector-polyline" size={TILE_SIZE_PT} />,
         onDrawWalls,
       )}
       {shape && (
