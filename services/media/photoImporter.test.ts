@@ -1,7 +1,17 @@
 import { range } from 'es-toolkit';
 import { describeError } from '@/services/errors';
-import { buildDefect, buildPhoto, buildRoom } from '@/test/builders/documentBuilders';
-import { isFileStored, storeDraft } from '@/test/builders/storedDocuments';
+import {
+  buildDefect,
+  buildPhoto,
+  buildRoom,
+  buildSignature,
+} from '@/test/builders/documentBuilders';
+import {
+  ALL_DOCUMENTS,
+  isFileStored,
+  ISSUABLE_CONTENT,
+  storeDraft,
+} from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { queuePhoto, queueUnreadablePhoto } from '@/test/support/testImages';
 
@@ -154,4 +164,44 @@ test('finds a photo after the documents directory has moved', async () => {
 
   const [photo] = await listSavedPhotos();
   expect(await isFileStored({ ...services, device }, photo.filePath)).toBe(true);
+});
+
+describe('an import that is still encoding', () => {
+  /** Runs `runAction` before the first encoding, and returns the messages of the failures. */
+  async function importDuringAction({ media, device, target }, runAction) {
+    device.onOperation = async ({ name }) => {
+      if (name !== 'encodeImage') return;
+      device.onOperation = null;
+      await runAction(target.documentId);
+    };
+    const failures = await media.importPhotos(target, [await queuePhoto(device)]);
+    return failures.map(({ error }) => describeError(error));
+  }
+
+  test('is refused when the customer signs', async () => {
+    const app = await openDraft();
+    const edit = { kind: 'addSignature', signature: buildSignature({ role: 'customer' }) };
+
+    const messages = await importDuringAction(app, (id) =>
+      app.services.editorSession.editDocument(id, edit),
+    );
+
+    expect(messages).toEqual(['The customer has signed this document. Tap Edit to change it.']);
+  });
+
+  test('is refused when the document is issued', async () => {
+    const app = await openDraft(ISSUABLE_CONTENT);
+
+    const messages = await importDuringAction(app, app.services.issue.issueDocument);
+
+    expect(messages).toEqual(['This document has been issued, so it can’t be changed.']);
+  });
+
+  test('does not recreate a deleted document', async () => {
+    const app = await openDraft();
+
+    await importDuringAction(app, app.services.documents.deleteDocument);
+
+    expect(await (await app.relaunch()).documents.listDocuments(ALL_DOCUMENTS)).toEqual([]);
+  });
 });

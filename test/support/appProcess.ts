@@ -3,10 +3,12 @@ import { createPendingPromise } from '@/dev/fakes/pendingPromise';
 import type { NodeDevice } from '@/dev/node/createNodeDevice';
 import type { NodeSqlConnection } from '@/dev/node/nodeSqlConnection';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
+import type { ByteReader, ByteWriter } from '@/services/device/fileStore';
 
 /** One run of the app on `device`. After `kill`, its timers still fire but cannot reach storage. */
 export function startAppProcess(device: NodeDevice, interceptor: OperationInterceptor) {
   const connections: NodeSqlConnection[] = [];
+  const streams: (ByteReader | ByteWriter)[] = [];
   let isKilled = false;
 
   function bindToProcess<Adapter extends object>(adapter: Adapter) {
@@ -17,6 +19,11 @@ export function startAppProcess(device: NodeDevice, interceptor: OperationInterc
     });
   }
 
+  function trackStream<Stream extends ByteReader | ByteWriter>(stream: Stream) {
+    streams.push(stream);
+    return stream;
+  }
+
   const adapters: DeviceAdapters = {
     ...device,
     async openSqlConnection() {
@@ -24,7 +31,11 @@ export function startAppProcess(device: NodeDevice, interceptor: OperationInterc
       connections.push(connection);
       return bindToProcess(connection);
     },
-    fileStore: bindToProcess(device.fileStore),
+    fileStore: bindToProcess({
+      ...device.fileStore,
+      openReader: (uri) => device.fileStore.openReader(uri).then(trackStream),
+      openWriter: (uri) => device.fileStore.openWriter(uri).then(trackStream),
+    }),
     imageProcessor: bindToProcess(device.imageProcessor),
     printer: bindToProcess(device.printer),
   };
@@ -32,6 +43,7 @@ export function startAppProcess(device: NodeDevice, interceptor: OperationInterc
   function kill() {
     isKilled = true;
     connections.forEach((connection) => connection.close());
+    streams.forEach((stream) => void stream.close());
   }
 
   return { adapters, kill };
