@@ -49,10 +49,13 @@ export function SegmentedControl<Value extends OptionValue>({
   const shownError = useSubmitError(label, error);
   // The selected segment is lighter than the track in both appearances.
   const plainColors = { foreground: 'text', background: isDark ? 'border' : 'surface' } as const;
-  const { foreground, background } =
-    tone && tone !== 'neutral'
-      ? ({ foreground: 'surface', background: TONE_COLORS[tone].foreground } as const)
-      : plainColors;
+  const isToned = tone !== undefined && tone !== 'neutral';
+  const { foreground, background } = isToned ? TONE_COLORS[tone] : plainColors;
+  // A tint alone is too close to the colour of the track.
+  const selectedStyle = {
+    backgroundColor: colors[background],
+    boxShadow: isToned ? `inset 0 0 0 1.5px ${colors[foreground]}` : undefined,
+  };
   // With no selection, secondary text would make the control look disabled.
   const unselectedColor = value === null ? 'text' : 'textSecondary';
   const trackColor = isDark ? colors.background : colors.surfaceVariant;
@@ -79,11 +82,7 @@ export function SegmentedControl<Value extends OptionValue>({
               aria-checked={isSelected}
               hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
               onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
-              style={[
-                styles.segment,
-                isTall && styles.tallSegment,
-                isSelected && { backgroundColor: colors[background] },
-              ]}
+              style={[styles.segment, isTall && styles.tallSegment, isSelected && selectedStyle]}
             >
               <AppText
                 variant={isSelected ? 'label' : 'detail'}

@@ -121,7 +121,7 @@ export function SheetBody({
         style={[
           styles.footer,
           {
-            borderColor: dividerColor,
+            borderColor: footer ? dividerColor : colors.surface,
             paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.lg),
           },
         ]}

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useColors } from '@/components/theme/useColors';
 import { LIMITS } from '@/constants/limits';
 import { SPACING } from '@/constants/theme';
 import { ImageSourceButtons } from './ImageSourceButtons';
@@ -17,6 +18,7 @@ import { useOpenPhoto } from './useOpenPhoto';
 import { usePhotoImport } from './usePhotoImport';
 
 export function PhotosTab(): ReactElement {
+  const colors = useColors();
   const photos = useDocument((document) => document.photos);
   const isReadOnly = useIsReadOnly();
   const openPhoto = useOpenPhoto();
@@ -54,12 +56,14 @@ export function PhotosTab(): ReactElement {
         )}
       </ScrollContent>
       {!isReadOnly && (
-        <View style={[layoutStyles.column, styles.dock]}>
-          {isDocumentFull ? (
-            <PhotoLimitBanner />
-          ) : (
-            <ImageSourceButtons {...pickOptions} onPicked={importImages} />
-          )}
+        <View style={[styles.dock, { borderColor: colors.border }]}>
+          <View style={[layoutStyles.column, styles.actions]}>
+            {isDocumentFull ? (
+              <PhotoLimitBanner />
+            ) : (
+              <ImageSourceButtons {...pickOptions} onPicked={importImages} />
+            )}
+          </View>
         </View>
       )}
       <PhotoImportSheet state={state} />
@@ -67,4 +71,7 @@ export function PhotosTab(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ dock: { gap: SPACING.sm, paddingVertical: SPACING.md } });
+const styles = StyleSheet.create({
+  dock: { borderTopWidth: 1 },
+  actions: { gap: SPACING.sm, paddingVertical: SPACING.md },
+});

@@ -38,10 +38,6 @@ export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
         />
       }
     >
-      <StoreyPlanView
-        storey={storey}
-        maxHeight={plannedRoomCount === 1 ? SINGLE_ROOM_PLAN_HEIGHT : undefined}
-      />
       {storeys.length > 1 && (
         <ChoiceChips<number>
           isScrollable
@@ -52,6 +48,10 @@ export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
           onChange={setSelectedStorey}
         />
       )}
+      <StoreyPlanView
+        storey={storey}
+        maxHeight={plannedRoomCount === 1 ? SINGLE_ROOM_PLAN_HEIGHT : undefined}
+      />
     </Card>
   );
 }

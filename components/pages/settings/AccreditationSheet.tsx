@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
-import { Columns } from '@/components/common/Columns';
+import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetButtonRow } from '@/components/common/SheetButtonRow';
 import { TextField } from '@/components/common/TextField';
 import { useFormValues } from '@/components/common/useFormValues';
 import { BrandImageField } from '@/components/pages/photos/BrandImageField';
@@ -39,14 +39,19 @@ export function AccreditationSheet({
       hasUnsavedChanges={hasChanges}
       onClose={onClose}
       footer={
-        <Columns>
-          {accreditation && <Button label="Remove" variant="danger" onPress={onRemove} />}
-          <Button
-            isSubmit
-            label="Done"
-            onPress={() => onSave({ ...values, name: values.name.trim() })}
-          />
-        </Columns>
+        <SheetButtonRow
+          submitLabel="Done"
+          onSubmit={() => onSave({ ...values, name: values.name.trim() })}
+        >
+          {accreditation && (
+            <IconButton
+              icon="trash-can-outline"
+              variant="danger"
+              accessibilityLabel="Remove accreditation"
+              onPress={onRemove}
+            />
+          )}
+        </SheetButtonRow>
       }
     >
       <TextField
