@@ -1,4 +1,5 @@
-import { cloneDeepWith } from 'es-toolkit';
+import { cloneDeepWith, range } from 'es-toolkit';
+import { LIMITS } from '@/constants/limits';
 import type { Services } from '@/services/createServices';
 import { HOUSE_CONDITION_REPORT } from './jobs/conditionReports';
 import { buildDampCertificate } from './jobs/dampCertificate';
@@ -47,6 +48,14 @@ async function storeDrafts(services: Services, jobs: SampleJob[]): Promise<void>
 export async function seedSampleDrafts(services: Services): Promise<void> {
   await setUpSampleCompany(services);
   await storeDrafts(services, listJobs(services));
+}
+
+/** Seeds the sample company with the draft VC-0001, which has no room for another photo. */
+export async function seedDraftAtPhotoLimit(services: Services): Promise<void> {
+  await setUpSampleCompany(services);
+  const photo = await storePicture(services, 'mouldyCorner');
+  const photos = range(LIMITS.photoCount).map((index) => ({ picture: `photo-${index}` }));
+  await storeSampleDraft(services, { ...HEAT_RECOVERY_CERTIFICATE, photos }, async () => photo);
 }
 
 /** Seeds the same records as `seedSampleDrafts`, with every name lengthened. */

@@ -1,6 +1,10 @@
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { createPendingPromise } from '@/dev/fakes/pendingPromise';
-import { seedLongTextDrafts, seedSampleDrafts } from '@/dev/samples/seedDrafts';
+import {
+  seedDraftAtPhotoLimit,
+  seedLongTextDrafts,
+  seedSampleDrafts,
+} from '@/dev/samples/seedDrafts';
 import {
   BLANK_COMPANY,
   BLANK_ENGINEER,
@@ -84,6 +88,11 @@ export const STATE_SCENARIOS: Scenario[] = [
     name: 'long-text',
     description: 'Every name runs to several lines and holds a 58-letter word.',
     seedData: seedLongTextDrafts,
+  },
+  {
+    name: 'photo-limit',
+    description: 'A draft holds as many photos as it can.',
+    seedData: seedDraftAtPhotoLimit,
   },
   ...DRAFT_SCENARIOS.map((scenario): Scenario => ({ ...scenario, seedData: seedSampleDrafts })),
 ];

@@ -35,7 +35,9 @@ export async function createScreenshotWriter(
   }
 
   function addConsoleError(text: string): void {
-    if (!text.includes('Simulated')) addProblem(`Console error: ${text.slice(0, 300)}`);
+    // The `render-error` scenario throws this error on purpose.
+    if (!text.includes('Simulated render error'))
+      addProblem(`Console error: ${text.slice(0, 300)}`);
   }
 
   async function writeFiles(name: string): Promise<void> {

@@ -12,10 +12,10 @@ import { EMPTY_FLOWS } from './flows/emptyFlows';
 import { FAULT_FLOWS } from './flows/faultFlows';
 import { HOME_FLOWS } from './flows/homeFlows';
 import { ISSUE_FLOWS } from './flows/issueFlows';
-import { LONG_TEXT_FLOWS } from './flows/longTextFlows';
+import { LONG_TEXT_FLOWS, PHOTO_LIMIT_FLOWS } from './flows/longTextFlows';
 import { PLAN_FLOWS } from './flows/planFlows';
 import { SETTINGS_FLOWS, SETUP_FLOWS } from './flows/settingsFlows';
-import { SUBSCRIPTION_FLOWS } from './flows/subscriptionFlows';
+import { SUBSCRIPTION_FLOWS, TRIAL_FLOWS } from './flows/subscriptionFlows';
 import { SURVEY_FLOWS } from './flows/surveyFlows';
 import { SYNC_CONFLICT_FLOWS, SYNC_FLOWS } from './flows/syncFlows';
 import { createFlowSteps, type Flows } from './flowSteps';
@@ -37,9 +37,11 @@ const GROUPS: Record<string, { scenarioName: string; flows: Flows }> = {
   'new-phone': { scenarioName: 'restore-new-phone', flows: NEW_PHONE_FLOWS },
   'refused-backup': { scenarioName: 'restore-wrong-format', flows: REFUSED_BACKUP_FLOWS },
   'overdue-backup': { scenarioName: 'backup-overdue', flows: OVERDUE_BACKUP_FLOWS },
+  trial: { scenarioName: 'trial-ending', flows: TRIAL_FLOWS },
   subscription: { scenarioName: 'purchase-restorable', flows: SUBSCRIPTION_FLOWS },
   sync: { scenarioName: 'sync-on', flows: SYNC_FLOWS },
   conflicts: { scenarioName: 'sync-conflicts', flows: SYNC_CONFLICT_FLOWS },
+  'photo-limit': { scenarioName: 'photo-limit', flows: PHOTO_LIMIT_FLOWS },
   setup: { scenarioName: 'first-run', flows: SETUP_FLOWS },
 };
 

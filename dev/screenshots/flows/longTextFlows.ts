@@ -38,3 +38,10 @@ export const LONG_TEXT_FLOWS: Flows = {
     await steps.captureText(/^Mrs J/, 'property-suggestions');
   },
 };
+
+export const PHOTO_LIMIT_FLOWS: Flows = {
+  photos: async (steps) => {
+    await steps.openDocument('VC-0001', 'Photos');
+    await steps.captureScreen('photos-full');
+  },
+};

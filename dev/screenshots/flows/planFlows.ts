@@ -27,7 +27,9 @@ export const PLAN_FLOWS: Flows = {
     for (const [kind, name] of Object.entries(ELEMENT_NAMES)) {
       await steps.pressButton('Select from a list');
       await steps.getControl('button', name).first().click();
-      await steps.captureScreen(`plan-editor-${kind}-selected`, { isMain: kind === 'door' });
+      await steps.captureScreen(`plan-editor-${kind}-selected`, {
+        isMain: kind === 'wall' || kind === 'door',
+      });
       await selectTool(steps.page, 'Select');
     }
   },
@@ -38,6 +40,11 @@ export const PLAN_FLOWS: Flows = {
       await steps.captureScreen(`plan-editor-${toolName.toLowerCase()}-tool`);
     }
     await steps.captureSheet('Choose wall', 'wall-picker-open');
+  },
+  projection: async (steps) => {
+    await openPlanEditor(steps);
+    await steps.pressButton(/^Wall B,/);
+    await steps.captureSheet('Chimney breast', 'chimney-breast-open');
   },
   arrange: async (steps) => {
     await steps.openDocument('DS-0001', 'Rooms');

@@ -1,5 +1,9 @@
 import type { Flows } from '../flowSteps';
 
+export const TRIAL_FLOWS: Flows = {
+  home: (steps) => steps.captureText('left in your trial', 'documents-trial-ending'),
+};
+
 export const SUBSCRIPTION_FLOWS: Flows = {
   expired: async (steps) => {
     await steps.captureText('trial has ended', 'documents-expired');

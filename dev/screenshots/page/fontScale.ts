@@ -1,4 +1,5 @@
 import { readNativeProp } from './elements';
+import { waitUntilStable } from './waitUntilStable';
 
 const SHRINK_STEP = 0.05;
 
@@ -39,7 +40,7 @@ export async function setFontScale(fontScale: number): Promise<void> {
 
   dataset.fontScale = String(fontScale);
   visualViewport?.dispatchEvent(new Event('resize'));
-  await new Promise(requestAnimationFrame);
+  await waitUntilStable();
 
   if (fontScale === 1) return;
   const elements = document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea');
