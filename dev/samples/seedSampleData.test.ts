@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { documentSchema } from '@/domain/document/schema';
-import { ALL_DOCUMENTS } from '@/test/builders/storedDocuments';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { createTestServices } from '@/test/support/createTestServices';
 import { seedSampleData } from './seedSampleData';
 
@@ -9,7 +9,7 @@ let documents;
 beforeAll(async () => {
   const { services } = await createTestServices();
   await seedSampleData(services);
-  const summaries = await services.documents.listDocuments(ALL_DOCUMENTS);
+  const summaries = await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER);
   documents = await Promise.all(summaries.map(({ id }) => services.documents.getDocument(id)));
 });
 

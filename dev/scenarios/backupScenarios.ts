@@ -15,6 +15,7 @@ import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
 import { DEFAULT_SETTINGS } from '@/domain/settings/schema';
 import { listRecordKeys } from '@/services/backup/backupRepository';
 import { createServices, type Services } from '@/services/createServices';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { deleteRecord } from '@/services/database/recordRepository';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import type { Scenario } from './scenario';
@@ -44,7 +45,7 @@ async function seedBackup(device: DeviceAdapters, ageDays = 1): Promise<void> {
 
 async function seedWorkAfterBackup({ device, documents, drafts }: Services): Promise<void> {
   await seedBackup(device, 3);
-  const [latestDocument] = await documents.listDocuments({ query: '', type: null, status: null });
+  const [latestDocument] = await documents.listDocuments(EMPTY_DOCUMENT_FILTER);
   await drafts.duplicateDocument(latestDocument.id);
 }
 
@@ -90,8 +91,7 @@ const SCENARIOS: Scenario[] = [
     async seedData(services) {
       await seedBackup(services.device, 20);
       const [draft] = await services.documents.listDocuments({
-        query: '',
-        type: null,
+        ...EMPTY_DOCUMENT_FILTER,
         status: 'draft',
       });
       await services.editorSession.updateDocument(draft.id, (document) => document);

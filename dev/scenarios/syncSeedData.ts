@@ -17,6 +17,7 @@ import { createDraft } from '@/domain/document/createDraft';
 import type { Document } from '@/domain/document/schema';
 import type { StoredRecord } from '@/domain/records/schema';
 import { createServices, type Services } from '@/services/createServices';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 
 function storeDraft(services: Services, job: SampleJob): Promise<Document> {
   const jobWithoutPhotos: SampleJob = {
@@ -41,7 +42,7 @@ async function addDocumentConflicts(
   const updatedAt = subHours(device.clock.getCurrentTime(), 2).toISOString();
 
   async function editSample(reference: string, changes: Partial<Document>): Promise<StoredRecord> {
-    const [{ id }] = await documents.listDocuments({ query: reference, type: null, status: null });
+    const [{ id }] = await documents.listDocuments({ ...EMPTY_DOCUMENT_FILTER, query: reference });
     return {
       kind: 'document',
       value: { ...(await documents.getDocument(id)), ...changes, updatedAt },

@@ -1,9 +1,9 @@
 import { createSampleBackup } from '@/dev/fakes/backupFiles';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { writeRecord } from '@/services/database/recordRepository';
 import { createInstall, createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 import { buildDocument } from '@/test/builders/documentBuilders';
-import { ALL_DOCUMENTS } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 
 const INVALID_RECORD = { kind: 'document', value: buildDocument({ vatRatePercent: 101 }) };
@@ -30,7 +30,9 @@ test('a backup that left out a document restores the others', async () => {
 
   await restoreBackup(services, source);
 
-  expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toMatchObject([{ id: 'valid' }]);
+  expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toMatchObject([
+    { id: 'valid' },
+  ]);
 });
 
 test('a backup is refused for an invalid company', async () => {

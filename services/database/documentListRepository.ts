@@ -37,6 +37,8 @@ export interface DocumentFilter {
   status: DocumentStatus | null;
 }
 
+export const EMPTY_DOCUMENT_FILTER: DocumentFilter = { query: '', type: null, status: null };
+
 /** The last document of the previous page. */
 export type DocumentCursor = Pick<Document, 'updatedAt' | 'id'>;
 

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { buildPhoto } from '@/test/builders/documentBuilders';
 import {
-  ALL_DOCUMENTS,
   isFileStored,
   ISSUABLE_CONTENT,
   storeDraft,
@@ -32,7 +32,10 @@ describe('search', () => {
   });
 
   async function listReferences(filter) {
-    const summaries = await services.documents.listDocuments({ ...ALL_DOCUMENTS, ...filter });
+    const summaries = await services.documents.listDocuments({
+      ...EMPTY_DOCUMENT_FILTER,
+      ...filter,
+    });
     return summaries.map(({ reference }) => reference);
   }
 
@@ -80,7 +83,7 @@ test('lists the most recently edited document first', async () => {
     changes: { town: 'York' },
   });
 
-  expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toMatchObject([
+  expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toMatchObject([
     { reference: 'DS-0001' },
     { reference: 'DS-0002' },
   ]);
@@ -90,8 +93,11 @@ test('pages through documents with equal edit times without repeating one', asyn
   const { services } = await createTestServices();
   for (let index = 0; index < 35; index += 1) await storeDraft(services);
 
-  const firstPage = await services.documents.listDocuments(ALL_DOCUMENTS);
-  const secondPage = await services.documents.listDocuments(ALL_DOCUMENTS, firstPage.at(-1));
+  const firstPage = await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER);
+  const secondPage = await services.documents.listDocuments(
+    EMPTY_DOCUMENT_FILTER,
+    firstPage.at(-1),
+  );
 
   expect(secondPage).toHaveLength(5);
   expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(35);
@@ -109,7 +115,7 @@ test('marks a document superseded once its revision is issued', async () => {
 
   await services.issue.issueDocument(revision.id);
 
-  expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toMatchObject([
+  expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toMatchObject([
     { reference: 'DS-0001-R1', isSuperseded: false, hasDuplicateReference: false },
     { reference: 'DS-0001', isSuperseded: true, hasDuplicateReference: false },
   ]);
@@ -147,7 +153,7 @@ test('does not recover a draft that was deleted from the editor', async () => {
 
   await services.documents.deleteDocument(id);
 
-  expect(await (await relaunch()).documents.listDocuments(ALL_DOCUMENTS)).toEqual([]);
+  expect(await (await relaunch()).documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toEqual([]);
 });
 
 test('keeps the draft open for editing after a failed delete', async () => {

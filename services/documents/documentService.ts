@@ -11,6 +11,7 @@ import {
   type RecoveredDraft,
 } from '@/services/database/autosaveRepository';
 import {
+  EMPTY_DOCUMENT_FILTER,
   listDocumentSummaries,
   type DocumentCursor,
   type DocumentFilter,
@@ -48,7 +49,7 @@ export function createDocumentService(
     async findCustomers(name, excludedId) {
       const terms = parseSearchTerms(name);
       if (terms.length === 0) return [];
-      const summaries = await listDocuments({ query: name, type: null, status: null });
+      const summaries = await listDocuments({ ...EMPTY_DOCUMENT_FILTER, query: name });
       const matches = summaries.filter(
         ({ id, customerName }) => id !== excludedId && includesSearchTerms(customerName, terms),
       );

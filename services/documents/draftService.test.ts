@@ -1,10 +1,6 @@
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { buildCompany, buildProfile } from '@/test/builders/catalogBuilders';
-import {
-  ALL_DOCUMENTS,
-  ISSUABLE_CONTENT,
-  storeDraft,
-  storeIssuedDocument,
-} from '@/test/builders/storedDocuments';
+import { ISSUABLE_CONTENT, storeDraft, storeIssuedDocument } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 
 let services;
@@ -41,7 +37,7 @@ test('creates one draft for two concurrent requests', async () => {
     services.drafts.createDraft('dampSurvey'),
   ]);
 
-  expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toHaveLength(1);
+  expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toHaveLength(1);
 });
 
 test('gives a new draft the default VAT rate of the company', async () => {

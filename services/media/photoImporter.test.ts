@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { describeError } from '@/services/errors';
 import {
   buildDefect,
@@ -6,12 +7,7 @@ import {
   buildRoom,
   buildSignature,
 } from '@/test/builders/documentBuilders';
-import {
-  ALL_DOCUMENTS,
-  isFileStored,
-  ISSUABLE_CONTENT,
-  storeDraft,
-} from '@/test/builders/storedDocuments';
+import { isFileStored, ISSUABLE_CONTENT, storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { queuePhoto, queueUnreadablePhoto } from '@/test/support/testImages';
 
@@ -202,6 +198,6 @@ describe('an import that is still encoding', () => {
 
     await importDuringAction(app, app.services.documents.deleteDocument);
 
-    expect(await (await app.relaunch()).documents.listDocuments(ALL_DOCUMENTS)).toEqual([]);
+    expect(await (await app.relaunch()).documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toEqual([]);
   });
 });

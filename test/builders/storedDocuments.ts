@@ -2,8 +2,6 @@ import { listRecordFilePaths } from '@/domain/records/filePaths';
 import { buildProfile } from './catalogBuilders';
 import { buildRoom, buildSignature } from './documentBuilders';
 
-export const ALL_DOCUMENTS = { query: '', type: null, status: null };
-
 /** The least content with which a survey or a ventilation certificate can be issued. */
 export const ISSUABLE_CONTENT = {
   customerName: 'Mrs J. Example',

@@ -1,5 +1,6 @@
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { buildPhoto } from '@/test/builders/documentBuilders';
-import { ALL_DOCUMENTS, isFileStored, storeDraft } from '@/test/builders/storedDocuments';
+import { isFileStored, storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { queuePhoto } from '@/test/support/testImages';
 
@@ -22,7 +23,7 @@ describe('a launch on a full disk', () => {
   test('lists the documents', async () => {
     const { services } = await launchOnFullDisk();
 
-    expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toHaveLength(1);
+    expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toHaveLength(1);
   });
 
   test('opens the draft with its autosaved changes', async () => {
@@ -73,7 +74,7 @@ describe('a delete while the open draft cannot be saved', () => {
 
     await services.documents.deleteDocument(id);
 
-    expect(await services.documents.listDocuments(ALL_DOCUMENTS)).toEqual([]);
+    expect(await services.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toEqual([]);
   });
 
   test('deletes the files of another document', async () => {

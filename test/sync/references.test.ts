@@ -1,4 +1,5 @@
-import { ALL_DOCUMENTS, storeDraft } from '@/test/builders/storedDocuments';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
+import { storeDraft } from '@/test/builders/storedDocuments';
 import {
   createJoinedApps,
   createSyncApp,
@@ -120,7 +121,7 @@ describe('when two devices with existing documents join', () => {
     ];
 
     expect(await expectConvergence(phone, tablet)).toEqual(issuedDocuments);
-    expect(await phone.documents.listDocuments(ALL_DOCUMENTS)).toMatchObject([
+    expect(await phone.documents.listDocuments(EMPTY_DOCUMENT_FILTER)).toMatchObject([
       { hasDuplicateReference: true },
       { hasDuplicateReference: true },
     ]);

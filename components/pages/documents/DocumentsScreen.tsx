@@ -12,7 +12,11 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import type { DocumentFilter, DocumentSummary } from '@/services/database/documentListRepository';
+import {
+  EMPTY_DOCUMENT_FILTER,
+  type DocumentFilter,
+  type DocumentSummary,
+} from '@/services/database/documentListRepository';
 import { useListDocumentsInfiniteQuery } from '@/services/redux/queries';
 
 import { DocumentFilters } from './DocumentFilters';
@@ -22,12 +26,10 @@ import { HomeBanners } from './HomeBanners';
 import { NewDocumentSheet } from './NewDocumentSheet';
 import { NoMatchCard } from './NoMatchCard';
 
-const EMPTY_FILTER: DocumentFilter = { query: '', type: null, status: null };
-
 export function DocumentsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<DocumentSummary>>(null);
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(EMPTY_DOCUMENT_FILTER);
   const [isNewSheetOpen, setIsNewSheetOpen] = useState(false);
   const [menuDocument, setMenuDocument] = useState<DocumentSummary | null>(null);
   useScrollToTop(listRef);
@@ -35,7 +37,7 @@ export function DocumentsScreen(): ReactElement {
   // `data` keeps the previous filter's result while the next loads. `currentData` doesn't.
   const query = useListDocumentsInfiniteQuery(filter);
   const documents = useMemo(() => query.data?.pages.flat(), [query.data]);
-  const isFiltered = !isEqual(filter, EMPTY_FILTER);
+  const isFiltered = !isEqual(filter, EMPTY_DOCUMENT_FILTER);
   const isArchiveEmpty = !isFiltered && query.currentData?.pages[0].length === 0;
   const isSearchable = documents !== undefined && !isArchiveEmpty;
 
@@ -60,7 +62,7 @@ export function DocumentsScreen(): ReactElement {
 
   /** Clears the filter, which could otherwise hide the new draft when the user returns. */
   function openNewDraft(documentId: string): void {
-    changeFilter(EMPTY_FILTER);
+    changeFilter(EMPTY_DOCUMENT_FILTER);
     openDocument(documentId);
   }
 
@@ -69,7 +71,10 @@ export function DocumentsScreen(): ReactElement {
       return <QueryFallback query={query} errorTitle="Couldn’t load your documents" />;
     if (!isArchiveEmpty)
       return (
-        <NoMatchCard hasQuery={filter.query !== ''} onShowAll={() => changeFilter(EMPTY_FILTER)} />
+        <NoMatchCard
+          hasQuery={filter.query !== ''}
+          onShowAll={() => changeFilter(EMPTY_DOCUMENT_FILTER)}
+        />
       );
 
     return (
