@@ -8,7 +8,10 @@ export function listPhotoFilePaths({ filePath, printImagePath, thumbnailPath }: 
   return [filePath, printImagePath, thumbnailPath];
 }
 
-function listCompanyFilePaths({ logoPath, accreditations }: Company): string[] {
+export function listCompanyFilePaths({
+  logoPath,
+  accreditations,
+}: Pick<Company, 'logoPath' | 'accreditations'>): string[] {
   return compact([logoPath, ...accreditations.map(({ badgePath }) => badgePath)]);
 }
 

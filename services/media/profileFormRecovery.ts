@@ -1,5 +1,6 @@
-import { attemptAsync, compact } from 'es-toolkit';
+import { attemptAsync } from 'es-toolkit';
 import { applyPickedImage, type PendingProfileForm } from '@/domain/company/profileForm';
+import { listCompanyFilePaths } from '@/domain/records/filePaths';
 import type { Orm } from '@/services/database/database';
 import { setFileState } from '@/services/database/fileRepository';
 import { readSettings, writeSettings } from '@/services/database/settingsRepository';
@@ -16,9 +17,7 @@ export interface RecoveredProfileForm {
 export async function reservePendingFormImages(orm: Orm): Promise<void> {
   const { pendingProfileForm } = await readSettings(orm);
   if (pendingProfileForm === null) return;
-  const { logoPath, accreditations } = pendingProfileForm.company;
-  const paths = compact([logoPath, ...accreditations.map(({ badgePath }) => badgePath)]);
-  await setFileState(orm, paths, 'reserved');
+  await setFileState(orm, listCompanyFilePaths(pendingProfileForm.company), 'reserved');
 }
 
 async function storePendingImage(
