@@ -1,6 +1,8 @@
 import { listKeys } from '@/domain/primitives';
 import { SEVERITY_LABELS, type Defect, type Severity } from './schema';
 
+export const DESCENDING_SEVERITIES = listKeys(SEVERITY_LABELS).reverse();
+
 export interface SeverityGroup {
   severity: Severity;
   defects: Defect[];
@@ -8,12 +10,10 @@ export interface SeverityGroup {
 
 /** Returns one group per severity, most severe first, including the empty groups. */
 export function groupDefectsBySeverity(defects: Defect[]): SeverityGroup[] {
-  return listKeys(SEVERITY_LABELS)
-    .reverse()
-    .map((severity) => ({
-      severity,
-      defects: defects.filter((defect) => defect.severity === severity),
-    }));
+  return DESCENDING_SEVERITIES.map((severity) => ({
+    severity,
+    defects: defects.filter((defect) => defect.severity === severity),
+  }));
 }
 
 /** Returns `defects` most severe first. Those of equal severity keep their order. */

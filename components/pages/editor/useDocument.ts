@@ -12,9 +12,16 @@ export function selectEditorDocument({ editor }: RootState): Document {
 /**
  * Returns part of the open document, and re-renders when a shallow comparison finds it changed.
  * `select` runs on every keystroke, so it picks stored values and leaves deriving to `useMemo`.
+ * While `isPaused`, it keeps returning the previous selection.
  */
-export function useDocument<Selection>(select: (document: Document) => Selection): Selection {
-  return useSelector((state: RootState) => select(selectEditorDocument(state)), shallowEqual);
+export function useDocument<Selection>(
+  select: (document: Document) => Selection,
+  { isPaused = false } = {},
+): Selection {
+  return useSelector(
+    (state: RootState) => select(selectEditorDocument(state)),
+    (previous, next) => isPaused || shallowEqual(previous, next),
+  );
 }
 
 /** Returns true when the open document is issued, void or signed by the customer. */

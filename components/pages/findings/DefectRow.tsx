@@ -4,32 +4,46 @@ import { AppText } from '@/components/common/AppText';
 import { EditableRow } from '@/components/common/EditableRow';
 import { Icon } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
+import { useDocument } from '@/components/pages/editor/useDocument';
 import { DefectThumbnails } from '@/components/pages/photos/DefectThumbnails';
 import { SIZES, SPACING } from '@/constants/theme';
-import { CAUSE_LABELS, type Defect } from '@/domain/findings/schema';
+import { formatDefectLocation } from '@/domain/findings/defectLocation';
+import { CAUSE_LABELS, type Severity } from '@/domain/findings/schema';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { isBlank, joinParts } from '@/domain/format/text';
 
 const PREVIEW_LINE_COUNT = 2;
 
 interface DefectRowProps {
-  defect: Defect;
-  locationName: string;
-  severityLabel: string;
-  hasPhotos: boolean;
+  defectId: string;
+  severityLabels: Record<Severity, string>;
+  /** Its sheet covers the row, so the row is updated only when the sheet closes. */
+  isOpen: boolean;
   isReadOnly: boolean;
   onOpen(defectId: string): void;
 }
 
 export const DefectRow = memo(function DefectRow({
-  defect,
-  locationName,
-  severityLabel,
-  hasPhotos,
+  defectId,
+  severityLabels,
+  isOpen,
   isReadOnly,
   onOpen,
-}: DefectRowProps): ReactElement {
-  const { id, cause, description, action, severity } = defect;
+}: DefectRowProps): ReactElement | null {
+  const { defect, rooms, photos } = useDocument(
+    ({ defects, rooms, photos }) => ({
+      defect: defects.find(({ id }) => id === defectId),
+      rooms,
+      photos,
+    }),
+    { isPaused: isOpen },
+  );
+  if (!defect) return null;
+
+  const { cause, description, action, severity } = defect;
+  const locationName = formatDefectLocation(defect, rooms);
+  const severityLabel = severityLabels[severity];
+  const defectPhotos = photos.filter((photo) => photo.defectId === defectId);
   const causeLabel = cause && CAUSE_LABELS[cause];
   const lineCount = isReadOnly ? undefined : PREVIEW_LINE_COUNT;
 
@@ -41,7 +55,7 @@ export const DefectRow = memo(function DefectRow({
           ', ',
         )}
         isReadOnly={isReadOnly}
-        onPress={() => onOpen(id)}
+        onPress={() => onOpen(defectId)}
         style={styles.row}
       >
         <View style={styles.header}>
@@ -70,9 +84,9 @@ export const DefectRow = memo(function DefectRow({
           </AppText>
         )}
       </EditableRow>
-      {hasPhotos && (
+      {defectPhotos.length > 0 && (
         <View style={styles.photos}>
-          <DefectThumbnails defectId={id} />
+          <DefectThumbnails photos={defectPhotos} />
         </View>
       )}
     </>

@@ -1,11 +1,9 @@
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { RowList } from '@/components/common/RowList';
 import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
-import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
 import { sortDefectsBySeverity } from '@/domain/findings/severity';
 import { DefectRow } from './DefectRow';
@@ -16,17 +14,16 @@ import { useDefectEditor } from './useDefectEditor';
 /** The findings or defects of the room `roomId`, or without it those of the whole document. */
 export function DefectsCard({ roomId = null }: { roomId?: string | null }): ReactElement | null {
   const isReadOnly = useIsReadOnly();
-  const {
-    type,
-    rooms,
-    photos,
-    defects: allDefects,
-  } = useDocument((document) => pick(document, ['type', 'rooms', 'photos', 'defects']));
-  const { openDefectId, openDefect, addDefect, closeDefect } = useDefectEditor();
-  const { noun, heading, severityLabels } = getDefectTerms(type);
   const isOverview = roomId === null;
-  const defects = isOverview ? allDefects : allDefects.filter((defect) => defect.roomId === roomId);
-  const isEmpty = defects.length === 0;
+  // Selecting only the ids keeps the list from rendering on each keystroke in a finding.
+  const defectIds = useDocument(({ defects }) =>
+    sortDefectsBySeverity(defects)
+      .filter((defect) => isOverview || defect.roomId === roomId)
+      .map(({ id }) => id),
+  );
+  const { openDefectId, openDefect, addDefect, closeDefect } = useDefectEditor();
+  const { noun, heading, severityLabels } = useDocument(({ type }) => getDefectTerms(type));
+  const isEmpty = defectIds.length === 0;
 
   if (isReadOnly && isEmpty) return null;
 
@@ -51,16 +48,15 @@ export function DefectsCard({ roomId = null }: { roomId?: string | null }): Reac
           Record each problem with where it is, what to do about it and its photos.
         </AppText>
       )}
-      {isOverview && !isEmpty && <SeveritySummary defects={defects} labels={severityLabels} />}
+      {isOverview && !isEmpty && <SeveritySummary labels={severityLabels} />}
       {!isEmpty && (
         <RowList>
-          {sortDefectsBySeverity(defects).map((defect) => (
+          {defectIds.map((defectId) => (
             <DefectRow
-              key={defect.id}
-              defect={defect}
-              locationName={formatDefectLocation(defect, rooms)}
-              severityLabel={severityLabels[defect.severity]}
-              hasPhotos={photos.some(({ defectId }) => defectId === defect.id)}
+              key={defectId}
+              defectId={defectId}
+              severityLabels={severityLabels}
+              isOpen={defectId === openDefectId}
               isReadOnly={isReadOnly}
               onOpen={openDefect}
             />

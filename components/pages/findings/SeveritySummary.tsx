@@ -1,25 +1,28 @@
+import { countBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Columns } from '@/components/common/Columns';
+import { useDocument } from '@/components/pages/editor/useDocument';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SPACING, TONE_COLORS } from '@/constants/theme';
-import type { Defect, Severity } from '@/domain/findings/schema';
-import { groupDefectsBySeverity } from '@/domain/findings/severity';
+import type { Severity } from '@/domain/findings/schema';
+import { DESCENDING_SEVERITIES } from '@/domain/findings/severity';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 
 interface SeveritySummaryProps {
-  defects: Defect[];
   labels: Record<Severity, string>;
 }
 
-export function SeveritySummary({ defects, labels }: SeveritySummaryProps): ReactElement {
+export function SeveritySummary({ labels }: SeveritySummaryProps): ReactElement {
   const colors = useColors();
+  const counts = useDocument(({ defects }) => countBy(defects, ({ severity }) => severity));
 
   return (
     <View style={styles.summary}>
       <Columns minColumnWidth={72}>
-        {groupDefectsBySeverity(defects).map(({ severity, defects: { length: defectCount } }) => {
+        {DESCENDING_SEVERITIES.map((severity) => {
+          const defectCount = counts[severity] ?? 0;
           const { foreground, background } =
             TONE_COLORS[defectCount > 0 ? SEVERITY_TONES[severity] : 'neutral'];
           return (

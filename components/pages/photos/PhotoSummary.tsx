@@ -10,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { Photo } from '@/domain/photos/schema';
 import { PhotoDetailsSheet } from './PhotoDetailsSheet';
-import { formatDefectName, formatPhotoLocation } from './photoLabels';
+import { formatDefectName, selectLabelsByPhotoId } from './photoLabels';
 
 /** The caption, room and finding beneath a photo. In a draft, pressing it edits them. */
 export function PhotoSummary({ photo }: { photo: Photo }): ReactElement {
@@ -21,7 +21,7 @@ export function PhotoSummary({ photo }: { photo: Photo }): ReactElement {
   const linkText = useDocument((document) => {
     const defect = document.defects.find(({ id }) => id === photo.defectId);
     const text = joinParts(
-      [formatPhotoLocation(photo, document), defect && formatDefectName(defect)],
+      [selectLabelsByPhotoId(document).get(photo.id)?.location, defect && formatDefectName(defect)],
       ' · ',
     );
     return text || (document.rooms.length > 0 && !isReadOnly ? 'No room chosen' : '');

@@ -8,7 +8,7 @@ import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { Photo } from '@/domain/photos/schema';
 import { PhotoImage } from './PhotoImage';
-import { formatPhotoLocation } from './photoLabels';
+import { selectLabelsByPhotoId } from './photoLabels';
 
 interface PhotoTileProps {
   photo: Photo;
@@ -21,13 +21,10 @@ export const PhotoTile = memo(function PhotoTile({
   photo,
   hasDetails,
   onPress,
-}: PhotoTileProps): ReactElement {
-  const { photoNumber, isCover, location } = useDocument((document) => ({
-    photoNumber: document.photos.findIndex(({ id }) => id === photo.id) + 1,
-    isCover: document.coverPhotoId === photo.id,
-    location: formatPhotoLocation(photo, document),
-  }));
-  const name = `Photo ${photoNumber}`;
+}: PhotoTileProps): ReactElement | null {
+  const labels = useDocument((document) => selectLabelsByPhotoId(document).get(photo.id));
+  if (!labels) return null;
+  const { name, isCover, location } = labels;
 
   return (
     <Touchable
