@@ -17,7 +17,7 @@ test('offers the sums of the property and of a room before their walls', () => {
 
   expect(listDampQuantities(rooms)).toEqual([
     { label: 'All rooms', lengthM: 3.8 },
-    { label: 'Living room', lengthM: 3.3 },
+    { label: 'Living room, walls A, B', lengthM: 3.3 },
     { label: 'Living room, wall A', lengthM: 1.1 },
     { label: 'Living room, wall B', lengthM: 2.2 },
     { label: 'Hall, wall A', lengthM: 0.5 },

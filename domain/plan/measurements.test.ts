@@ -1,7 +1,7 @@
 import { buildPlan } from '@/test/builders/documentBuilders';
 import { buildWalls } from '@/test/builders/planBuilders';
 import { describePlan, formatArea, formatWallName } from './labels';
-import { calculateArea, calculatePerimeter } from './measurements';
+import { calculateArea, calculatePerimeter, sumPrintedLengths } from './measurements';
 
 const RECTANGLE_WALLS = buildPlan().walls;
 
@@ -65,4 +65,8 @@ test('rounds half a tenth of a square metre up', () => {
 
 test('names the walls after Z with two letters', () => {
   expect([0, 25, 26, 52].map(formatWallName)).toEqual(['Wall A', 'Wall Z', 'Wall AA', 'Wall BA']);
+});
+
+test('totals lengths as they print, to the centimetre', () => {
+  expect(sumPrintedLengths([0.707, 0.707])).toBe(1.42);
 });

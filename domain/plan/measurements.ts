@@ -20,3 +20,8 @@ export function calculateArea({ walls }: Pick<Plan, 'walls'>): number | null {
   const outlines = findOutlines(walls);
   return outlines.length > 0 ? roundMetres(sumBy(outlines, getSignedArea)) : null;
 }
+
+/** Adds `lengthsM` as they print, to the centimetre, so that the total agrees with its parts. */
+export function sumPrintedLengths(lengthsM: number[]): number {
+  return roundMetres(sumBy(lengthsM, (lengthM) => Number(lengthM.toFixed(2))));
+}

@@ -18,10 +18,10 @@ test('adds up the damp segments of one wall', () => {
   ]);
 });
 
-test('offers the whole room before its walls', () => {
+test('offers the sum of the damp walls first, and names them', () => {
   expect(listDampAreas(buildDampRoom([1.1, 2.2]))[0]).toEqual({
     roomId: 'room-1',
-    area: 'Living room',
+    area: 'Living room, walls A, B',
     lengthM: 3.3,
   });
 });

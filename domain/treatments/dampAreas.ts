@@ -1,6 +1,7 @@
-import { groupBy, lowerFirst, round, sumBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import type { Room } from '@/domain/document/schema';
-import { formatWallName } from '@/domain/plan/labels';
+import { formatWallLetter } from '@/domain/plan/labels';
+import { sumPrintedLengths } from '@/domain/plan/measurements';
 import type { Treatment } from './schema';
 
 /** The damp segments of one wall or of a whole room, as the fields of a treatment. */
@@ -11,26 +12,34 @@ export interface DampArea {
 }
 
 export function sumDampLengths(parts: { lengthM: number }[]): number {
-  const totalM = sumBy(parts, ({ lengthM }) => lengthM);
-  return round(totalM, 2);
+  return sumPrintedLengths(parts.map(({ lengthM }) => lengthM));
+}
+
+function listDampWallIndices({ plan }: Room): number[] {
+  const wallIndices = uniq(plan?.dampSegments.map(({ wallIndex }) => wallIndex) ?? []);
+  return wallIndices.sort((first, second) => first - second);
+}
+
+/** The name lists the walls, because a guarantee for "Living room" would cover all of them. */
+function createDampArea({ id, name, plan }: Room, wallIndices: number[]): DampArea {
+  const dampSegments =
+    plan?.dampSegments.filter(({ wallIndex }) => wallIndices.includes(wallIndex)) ?? [];
+  const noun = wallIndices.length === 1 ? 'wall' : 'walls';
+  return {
+    roomId: id,
+    area: `${name}, ${noun} ${wallIndices.map(formatWallLetter).join(', ')}`,
+    lengthM: sumPrintedLengths(dampSegments.map(({ length }) => length)),
+  };
 }
 
 export function listDampWalls(room: Room): DampArea[] {
-  const segmentsByWall = groupBy(room.plan?.dampSegments ?? [], ({ wallIndex }) =>
-    formatWallName(wallIndex),
-  );
-  return Object.entries(segmentsByWall).map(([wallName, segments]) => ({
-    roomId: room.id,
-    area: `${room.name}, ${lowerFirst(wallName)}`,
-    lengthM: sumDampLengths(segments.map(({ length }) => ({ lengthM: Number(length.toFixed(2)) }))),
-  }));
+  return listDampWallIndices(room).map((wallIndex) => createDampArea(room, [wallIndex]));
 }
 
 /** Returns the damp walls of `room`, preceded by their sum when there are several. */
 export function listDampAreas(room: Room): DampArea[] {
   const walls = listDampWalls(room);
-  const wholeRoom = { roomId: room.id, area: room.name, lengthM: sumDampLengths(walls) };
-  return walls.length > 1 ? [wholeRoom, ...walls] : walls;
+  return walls.length > 1 ? [createDampArea(room, listDampWallIndices(room)), ...walls] : walls;
 }
 
 /**
@@ -39,16 +48,15 @@ export function listDampAreas(room: Room): DampArea[] {
  */
 export function listUntreatedAreas(room: Room, treatments: Treatment[]): DampArea[] {
   const dampAreas = listDampAreas(room);
+  const [allWalls] = dampAreas;
   let untreatedAreas = dampAreas;
   for (const treatment of treatments.filter(({ roomId }) => roomId === room.id)) {
     const treatedArea =
       dampAreas.find(({ area }) => area === treatment.area) ??
       untreatedAreas.find(({ lengthM }) => lengthM === treatment.lengthM);
-    if (treatedArea?.area === room.name) return [];
+    if (treatedArea === allWalls) return [];
     if (treatedArea)
-      untreatedAreas = untreatedAreas.filter(
-        ({ area }) => area !== treatedArea.area && area !== room.name,
-      );
+      untreatedAreas = untreatedAreas.filter((area) => area !== treatedArea && area !== allWalls);
   }
   return untreatedAreas;
 }

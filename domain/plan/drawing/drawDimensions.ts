@@ -1,7 +1,6 @@
 import type { Bounds, Size } from '@/domain/plan/geometry/bounds';
-import { sumLengths } from '@/domain/plan/geometry/outlines';
 import { formatLength, formatWallLetter } from '@/domain/plan/labels';
-import { getWallLength } from '@/domain/plan/measurements';
+import { getWallLength, sumPrintedLengths } from '@/domain/plan/measurements';
 import { type DimensionLayout, layOutDimensions } from './dimensionLayout';
 import type { LabelSpace } from './labelSpace';
 import { getWallWidthPx } from './layers';
@@ -48,8 +47,8 @@ export function drawDimensions(
   const wallTexts = scene.walls.map(
     (wall, index) => `${letters[index]}: ${formatLength(getWallLength(wall))}`,
   );
-  const dampLines = scene.dampSegments.map(({ segment }) => segment);
-  const dampTexts = dampLines.map((line) => formatLength(getWallLength(line)));
+  const dampLengthsM = scene.dampSegments.map(({ segment }) => getWallLength(segment));
+  const dampTexts = dampLengthsM.map(formatLength);
   const { walls, dampSegments } = layOutDimensions(scene, viewport, {
     wallLabelSize: measureWidestLabel(wallTexts),
     compactLabelSize: measureWidestLabel(letters),
@@ -71,7 +70,9 @@ export function drawDimensions(
     ],
     notes: [
       ...wallTexts.filter((_text, index) => walls[index] === null || walls[index].isCompact),
-      ...(isDampLabelled ? [] : [`Damp along ${formatLength(sumLengths(dampLines))} of wall`]),
+      ...(isDampLabelled
+        ? []
+        : [`Damp along ${formatLength(sumPrintedLengths(dampLengthsM))} of wall`]),
     ],
   };
 }

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import type { Document, Room } from '@/domain/document/schema';
 import { preventLineBreaks } from '@/domain/format/text';
 import { drawRoom } from '@/domain/plan/drawing/drawRoom';
@@ -9,7 +10,7 @@ import { html, trustMarkup, type Html } from '../html/html';
 
 /** Returns, for example, "Damp by wall: A 2.00 m, D 1.50 m". The drawing states the total. */
 function describeDampSegments(plan: Plan): string {
-  const segments = plan.dampSegments.map(({ wallIndex, length }) =>
+  const segments = sortBy(plan.dampSegments, ['wallIndex', 'offset']).map(({ wallIndex, length }) =>
     preventLineBreaks(`${formatWallLetter(wallIndex)} ${formatLength(length)}`),
   );
   return `Damp by wall: ${segments.join(', ')}`;

@@ -30,10 +30,10 @@ test('prints the length of a lone damp segment', () => {
   expect(getReportText({ rooms: [buildRoom({ plan })] })).toContain('2.35 m');
 });
 
-test('prints the length of each damp segment', () => {
+test('prints the length of each damp segment, in wall order', () => {
   const dampSegments = [
-    { wallIndex: 0, offset: 0, length: 2 },
     { wallIndex: 3, offset: 0, length: 1.5 },
+    { wallIndex: 0, offset: 0, length: 2 },
   ];
 
   expect(getReportText({ rooms: [buildRoom({ plan: buildPlan({ dampSegments }) })] })).toContain(
