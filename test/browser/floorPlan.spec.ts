@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { downloadFile, waitForPdfPreview } from './appActions';
+import { downloadFile, waitForPdfPreview } from '@/dev/automation/appActions';
 import {
   createPlanTouch,
   installCommitCounter,
   measureWalls,
   moveFingers,
   selectTool,
-} from './planActions';
+} from '@/dev/automation/planActions';
 import { readPdfText } from './readPdfText';
 import { createSurveySteps } from './surveySteps';
 
@@ -38,7 +38,9 @@ async function openRectangularPlan(page) {
   return createPlanTouch(page, 4);
 }
 
-test('draws and arranges a two-storey house by touch, and prints it', async ({ page }) => {
+test('drags walls, a door and a room, draws corner by corner, and prints the result', async ({
+  page,
+}) => {
   test.slow();
 
   await test.step('shape the living room and mark its damp', async () => {
