@@ -4,9 +4,9 @@ import type { FileChooser, Locator, Page } from '@playwright/test';
 
 import type { Point } from '@/domain/primitives';
 import { createControlSteps } from './controlSteps';
+import { startTouchDrag } from './startTouchDrag';
 
 const LAUNCH_TIMEOUT_MS = 180_000;
-const TOUCH_MOVE_COUNT = 6;
 
 /** Loads the app, empty or on a scenario. A second call is a kill and a relaunch on the same data. */
 export async function openApp(page: Page, scenarioName?: string): Promise<void> {
@@ -22,33 +22,15 @@ export async function openApp(page: Page, scenarioName?: string): Promise<void> 
     .waitFor({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
-/** Drags one finger through `points`, which are in page coordinates. */
-export async function dragFinger(page: Page, points: Point[]): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [points[0]] });
-  for (const [index, end] of points.slice(1).entries()) {
-    const start = points[index];
-    for (let step = 1; step <= TOUCH_MOVE_COUNT; step += 1) {
-      const x = start.x + ((end.x - start.x) * step) / TOUCH_MOVE_COUNT;
-      const y = start.y + ((end.y - start.y) * step) / TOUCH_MOVE_COUNT;
-      await session.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: [{ x, y }],
-      });
-    }
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
-}
-
-/** Drags one finger through `points`, which are fractions of the size of `element`. */
+/** Drags one touch through `points`, which are fractions of the size of `element`. */
 export async function dragAcross(element: Locator, points: Point[]): Promise<void> {
   await element.scrollIntoViewIfNeeded();
   const box = (await element.boundingBox())!;
-  await dragFinger(
+  const endDrag = await startTouchDrag(
     element.page(),
     points.map(({ x, y }) => ({ x: box.x + x * box.width, y: box.y + y * box.height })),
   );
+  await endDrag();
 }
 
 export function drawSignature(page: Page): Promise<void> {

@@ -1,8 +1,8 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { Point } from '@/domain/primitives';
+import { startTouchDrag } from './startTouchDrag';
 
 const STABLE_FRAME_COUNT = 20;
-const TOUCH_MOVE_COUNT = 10;
 
 interface PlanTouch {
   convertPoints(points: number[][]): Promise<Point[]>;
@@ -10,13 +10,10 @@ interface PlanTouch {
   dragBetween(from: number[], to: number[]): Promise<void>;
 }
 
-export function getLayer(page: Page, name: string): Locator {
-  return page.getByTestId(`plan-layer-${name}`).first();
-}
-
 /** Returns the page rectangle of the walls' centre lines, once the viewport has stopped moving. */
 export function measureWalls(page: Page): Promise<Point & { width: number; height: number }> {
-  return getLayer(page, 'walls').evaluate(async (path: SVGPathElement, frameCount) => {
+  const wallLayer = page.getByTestId('plan-layer-walls').first();
+  return wallLayer.evaluate(async (path: SVGPathElement, frameCount) => {
     for (let stableCount = 0; stableCount < frameCount;) {
       const pathData = path.getAttribute('d');
       await new Promise(requestAnimationFrame);
@@ -43,11 +40,10 @@ export function createPlanTouch(page: Page, widthM: number): PlanTouch {
       await page.touchscreen.tap(x, y);
     },
     async dragBetween(from: number[], to: number[]) {
-      const [start, end] = await convertPoints([from, to]);
-      const liftFinger = await moveFingers(page, [start], [end]);
-      // Lifting a moving finger starts a fling, and Chromium drops the tap that interrupts it.
+      const endDrag = await startTouchDrag(page, await convertPoints([from, to]));
+      // Ending a moving touch starts a fling, and Chromium drops the tap that interrupts it.
       await measureWalls(page);
-      await liftFinger();
+      await endDrag();
     },
   };
 }
@@ -56,27 +52,6 @@ export async function selectTool(page: Page, name: string): Promise<void> {
   const tool = page.getByRole('radiogroup', { name: 'Tool' }).getByRole('radio', { name });
   await tool.tap();
   await expect(tool).toBeChecked();
-}
-
-/** Puts a finger on each of `starts` and moves it to its `ends` entry. Returns a function that lifts them. */
-export async function moveFingers(
-  page: Page,
-  starts: Point[],
-  ends: Point[],
-): Promise<() => Promise<unknown>> {
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= TOUCH_MOVE_COUNT; step += 1) {
-    const touchPoints = starts.map(({ x, y }, id) => ({
-      id,
-      x: x + ((ends[id].x - x) * step) / TOUCH_MOVE_COUNT,
-      y: y + ((ends[id].y - y) * step) / TOUCH_MOVE_COUNT,
-    }));
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints,
-    });
-  }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Counts React commits through the hook that React DevTools uses. Call it before the app loads. */

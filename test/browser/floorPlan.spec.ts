@@ -4,9 +4,9 @@ import {
   createPlanTouch,
   installCommitCounter,
   measureWalls,
-  moveFingers,
   selectTool,
 } from '@/dev/automation/planActions';
+import { startTouchDrag } from '@/dev/automation/startTouchDrag';
 import { readPdfText } from './readPdfText';
 import { createSurveySteps } from './surveySteps';
 
@@ -132,7 +132,7 @@ test('moves a dragged wall without a React commit', async ({ page }) => {
   await measureWalls(page);
   const initialCommitCount = await getCommitCount();
 
-  await moveFingers(page, [start], [end]);
+  await startTouchDrag(page, [start, end]);
 
   const { width, height } = await measureWalls(page);
   expect(height / width).toBeCloseTo(0.5);
@@ -143,15 +143,15 @@ test('moves a dragged wall without a React commit', async ({ page }) => {
 test('zooms without editing when a pinch starts on two walls', async ({ page }) => {
   const { convertPoints } = await openRectangularPlan(page);
   const initialWalls = await measureWalls(page);
-  const points = await convertPoints([
+  const [leftStart, rightStart, leftEnd, rightEnd] = await convertPoints([
     [0.1, 0.6],
     [3.9, 0.6],
     [1.2, 0.6],
     [2.8, 0.6],
   ]);
 
-  const liftFingers = await moveFingers(page, points.slice(0, 2), points.slice(2));
-  await liftFingers();
+  const endDrag = await startTouchDrag(page, [leftStart, leftEnd], [rightStart, rightEnd]);
+  await endDrag();
 
   expect((await measureWalls(page)).width).toBeLessThan(initialWalls.width * 0.7);
   await expect(getButton(page, 'Undo')).toBeDisabled();

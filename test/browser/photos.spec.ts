@@ -35,9 +35,7 @@ test('a swipe shows the next photo', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
 });
 
-test('an arrow drawn with a finger reaches the printer at the same coordinates', async ({
-  page,
-}) => {
+test('an arrow drawn by touch reaches the printer at the same coordinates', async ({ page }) => {
   await page.getByRole('button', { name: 'Photo 1' }).click();
   await page.getByRole('button', { name: 'Mark', exact: true }).click();
 
