@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { createSurveySteps } from './surveySteps';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 test('reports a mould risk and a failed bathroom fan in a flat', async ({ page }) => {
   const survey = createSurveySteps(page);

@@ -7,8 +7,8 @@ import {
   selectTool,
 } from '@/dev/automation/planActions';
 import { startTouchDrag } from '@/dev/automation/startTouchDrag';
-import { readPdfText } from './readPdfText';
-import { createSurveySteps } from './surveySteps';
+import { readPdfText } from '@/test/support/browser/readPdfText';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });

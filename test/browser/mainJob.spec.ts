@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { chooseFiles, downloadFile, drawSignature, openApp } from '@/dev/automation/appActions';
 import { createControlSteps } from '@/dev/automation/controlSteps';
 import { createPhotoFile } from '@/dev/automation/createPhotoFile';
-import { readPdfPages } from './readPdfText';
+import { readPdfPages } from '@/test/support/browser/readPdfText';
 
 test('takes a damp survey from first run to a shared PDF, across a reload', async ({ page }) => {
   const { fillFields, getControl, pressButton, selectOption, selectTab, toggleCheckbox } =

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { chooseFiles, dragAcross, openApp } from '@/dev/automation/appActions';
 import { createPhotoFile } from '@/dev/automation/createPhotoFile';
-import { createSurveySteps } from './surveySteps';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 test.beforeEach(async ({ page }) => {
   await createSurveySteps(page).startSurvey('1 Example Road');

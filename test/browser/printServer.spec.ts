@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { readPdfText } from './readPdfText';
+import { readPdfText } from '@/test/support/browser/readPdfText';
 import { renderPdf } from '@/dev/node/chromiumPrinter';
 import { handlePrintRequest, listenOnLoopback } from '@/dev/node/printServer';
 

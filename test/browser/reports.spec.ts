@@ -10,7 +10,7 @@ import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { storeLargeSurvey } from '@/dev/samples/storeLargeSurvey';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
 import { createServices } from '@/services/createServices';
-import { readPdfPages } from './readPdfText';
+import { readPdfPages } from '@/test/support/browser/readPdfText';
 
 const DAMP_CERTIFICATE = buildDampCertificate(new Date(2027, 0, 8));
 

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openApp } from '@/dev/automation/appActions';
-import { createSurveySteps } from './surveySteps';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 test('a scenario leaves the developer’s own data unchanged', async ({ page }) => {
   await createSurveySteps(page).startSurvey('1 Own Example Road');

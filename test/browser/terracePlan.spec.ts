@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { downloadFile, waitForPdfPreview } from '@/dev/automation/appActions';
 import { createPlanTouch } from '@/dev/automation/planActions';
-import { createPlanSteps } from './planSteps';
-import { readPdfText } from './readPdfText';
-import { createSurveySteps } from './surveySteps';
+import { createPlanSteps } from '@/test/support/browser/planSteps';
+import { readPdfText } from '@/test/support/browser/readPdfText';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 // The house is that of dev/samples/jobs/terraceRooms.ts. Points are in metres from the top left.
 test('draws the two-storey terrace of the sample survey by touch, and prints it', async ({

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createPlanTouch } from '@/dev/automation/planActions';
-import { createSurveySteps } from './surveySteps';
+import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
 test('reports a terrace with a bridged damp-proof course, salts and condensation', async ({
   page,

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { downloadFile, openApp, waitForPdfPreview } from '@/dev/automation/appActions';
 import { createControlSteps } from '@/dev/automation/controlSteps';
-import { readPdfText } from './readPdfText';
+import { readPdfText } from '@/test/support/browser/readPdfText';
 
 test('prints VAT totals on a condition report and a failed fan on a certificate', async ({
   page,
