@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, SIZES, SPACING, type Tone } from '@/constants/theme';
+import { layoutStyles } from '@/components/layout/layoutStyles';
+import { SPACING, type ColorName, type Tone } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -74,7 +75,7 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={layoutStyles.listRow}>{content}</View>;
 
   return (
     <Touchable
@@ -84,7 +85,7 @@ export function ListRow({
       disabled={isDisabled}
       onPress={handlePress}
       onLongPress={onLongPress}
-      style={styles.row}
+      style={layoutStyles.listRow}
     >
       {content}
     </Touchable>
@@ -92,13 +93,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
   body: {
     flex: 1,
     flexDirection: 'row',

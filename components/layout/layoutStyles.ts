@@ -10,4 +10,11 @@ export const layoutStyles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
   },
+  listRow: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
 });

@@ -18,7 +18,7 @@ export function getThresholds(
   return meter?.wmeThresholds ?? DEFAULT_WME_THRESHOLDS;
 }
 
-/** Returns the band under the thresholds of the reading's meter in `equipment`, if it has any. */
+/** Returns null when the reading's meter in `equipment` has no thresholds for its scale. */
 export function getReadingBand(reading: Measurement, equipment: Equipment[]): MoistureBand | null {
   const meter = equipment.find(({ id }) => id === reading.equipmentId);
   const thresholds = getThresholds(reading.scale, meter);

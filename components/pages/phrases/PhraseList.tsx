@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { RowList } from '@/components/common/RowList';
 import { Touchable } from '@/components/common/Touchable';
-import { SIZES, SPACING } from '@/constants/theme';
+import { layoutStyles } from '@/components/layout/layoutStyles';
 import type { Phrase } from '@/domain/phrases/schema';
 
 interface PhraseListProps {
@@ -22,7 +22,7 @@ export function PhraseList({ phrases, icon, onPhrasePress }: PhraseListProps): R
           key={phrase.id}
           aria-label={phrase.text}
           onPress={() => onPhrasePress(phrase)}
-          style={styles.row}
+          style={layoutStyles.listRow}
         >
           <AppText variant="detail" numberOfLines={5} style={styles.text}>
             {phrase.text}
@@ -35,12 +35,5 @@ export function PhraseList({ phrases, icon, onPhrasePress }: PhraseListProps): R
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
   text: { flex: 1 },
 });

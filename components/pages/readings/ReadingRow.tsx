@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { EditableRow } from '@/components/common/EditableRow';
-import { SIZES, SPACING } from '@/constants/theme';
+import { layoutStyles } from '@/components/layout/layoutStyles';
+import { SPACING } from '@/constants/theme';
 import { joinParts } from '@/domain/format/text';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { MoistureBand, Reading } from '@/domain/moisture/schema';
@@ -35,7 +36,7 @@ export function ReadingRow({
     <EditableRow
       {...rowProps}
       accessibilityLabel={describeReading(reading, location, band)}
-      style={styles.row}
+      style={layoutStyles.listRow}
     >
       <MarkerBadge location={location} />
       <View style={styles.texts}>
@@ -57,13 +58,6 @@ export function ReadingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
   texts: { flex: 1 },
   inlineResult: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   band: { minWidth: 56, alignItems: 'flex-end' },
