@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { downloadFile, waitForPdfPreview } from '@/dev/automation/appActions';
+import { createControlSteps } from '@/dev/automation/controlSteps';
 import {
   createPlanTouch,
   installCommitCounter,
@@ -10,23 +11,21 @@ import { startTouchDrag } from '@/dev/automation/startTouchDrag';
 import { readPdfText } from '@/test/support/browser/readPdfText';
 import { createSurveySteps } from '@/test/support/browser/surveySteps';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getOption = (page, name) => page.getByRole('radio', { name, exact: true });
-
 async function addRoom(page, name, { storey = null, lengths = {} } = {}) {
-  await getButton(page, 'Add room').tap();
-  await getOption(page, name).tap();
+  const { fillFields, getControl } = createControlSteps(page);
+  await getControl('button', 'Add room').tap();
+  await getControl('radio', name).tap();
   if (storey) {
-    await getButton(page, /^Floor/).tap();
-    await getOption(page, storey).tap();
+    await getControl('button', /^Floor/).tap();
+    await getControl('radio', storey).tap();
   }
-  for (const [label, text] of Object.entries(lengths)) await getField(page, label).fill(text);
-  await getButton(page, 'Save room').tap();
+  await fillFields(lengths);
+  await getControl('button', 'Save room').tap();
 }
 
 async function openPlanEditor(page, roomName) {
-  await getButton(page, 'Draw/edit plan').tap();
+  const { getControl } = createControlSteps(page);
+  await getControl('button', 'Draw/edit plan').tap();
   await page.getByRole('dialog').getByRole('button', { name: roomName }).tap();
 }
 
@@ -51,38 +50,38 @@ test('drags walls, a door and a room, draws corner by corner, and prints the res
     await selectTool(page, 'Door');
     await tapAt([2, 3.5]);
     await dragBetween([2, 3.45], [3, 3.45]);
-    await expect(getField(page, 'From right')).toHaveValue('0.6');
+    await expect(getControl('textbox', 'From right')).toHaveValue('0.6');
 
     await selectTool(page, 'Window');
     await tapAt([0, 1.75]);
-    await expect(getField(page, 'Window width')).toHaveValue('1.2');
+    await expect(getControl('textbox', 'Window width')).toHaveValue('1.2');
 
     await selectTool(page, 'Damp');
     await dragBetween([0, 0], [2.35, 0.1]);
-    await expect(getField(page, 'Damp length')).toHaveValue('2.35');
+    await expect(getControl('textbox', 'Damp length')).toHaveValue('2.35');
 
     await selectTool(page, 'Reading');
     await tapAt([2.2, 0.6]);
-    for (const name of ['2', '8', 'Done']) await getButton(page, name).tap();
-    await getButton(page, 'Save').tap();
+    for (const name of ['2', '8', 'Done']) await getControl('button', name).tap();
+    await getControl('button', 'Save').tap();
   });
 
   await test.step('rotate the kitchen and drag it beneath the living room', async () => {
     await addRoom(page, 'Kitchen', { lengths: { Width: '2', Length: '3' } });
-    await getButton(page, 'Arrange Ground floor').tap();
+    await getControl('button', 'Arrange Ground floor').tap();
     await createPlanTouch(page, 6).tapAt([5, 1.5]);
-    await getButton(page, 'Rotate').tap();
+    await getControl('button', 'Rotate').tap();
     await createPlanTouch(page, 7).dragBetween([5.5, 1], [1.65, 4.65]);
 
-    await expect(getField(page, 'From left')).toHaveValue('0');
-    await expect(getField(page, 'From top')).toHaveValue('3.5');
-    await getButton(page, 'Save').tap();
+    await expect(getControl('textbox', 'From left')).toHaveValue('0');
+    await expect(getControl('textbox', 'From top')).toHaveValue('3.5');
+    await getControl('button', 'Save').tap();
   });
 
   await test.step('draw the bedroom corner by corner, then type its lengths', async () => {
     await addRoom(page, 'Bedroom', { storey: 'First floor' });
     await openPlanEditor(page, 'Bedroom');
-    await getButton(page, 'Draw walls').tap();
+    await getControl('button', 'Draw walls').tap();
     for (const [x, y] of [
       [90, 280],
       [290, 284],
@@ -93,18 +92,18 @@ test('drags walls, a door and a room, draws corner by corner, and prints the res
       await measureWalls(page);
       await page.touchscreen.tap(x, y);
     }
-    await getButton(page, /^Wall A/).tap();
-    await getField(page, 'Wall A length').fill('3.6');
-    await getButton(page, /^Wall B/).tap();
-    await getField(page, 'Wall B length').fill('3');
+    await getControl('button', /^Wall A/).tap();
+    await getControl('textbox', 'Wall A length').fill('3.6');
+    await getControl('button', /^Wall B/).tap();
+    await getControl('textbox', 'Wall B length').fill('3');
 
     await expect(page.getByText('10.8 m² · perimeter 13.2 m')).toBeVisible();
-    await getButton(page, 'Save').tap();
+    await getControl('button', 'Save').tap();
   });
 
-  await getButton(page, 'Preview PDF').tap();
+  await getControl('button', 'Preview PDF').tap();
   await waitForPdfPreview(page);
-  const pdfText = await readPdfText((await downloadFile(getButton(page, 'Share'))).bytes);
+  const pdfText = await readPdfText((await downloadFile(getControl('button', 'Share'))).bytes);
 
   for (const expectedText of [
     'Ground floor plan',
@@ -141,6 +140,7 @@ test('moves a dragged wall without a React commit', async ({ page }) => {
 });
 
 test('zooms without editing when a pinch starts on two walls', async ({ page }) => {
+  const { getControl } = createControlSteps(page);
   const { convertPoints } = await openRectangularPlan(page);
   const initialWalls = await measureWalls(page);
   const [leftStart, rightStart, leftEnd, rightEnd] = await convertPoints([
@@ -154,5 +154,5 @@ test('zooms without editing when a pinch starts on two walls', async ({ page }) 
   await endDrag();
 
   expect((await measureWalls(page)).width).toBeLessThan(initialWalls.width * 0.7);
-  await expect(getButton(page, 'Undo')).toBeDisabled();
+  await expect(getControl('button', 'Undo')).toBeDisabled();
 });
