@@ -1,11 +1,10 @@
-import { pick } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { StatusChip } from '@/components/common/StatusChip';
 import { Touchable } from '@/components/common/Touchable';
-import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useDocumentFields, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useColors } from '@/components/theme/useColors';
 import { SIZES, SPACING, type TextVariant } from '@/constants/theme';
 import { formatVatRate } from '@/domain/costs/formatCosts';
@@ -30,7 +29,7 @@ function Amount({ name, amountPence, variant = 'bodyStrong' }: AmountProps): Rea
 
 export function CostTotalsCard(): ReactElement {
   const colors = useColors();
-  const costs = useDocument((document) => pick(document, ['costLines', 'vatRatePercent']));
+  const costs = useDocumentFields('costLines', 'vatRatePercent');
   const isReadOnly = useIsReadOnly();
   const [isEditingRate, setIsEditingRate] = useState(false);
   const { netPence, vatPence, totalPence } = calculateCostTotals(costs);

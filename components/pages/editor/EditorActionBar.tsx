@@ -8,14 +8,14 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { listMissingRequirements } from '@/domain/document/issueRequirements';
 import { IssueSheet } from './IssueSheet';
-import { useDocument } from './useDocument';
+import { useDocumentFields } from './useDocument';
 import { useDocumentActions } from './useDocumentActions';
 import { useOpenNewDraft } from './useOpenNewDraft';
 
 export function EditorActionBar(): ReactElement {
   const navigation = useAppNavigation();
   const { drafts, editorSession } = useServices();
-  const { id, status } = useDocument(({ id, status }) => ({ id, status }));
+  const { id, status } = useDocumentFields('id', 'status');
   const { getDocument } = useDocumentActions();
   const validateForm = useValidateForm();
   const reviseAction = useOpenNewDraft(drafts.reviseDocument);

@@ -9,16 +9,12 @@ import { formatRelativeDate } from '@/domain/format/dates';
 import { useServices } from '@/components/hooks/useServices';
 import type { RootState } from '@/services/redux/store';
 import { EditorMenu } from './EditorMenu';
-import { useDocument } from './useDocument';
+import { useDocumentFields } from './useDocument';
 
 export function EditorHeader(): ReactElement {
   const navigation = useAppNavigation();
   const { clock } = useServices().device;
-  const { type, reference, status } = useDocument(({ type, reference, status }) => ({
-    type,
-    reference,
-    status,
-  }));
+  const { type, reference, status } = useDocumentFields('type', 'reference', 'status');
   const writtenAt = useSelector(({ editor }: RootState) =>
     editor.saveError === null ? editor.writtenAt : null,
   );

@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { DeleteDocumentSheet } from '@/components/pages/documents/DeleteDocumentSheet';
 import { DuplicateDocumentSheet } from '@/components/pages/documents/DuplicateDocumentSheet';
 import { formatDocumentTitle } from '@/domain/document/reference';
-import { useDocument } from './useDocument';
+import { useDocumentFields } from './useDocument';
 import { useOpenNewDraft } from './useOpenNewDraft';
 import { VoidSheet } from './VoidSheet';
 
@@ -18,12 +18,7 @@ interface EditorMenuProps {
 export function EditorMenu({ isOpen, onClose }: EditorMenuProps): ReactElement {
   const navigation = useAppNavigation();
   const { drafts } = useServices();
-  const document = useDocument(({ id, type, reference, status }) => ({
-    id,
-    type,
-    reference,
-    status,
-  }));
+  const document = useDocumentFields('id', 'type', 'reference', 'status');
   const reviseAction = useOpenNewDraft(drafts.reviseDocument);
   const createCertificateAction = useOpenNewDraft(drafts.createCertificateFromSurvey);
   const [openSheet, setOpenSheet] = useState<'duplicate' | 'void' | 'delete' | null>(null);

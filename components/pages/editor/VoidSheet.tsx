@@ -5,11 +5,11 @@ import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
 import { useServices } from '@/components/hooks/useServices';
 import { isBlank } from '@/domain/format/text';
-import { useDocument } from './useDocument';
+import { useDocumentFields } from './useDocument';
 
 export function VoidSheet({ onClose }: { onClose(): void }): ReactElement {
   const { issue } = useServices();
-  const { id, reference } = useDocument(({ id, reference }) => ({ id, reference }));
+  const { id, reference } = useDocumentFields('id', 'reference');
   const [reason, setReason] = useState('');
 
   async function voidDocument(): Promise<void> {

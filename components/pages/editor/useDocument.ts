@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant, pick } from 'es-toolkit';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isContentLocked } from '@/domain/document/editPermissions';
 import type { Document } from '@/domain/document/schema';
@@ -22,6 +22,13 @@ export function useDocument<Selection>(
     (state: RootState) => select(selectEditorDocument(state)),
     (previous, next) => isPaused || shallowEqual(previous, next),
   );
+}
+
+/** Returns the fields `names` of the open document, and re-renders when one of them changes. */
+export function useDocumentFields<Name extends keyof Document>(
+  ...names: Name[]
+): Pick<Document, Name> {
+  return useDocument((document) => pick(document, names));
 }
 
 /** Returns true when the open document is issued, void or signed by the customer. */

@@ -4,7 +4,7 @@ import { Button } from '@/components/common/Button';
 import { SelectField } from '@/components/common/SelectField';
 import { Sheet } from '@/components/common/Sheet';
 import { TextField } from '@/components/common/TextField';
-import { useDocument } from '@/components/pages/editor/useDocument';
+import { useDocumentFields } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { formatDefectLocation } from '@/domain/findings/defectLocation';
 import { getDefectTerms } from '@/domain/findings/defectTerms';
@@ -20,11 +20,7 @@ export function PhotoDetailsSheet({
   photo: Photo;
   onClose(): void;
 }): ReactElement {
-  const { rooms, defects, type } = useDocument(({ rooms, defects, type }) => ({
-    rooms,
-    defects,
-    type,
-  }));
+  const { rooms, defects, type } = useDocumentFields('rooms', 'defects', 'type');
   const { updateItem } = useDocumentActions();
   const { noun } = getDefectTerms(type);
   const updatePhoto = (changes: Partial<Photo>): boolean => updateItem('photos', photo.id, changes);

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { DetailRow } from '@/components/common/DetailRow';
 import { IconButton } from '@/components/common/IconButton';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useDocumentFields, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { PROPERTY_TYPE_LABELS } from '@/domain/document/schema';
 import { formatAddress, formatCoordinates } from '@/domain/format/address';
@@ -19,11 +19,7 @@ import { useAddressLookup } from './useAddressLookup';
 
 export function AddressCard(): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const { propertyType, lat, lng } = useDocument(({ propertyType, lat, lng }) => ({
-    propertyType,
-    lat,
-    lng,
-  }));
+  const { propertyType, lat, lng } = useDocumentFields('propertyType', 'lat', 'lng');
   const { updateFields } = useDocumentActions();
   const lookup = useAddressLookup();
 

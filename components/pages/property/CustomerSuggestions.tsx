@@ -1,8 +1,7 @@
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
-import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useDocumentFields, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { joinParts } from '@/domain/format/text';
 import type { DocumentSummary } from '@/services/database/documentListRepository';
@@ -12,7 +11,7 @@ const MIN_NAME_LENGTH = 2;
 
 /** Offers the contact details of earlier customers whose name matches the one being typed. */
 export function CustomerSuggestions({ onSelect }: { onSelect(): void }): ReactElement | null {
-  const { id, customerName } = useDocument((document) => pick(document, ['id', 'customerName']));
+  const { id, customerName } = useDocumentFields('id', 'customerName');
   const { getDocument, updateFields } = useDocumentActions();
   const isHidden = useIsReadOnly() || customerName.trim().length < MIN_NAME_LENGTH;
   const { data: customers = [] } = useFindCustomersQuery(

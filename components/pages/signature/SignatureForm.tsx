@@ -1,10 +1,9 @@
-import { pick } from 'es-toolkit';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { TextField } from '@/components/common/TextField';
 import { useServices } from '@/components/hooks/useServices';
-import { useDocument } from '@/components/pages/editor/useDocument';
+import { useDocumentFields } from '@/components/pages/editor/useDocument';
 import type { Engineer } from '@/domain/company/schema';
 import { isBlank } from '@/domain/format/text';
 import { SIGNATURE_ROLE_LABELS, type SignatureRole } from '@/domain/signatures/schema';
@@ -22,9 +21,7 @@ interface SignatureFormProps {
 
 export function SignatureForm({ role, engineer, template }: SignatureFormProps): ReactElement {
   const { signatures } = useServices();
-  const { id: documentId, customerName } = useDocument((document) =>
-    pick(document, ['id', 'customerName']),
-  );
+  const { id: documentId, customerName } = useDocumentFields('id', 'customerName');
   const isCustomer = role === 'customer';
   const defaultName = isCustomer ? customerName : engineer.name;
   const [signerName, setSignerName] = useState(defaultName);

@@ -1,4 +1,3 @@
-import { pick } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -9,7 +8,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
 import type { LabelledAction } from '@/components/common/types';
 import { useServices } from '@/components/hooks/useServices';
-import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useDocumentFields, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { formatLength } from '@/domain/plan/labels';
 import { createTreatment } from '@/domain/treatments/createTreatment';
 import { listUntreatedAreas, type DampArea } from '@/domain/treatments/dampAreas';
@@ -20,7 +19,7 @@ import { TreatmentSheet } from './TreatmentSheet';
 /** The treatments of the open document, and the damp segments that can become treatments. */
 export function TreatmentList(): ReactElement {
   const { createId } = useServices();
-  const { rooms, treatments } = useDocument((document) => pick(document, ['rooms', 'treatments']));
+  const { rooms, treatments } = useDocumentFields('rooms', 'treatments');
   const isReadOnly = useIsReadOnly();
   const [editedTreatment, setEditedTreatment] = useState<Treatment | null>(null);
   const offeredAreas = isReadOnly

@@ -1,14 +1,11 @@
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/common/Banner';
-import { useDocument } from '@/components/pages/editor/useDocument';
+import { useDocumentFields } from '@/components/pages/editor/useDocument';
 import { getOverallResult } from '@/domain/ventilation/overallResult';
 import { AIRFLOW_RESULT_LABELS, AIRFLOW_RESULT_TONES } from '@/domain/ventilation/results';
 
 export function OverallResultBanner(): ReactElement {
-  const { result, summary } = getOverallResult(
-    useDocument((document) => pick(document, ['fans', 'ventilation'])),
-  );
+  const { result, summary } = getOverallResult(useDocumentFields('fans', 'ventilation'));
 
   return (
     <Banner

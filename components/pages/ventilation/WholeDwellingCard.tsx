@@ -1,10 +1,9 @@
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Columns } from '@/components/common/Columns';
 import { DetailRow } from '@/components/common/DetailRow';
 import { NumberField } from '@/components/common/NumberField';
-import { useDocument, useIsReadOnly } from '@/components/pages/editor/useDocument';
+import { useDocumentFields, useIsReadOnly } from '@/components/pages/editor/useDocument';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import { LIMITS } from '@/constants/limits';
 import { describePresetRate } from '@/domain/ventilation/formatAirflow';
@@ -66,7 +65,7 @@ function DwellingFields({ ventilation }: { ventilation: Ventilation }): ReactEle
 
 /** Renders nothing unless the document has a continuous fan. */
 export function WholeDwellingCard(): ReactElement | null {
-  const { fans, ventilation } = useDocument((document) => pick(document, ['fans', 'ventilation']));
+  const { fans, ventilation } = useDocumentFields('fans', 'ventilation');
   const isReadOnly = useIsReadOnly();
   const tests = listWholeDwellingTests({ fans, ventilation });
   if (tests.length === 0) return null;
