@@ -106,3 +106,26 @@ export async function findDraftRevisionId(orm: Orm, originalId: string): Promise
     );
   return row?.id ?? null;
 }
+
+export type RevisionKey = Pick<Document, 'originalId' | 'revision'>;
+export type LaterRevision = Pick<Document, 'id' | 'reference' | 'status'>;
+
+/** Returns the highest issued or void revision above `revision`. */
+export async function findLaterRevision(
+  orm: Orm,
+  { originalId, revision }: RevisionKey,
+): Promise<LaterRevision | null> {
+  const [row] = await orm
+    .select({ id: documents.id, reference: documents.reference, status: documents.status })
+    .from(documents)
+    .where(
+      and(
+        eq(documents.originalId, originalId),
+        gt(documents.revision, revision),
+        isNotNull(documents.issuedAt),
+      ),
+    )
+    .orderBy(desc(documents.revision))
+    .limit(1);
+  return row ?? null;
+}

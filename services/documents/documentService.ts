@@ -12,10 +12,13 @@ import {
 } from '@/services/database/autosaveRepository';
 import {
   EMPTY_DOCUMENT_FILTER,
+  findLaterRevision,
   listDocumentSummaries,
   type DocumentCursor,
   type DocumentFilter,
   type DocumentSummary,
+  type LaterRevision,
+  type RevisionKey,
 } from '@/services/database/documentListRepository';
 import { deleteCachedReports } from '@/services/report/reportCache';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -31,6 +34,7 @@ export interface DocumentService {
   listDocuments(filter: DocumentFilter, cursor?: DocumentCursor | null): Promise<DocumentSummary[]>;
   /** Returns the latest document of each customer whose name matches, other than `excludedId`. */
   findCustomers(name: string, excludedId: string): Promise<DocumentSummary[]>;
+  findLaterRevision(key: RevisionKey): Promise<LaterRevision | null>;
   listRecoveredDrafts(): Promise<RecoveredDraft[]>;
   dismissRecoveredDraft(documentId: string): Promise<void>;
   deleteDocument(documentId: string): Promise<void>;
@@ -58,6 +62,7 @@ export function createDocumentService(
         MAX_CUSTOMER_SUGGESTIONS,
       );
     },
+    findLaterRevision: (key) => database.runQuery((orm) => findLaterRevision(orm, key)),
     listRecoveredDrafts: () => database.runQuery(listRecoveredDrafts),
     dismissRecoveredDraft: (documentId) =>
       database.runTransaction((transaction) => deleteAutosave(transaction, documentId)),

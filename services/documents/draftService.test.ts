@@ -1,6 +1,11 @@
 import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { buildCompany, buildProfile } from '@/test/builders/catalogBuilders';
-import { ISSUABLE_CONTENT, storeDraft, storeIssuedDocument } from '@/test/builders/storedDocuments';
+import {
+  ISSUABLE_CONTENT,
+  storeDraft,
+  storeIssuedDocument,
+  storeIssuedRevision,
+} from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 
 let services;
@@ -76,6 +81,21 @@ test('numbers the revision of a revision R2', async () => {
   await services.issue.issueDocument(revision.id);
 
   expect((await services.drafts.reviseDocument(revision.id)).reference).toBe('DS-0001-R2');
+});
+
+test('revises the revision in force when its source is superseded', async () => {
+  const original = await storeIssuedDocument(services, { findings: 'Original' });
+  await storeIssuedRevision(services, original.id, { findings: 'Corrected' });
+
+  expect((await services.drafts.reviseDocument(original.id)).findings).toBe('Corrected');
+});
+
+test('revises its source when the later revision is void', async () => {
+  const original = await storeIssuedDocument(services, { findings: 'Original' });
+  const revision = await storeIssuedRevision(services, original.id, { findings: 'Mistaken' });
+  await services.issue.voidDocument(revision.id, 'Issued in error');
+
+  expect((await services.drafts.reviseDocument(original.id)).findings).toBe('Original');
 });
 
 test('does not reuse the number of a deleted revision', async () => {

@@ -11,7 +11,7 @@ import {
   getRevisionCounterName,
   readCounter,
 } from '@/services/database/counterRepository';
-import { findDraftRevisionId } from '@/services/database/documentListRepository';
+import { findDraftRevisionId, findLaterRevision } from '@/services/database/documentListRepository';
 import type { ProfileService } from '@/services/records/profileService';
 import type { ServiceContext } from '@/services/serviceContext';
 import { shareConcurrentCalls } from '@/services/shareConcurrentCalls';
@@ -84,7 +84,11 @@ export function createDraftService(
         const source = await loadDocument(orm, sourceId);
         const draftId = await findDraftRevisionId(orm, source.originalId);
         if (draftId !== null) return loadDocument(orm, draftId);
-        const draft = createRevision(source, {
+        // A copy of a superseded `source` would drop the corrections of the revision in force.
+        const laterRevision = await findLaterRevision(orm, source);
+        const currentRevision =
+          laterRevision?.status === 'issued' ? await loadDocument(orm, laterRevision.id) : source;
+        const draft = createRevision(currentRevision, {
           id: createId(),
           saveToken: createId(),
           revision: (await readCounter(orm, getRevisionCounterName(source.originalId))) + 1,

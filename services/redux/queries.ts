@@ -13,11 +13,14 @@ import {
   type DocumentCursor,
   type DocumentFilter,
   type DocumentSummary,
+  type LaterRevision,
+  type RevisionKey,
 } from '@/services/database/documentListRepository';
 import { servicesApi } from './servicesApi';
 
 export const {
   useFindCustomersQuery,
+  useFindLaterRevisionQuery,
   useGetDocumentQuery,
   useGetNextSequenceNumbersQuery,
   useGetProfileQuery,
@@ -53,6 +56,10 @@ export const {
         ({ name, excludedId }) =>
         (services) =>
           services.documents.findCustomers(name, excludedId),
+      providesTags: ['document'],
+    }),
+    findLaterRevision: builder.query<LaterRevision | null, RevisionKey>({
+      query: (key) => (services) => services.documents.findLaterRevision(key),
       providesTags: ['document'],
     }),
     listRecoveredDrafts: builder.query<RecoveredDraft[], void>({

@@ -33,3 +33,13 @@ export async function storeIssuedDocument(services, content = {}) {
 export async function isFileStored(services, path) {
   return (await services.device.fileStore.getSizeBytes(services.files.getUri(path))) !== null;
 }
+
+export async function storeIssuedRevision(services, sourceId, changes = {}) {
+  const { id } = await services.drafts.reviseDocument(sourceId);
+  await services.editorSession.updateDocument(id, (draft) => ({
+    ...draft,
+    ...changes,
+    signatures: ISSUABLE_CONTENT.signatures,
+  }));
+  return services.issue.issueDocument(id);
+}

@@ -1,14 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildEquipment } from '@/test/builders/catalogBuilders';
 import { buildSignature } from '@/test/builders/documentBuilders';
-import { ISSUABLE_CONTENT } from '@/test/builders/storedDocuments';
 import {
+  ISSUABLE_CONTENT,
+  storeIssuedDocument,
+  storeIssuedRevision,
+} from '@/test/builders/storedDocuments';
+import {
+  openDocument,
   pressButton,
   renderDraft,
   renderIssuedDocument,
   selectTab,
   typeText,
 } from '@/test/support/editorActions';
+import { renderApp } from '@/test/support/renderApp';
 
 test('jumps to the tab of a missing requirement', async () => {
   await renderDraft({ ...ISSUABLE_CONTENT, signatures: [] });
@@ -53,6 +59,19 @@ test('shows the overall result before a ventilation certificate is issued', asyn
   await pressButton('Issue');
 
   expect(await screen.findByText('Overall result: Incomplete')).toBeOnTheScreen();
+});
+
+test('leads from a superseded document to its revision', async () => {
+  await renderApp({
+    seedData: async (services) =>
+      storeIssuedRevision(services, (await storeIssuedDocument(services)).id),
+  });
+  await openDocument('DS-0001');
+  await screen.findByText('Superseded by DS-0001-R1');
+
+  await pressButton('Open');
+
+  expect(await screen.findByText('DS-0001-R1 · Issued')).toBeOnTheScreen();
 });
 
 test('issues on a retry after a failed print', async () => {

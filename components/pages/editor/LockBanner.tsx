@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { formatLongDate } from '@/domain/format/dates';
 import { EditorBanner } from './EditorBanner';
+import { IssuedBanner } from './IssuedBanner';
 import { useDocument, useIsReadOnly } from './useDocument';
 import { useDocumentActions } from './useDocumentActions';
 
@@ -30,14 +31,7 @@ export function LockBanner(): ReactElement | null {
         detail={voidReason}
       />
     );
-  if (issuedAt !== null)
-    return (
-      <EditorBanner
-        tone="success"
-        icon="lock-outline"
-        title={`Issued on ${formatLongDate(issuedAt)}`}
-      />
-    );
+  if (issuedAt !== null) return <IssuedBanner issuedAt={issuedAt} />;
 
   return (
     <>
