@@ -138,3 +138,13 @@ test('shows the fans of an issued certificate as text', async () => {
   expect(await screen.findByText('Bathroom')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Bathroom|Add fan/ })).toBeNull();
 });
+
+test('starts the first fan of an installation as new', async () => {
+  await renderCertificate();
+
+  await pressButton('Purpose');
+  await selectOption('Installation');
+  await pressButton('Add fan');
+
+  expect(await screen.findByRole('radio', { name: 'New' })).toBeChecked();
+});

@@ -10,14 +10,16 @@ import { WholeDwellingCard } from './WholeDwellingCard';
 export function VentilationTab(): ReactElement {
   const hasFans = useDocument(({ fans }) => fans.length > 0);
   const isReadOnly = useIsReadOnly();
+  // The purpose sets the install type of the first fan, so it comes first until there is one.
+  const hasResult = hasFans || isReadOnly;
 
   return (
     <ScrollContent>
-      {(hasFans || isReadOnly) && <OverallResultBanner />}
+      {hasResult ? <OverallResultBanner /> : <CertificateDetailsCard />}
       <FanList>
         <WholeDwellingCard />
       </FanList>
-      <CertificateDetailsCard />
+      {hasResult && <CertificateDetailsCard />}
       <ChecklistCard />
     </ScrollContent>
   );
