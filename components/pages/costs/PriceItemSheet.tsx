@@ -9,6 +9,7 @@ import { useServices } from '@/components/hooks/useServices';
 import { extractPriceItem } from '@/domain/costs/priceList';
 import type { PriceItem } from '@/domain/costs/schema';
 import { isBlank } from '@/domain/format/text';
+import { useListPriceItemsQuery } from '@/services/redux/queries';
 import { PriceFields } from './PriceFields';
 
 interface PriceItemSheetProps {
@@ -19,7 +20,10 @@ interface PriceItemSheetProps {
 
 export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): ReactElement {
   const { catalog } = useServices();
-  const { values, updateValues, hasChanges } = useFormValues(initialItem);
+  const { data: items = [] } = useListPriceItemsQuery();
+  // Sync can change the stored item while its sheet is open.
+  const savedItem = items.find(({ id }) => id === initialItem.id) ?? initialItem;
+  const { values, updateValues, hasChanges } = useFormValues(savedItem);
   const isNew = isBlank(initialItem.description);
 
   const saveAction = useAsyncAction(async () => {
@@ -27,7 +31,7 @@ export function PriceItemSheet({ initialItem, onClose }: PriceItemSheetProps): R
     onClose();
   });
   const restoreAction = useAsyncAction(() =>
-    catalog.saveItem({ kind: 'priceItem', value: initialItem }),
+    catalog.saveItem({ kind: 'priceItem', value: savedItem }),
   );
   const removeAction = useAsyncAction(async () => {
     await catalog.deleteItem('priceItem', initialItem.id);

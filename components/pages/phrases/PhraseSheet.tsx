@@ -21,7 +21,9 @@ interface PhraseSheetProps {
 export function PhraseSheet({ phrase, isNew, onClose }: PhraseSheetProps): ReactElement {
   const { catalog } = useServices();
   const { data: phrases = [] } = useListPhrasesQuery();
-  const { values, updateValues, hasChanges } = useFormValues(phrase);
+  // Sync can change the stored phrase while its sheet is open.
+  const savedPhrase = phrases.find(({ id }) => id === phrase.id) ?? phrase;
+  const { values, updateValues, hasChanges } = useFormValues(savedPhrase);
 
   async function savePhrase(): Promise<void> {
     await catalog.saveItem({ kind: 'phrase', value: { ...values, text: values.text.trim() } });
@@ -33,7 +35,10 @@ export function PhraseSheet({ phrase, isNew, onClose }: PhraseSheetProps): React
     await catalog.deleteItem('phrase', phrase.id);
     showToast({
       message: 'Phrase removed',
-      action: { label: 'Undo', onPress: () => catalog.saveItem({ kind: 'phrase', value: phrase }) },
+      action: {
+        label: 'Undo',
+        onPress: () => catalog.saveItem({ kind: 'phrase', value: savedPhrase }),
+      },
     });
     onClose();
   }
