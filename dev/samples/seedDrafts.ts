@@ -53,8 +53,8 @@ export async function seedSampleDrafts(services: Services): Promise<void> {
 /** Seeds the sample company with the draft VC-0001, which has no room for another photo. */
 export async function seedDraftAtPhotoLimit(services: Services): Promise<void> {
   await setUpSampleCompany(services);
-  const photo = await storePicture(services, 'mouldyCorner');
-  const photos = range(LIMITS.photoCount).map((index) => ({ picture: `photo-${index}` }));
+  const photo = await storeSamplePhoto(services, 'mouldyCorner');
+  const photos = range(LIMITS.photoCount).map((index) => ({ imageName: `photo-${index}` }));
   await storeSampleDraft(services, { ...HEAT_RECOVERY_CERTIFICATE, photos }, async () => photo);
 }
 

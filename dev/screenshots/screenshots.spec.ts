@@ -21,7 +21,8 @@ import { SYNC_CONFLICT_FLOWS, SYNC_FLOWS } from './flows/syncFlows';
 import { createFlowSteps, type Flows } from './flowSteps';
 import { createScreenshotWriter } from './screenshotWriter';
 
-const { SCREENSHOT_DIRECTORY = '', SCREENSHOT_FILTER = '' } = process.env;
+const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
+const flowPattern = new RegExp(process.env.SCREENSHOT_FILTER ?? '');
 
 /** A group seeds its scenario once. Each of its flows starts from a relaunch on that data. */
 const GROUPS: Record<string, { scenarioName: string; flows: Flows }> = {
@@ -47,12 +48,12 @@ const GROUPS: Record<string, { scenarioName: string; flows: Flows }> = {
 
 for (const [groupName, { scenarioName, flows }] of Object.entries(GROUPS)) {
   const selectedFlows = Object.entries(flows).filter(([flowName]) =>
-    new RegExp(SCREENSHOT_FILTER).test(`${groupName}/${flowName}`),
+    flowPattern.test(`${groupName}/${flowName}`),
   );
   if (selectedFlows.length === 0) continue;
 
   test(groupName, async ({ page }) => {
-    const writer = await createScreenshotWriter(page, SCREENSHOT_DIRECTORY);
+    const writer = await createScreenshotWriter(page, outputDirectory);
     const steps = createFlowSteps(page, writer);
     const failures = [];
     await openApp(page, scenarioName);
@@ -63,7 +64,7 @@ for (const [groupName, { scenarioName, flows }] of Object.entries(GROUPS)) {
         await runFlow(steps);
       } catch (error) {
         const fileName = `failed-${groupName}-${flowName}.png`;
-        await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, fileName) });
+        await page.screenshot({ path: path.join(outputDirectory, fileName) });
         failures.push(`${fileName}: ${error}`);
       }
     }

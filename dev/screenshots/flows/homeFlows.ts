@@ -45,6 +45,10 @@ export const HOME_FLOWS: Flows = {
     await steps.pressButton('More actions');
     await steps.captureSheet('Delete', 'delete-document-issued');
   },
+  superseded: async (steps) => {
+    await steps.openDocument('DC-0023');
+    await steps.captureText('Superseded by', 'property-superseded');
+  },
   void: async (steps) => {
     await steps.openDocument('CR-0009');
     await steps.captureScreen('property-void');
