@@ -13,11 +13,12 @@ export const IMAGE_PRESETS = {
     maxSizeBytes: Infinity,
     encodings: [{ format: 'jpeg', maxEdgePx: LIMITS.photoEdgePx, quality: 0.8 }],
   },
+  // A photo prints at most about 100 mm wide, unless it is a panorama. That is 230 pixels an inch.
   printImage: {
     maxSizeBytes: 140_000,
     encodings: [
-      { format: 'jpeg', maxEdgePx: 1000, quality: 0.7 },
-      { format: 'jpeg', maxEdgePx: 1000, quality: 0.45 },
+      { format: 'jpeg', maxEdgePx: 900, quality: 0.7 },
+      { format: 'jpeg', maxEdgePx: 900, quality: 0.45 },
       { format: 'jpeg', maxEdgePx: 800, quality: 0.4 },
       { format: 'jpeg', maxEdgePx: 640, quality: 0.35 },
       { format: 'jpeg', maxEdgePx: 440, quality: 0.3 },

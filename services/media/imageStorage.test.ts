@@ -21,7 +21,7 @@ function createImage(background = 'tan') {
 
 test.each([
   ['filePath', 2000, 1500],
-  ['printImagePath', 1000, 750],
+  ['printImagePath', 900, 675],
   ['thumbnailPath', 480, 360],
 ])('stores a camera image at %s as %i × %i', async (pathName, width, height) => {
   const photo = await services.media.storePhoto(
