@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
@@ -6,13 +8,19 @@ import { Icon } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { DefectThumbnails } from '@/components/pages/photos/DefectThumbnails';
+import { selectLocationsByDefectId } from '@/components/pages/photos/photoLabels';
 import { SIZES, SPACING } from '@/constants/theme';
-import { formatDefectLocation } from '@/domain/findings/defectLocation';
+import type { Document } from '@/domain/document/schema';
 import { CAUSE_LABELS, type Severity } from '@/domain/findings/schema';
 import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { isBlank, joinParts } from '@/domain/format/text';
 
 const PREVIEW_LINE_COUNT = 2;
+
+const selectPhotosByDefectId = createSelector(
+  ({ photos }: Document) => photos,
+  (photos) => groupBy(photos, ({ defectId }) => defectId ?? ''),
+);
 
 interface DefectRowProps {
   defectId: string;
@@ -30,20 +38,15 @@ export const DefectRow = memo(function DefectRow({
   isReadOnly,
   onOpen,
 }: DefectRowProps): ReactElement | null {
-  const { defect, rooms, photos } = useDocument(
-    ({ defects, rooms, photos }) => ({
-      defect: defects.find(({ id }) => id === defectId),
-      rooms,
-      photos,
-    }),
-    { isPaused: isOpen },
-  );
+  const defect = useDocument(({ defects }) => defects.find(({ id }) => id === defectId), {
+    isPaused: isOpen,
+  });
+  const locationName = useDocument((document) => selectLocationsByDefectId(document)[defectId]);
+  const photos = useDocument((document) => selectPhotosByDefectId(document)[defectId]);
   if (!defect) return null;
 
   const { cause, description, action, severity } = defect;
-  const locationName = formatDefectLocation(defect, rooms);
   const severityLabel = severityLabels[severity];
-  const defectPhotos = photos.filter((photo) => photo.defectId === defectId);
   const causeLabel = cause && CAUSE_LABELS[cause];
   const lineCount = isReadOnly ? undefined : PREVIEW_LINE_COUNT;
 
@@ -84,9 +87,9 @@ export const DefectRow = memo(function DefectRow({
           </AppText>
         )}
       </EditableRow>
-      {defectPhotos.length > 0 && (
+      {photos && (
         <View style={styles.photos}>
-          <DefectThumbnails photos={defectPhotos} />
+          <DefectThumbnails photos={photos} />
         </View>
       )}
     </>

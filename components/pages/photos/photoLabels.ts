@@ -9,7 +9,7 @@ export function formatDefectName({ cause, description }: Defect): string {
 }
 
 /** The result keeps its identity while a finding's text is typed. */
-const selectLocationsByDefectId = createSelector(
+export const selectLocationsByDefectId = createSelector(
   [({ defects }: Document) => defects, ({ rooms }: Document) => rooms],
   (defects, rooms) =>
     Object.fromEntries(defects.map((defect) => [defect.id, formatDefectLocation(defect, rooms)])),

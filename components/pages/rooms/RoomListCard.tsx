@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,8 +16,10 @@ import { RoomRow } from './RoomRow';
 
 export function RoomListCard({ onAddRoom }: { onAddRoom(): void }): ReactElement {
   const isReadOnly = useIsReadOnly();
-  const { rooms, equipment, outsideAir, type, readings, photos } = useDocument((document) =>
-    pick(document, ['rooms', 'equipment', 'outsideAir', 'type', 'readings', 'photos']),
+  const { rooms, equipment, outsideAir, type, readings, photos } = useDocument(
+    (document) =>
+      pick(document, ['rooms', 'equipment', 'outsideAir', 'type', 'readings', 'photos']),
+    { isPaused: !useIsFocused() },
   );
   // Selecting only the links keeps the list from rendering on each keystroke in a finding.
   const defectRoomIds = useDocument(({ defects }) => defects.map(({ roomId }) => roomId));

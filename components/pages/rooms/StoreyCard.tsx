@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -18,7 +19,9 @@ export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
   const isReadOnly = useIsReadOnly();
   const [selectedStorey, setSelectedStorey] = useState(GROUND_STOREY);
   const storey = storeys.includes(selectedStorey) ? selectedStorey : storeys[0];
-  const rooms = useDocument((document) => document.rooms.filter((room) => room.storey === storey));
+  const rooms = useDocument((document) => document.rooms.filter((room) => room.storey === storey), {
+    isPaused: !useIsFocused(),
+  });
   const plannedRoomCount = rooms.filter(({ plan }) => plan !== null).length;
   const title = formatStorey(storey);
   const actionLabel = isReadOnly ? 'View' : 'Arrange';
