@@ -23,27 +23,29 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps): React
   const layers = buildAnnotationLayers(photo);
   const xAlignment = getCropAlignment(photo.annotations, 'x');
   const yAlignment = getCropAlignment(photo.annotations, 'y');
-  const thumbnailSource = { uri: files.getUri(photo.thumbnailPath) };
+  // The thumbnail shows until the photo loads. As a `placeholder`, iOS would cache it on disk.
+  const imagePaths = isFullSize ? [photo.thumbnailPath, photo.filePath] : [photo.thumbnailPath];
 
   return (
     <View
       aria-hidden
       style={[styles.frame, !isFullSize && { backgroundColor: colors.surfaceVariant }, style]}
     >
-      <Image
-        source={isFullSize ? { uri: files.getUri(photo.filePath) } : thumbnailSource}
-        placeholder={isFullSize ? thumbnailSource : undefined}
-        placeholderContentFit="cover"
-        contentPosition={{
-          left: CONTENT_POSITIONS[xAlignment],
-          top: CONTENT_POSITIONS[yAlignment],
-        }}
-        // An image decoded at the size of its view would blur when zoomed.
-        allowDownscaling={!isFullSize}
-        // The disk cache would keep a copy of a photo after its document is deleted.
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
+      {imagePaths.map((path, index) => (
+        <Image
+          key={index}
+          source={{ uri: files.getUri(path) }}
+          contentPosition={{
+            left: CONTENT_POSITIONS[xAlignment],
+            top: CONTENT_POSITIONS[yAlignment],
+          }}
+          // An image decoded at the size of its view would blur when zoomed.
+          allowDownscaling={!isFullSize}
+          // The disk cache would keep a copy of a photo after its document is deleted.
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ))}
       {layers.length > 0 && (
         <Svg
           width="100%"
