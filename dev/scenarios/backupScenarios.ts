@@ -112,6 +112,15 @@ const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'backup-invalid-record',
+    description: 'One document fails its schema, which a backup reports.',
+    async seedData({ device, documents, editorSession }) {
+      await seedBackup(device);
+      const [{ id }] = await documents.listDocuments(EMPTY_DOCUMENT_FILTER);
+      await editorSession.updateDocument(id, (document) => ({ ...document, vatRatePercent: 101 }));
+    },
+  },
+  {
     name: 'backup-slow',
     description: 'Backup and restore are slow enough to watch and to cancel.',
     seedData: ({ device }) => seedBackup(device),
