@@ -145,3 +145,12 @@ test('returns to an invalid field on another tab instead of issuing', async () =
   await waitFor(() => expect(screen.getByRole('tab', { name: 'Property' })).toBeSelected());
   expect(screen.queryByText('Issue DS-0001?')).toBeNull();
 });
+
+test('asks before leaving with text that could not be saved', async () => {
+  await renderDraft();
+  await typeText('Town', 'x'.repeat(501));
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorState } from '@/components/common/ErrorState';
+import { InvalidTextCountContext } from '@/components/common/invalidText';
 import { LoadingState } from '@/components/common/LoadingState';
+import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
@@ -15,6 +17,7 @@ import { useOpenDocument } from './useOpenDocument';
 export function EditorScreen({ documentId }: { documentId: string }): ReactElement {
   const navigation = useAppNavigation();
   const { isOpen, errorMessage, retryOpen } = useOpenDocument(documentId);
+  const [invalidTextCount, setInvalidTextCount] = useState(0);
 
   if (!isOpen) {
     return (
@@ -36,7 +39,10 @@ export function EditorScreen({ documentId }: { documentId: string }): ReactEleme
     <Screen header={<EditorHeader />} footer={<EditorActionBar />}>
       <SaveErrorBanner />
       <LockBanner />
-      <EditorTabs />
+      <InvalidTextCountContext value={setInvalidTextCount}>
+        <EditorTabs />
+      </InvalidTextCountContext>
+      <UnsavedChangesGuard hasUnsavedChanges={invalidTextCount > 0} />
       <PendingScanRecovery />
     </Screen>
   );
