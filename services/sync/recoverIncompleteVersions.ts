@@ -4,6 +4,7 @@ import { copyRecord } from '@/domain/sync/conflicts';
 import { omitMissingFiles } from '@/domain/sync/omitMissingFiles';
 import { getDocument } from '@/domain/sync/recordContent';
 import { getAttachmentPath, listVersionFiles } from '@/domain/sync/storePaths';
+import { readDocumentState } from '@/services/database/documentRepository';
 import { writeRecord } from '@/services/database/recordRepository';
 import { AppError } from '@/services/errors';
 import { downloadAttachments } from './attachments';
@@ -19,12 +20,14 @@ function listPathsToDownload({ database }: SyncRun, value: Document): Promise<st
   return database.runQuery((orm) => listUnreferencedPaths(orm, paths));
 }
 
-/** Stores what has arrived of `source` under a new id, so that it can never replace the whole. */
+/** Stores what has arrived of `source` under `copyId`, so that it can never replace the whole. */
 async function recoverDocument(
   run: SyncRun,
   source: Document,
+  copyId: string,
   storePaths: Set<string>,
 ): Promise<void> {
+  if (await run.database.runQuery((orm) => readDocumentState(orm, copyId))) return;
   const sourcePaths = await listPathsToDownload(run, source);
   const value = omitMissingFiles(
     source,
@@ -37,7 +40,7 @@ async function recoverDocument(
     );
   }
 
-  const record = copyRecord({ kind: 'document', value }, run.createId());
+  const record = copyRecord({ kind: 'document', value }, copyId);
   await run.database.runTransaction(async (transaction) => {
     await writeRecord(transaction, record);
     await insertConflict(
@@ -66,7 +69,8 @@ export async function recoverIncompleteVersions(
     const version = await readVersion(run, file);
     if (typeof version === 'string' || (await importVersion(run, version))) continue;
     const document = getDocument(version.record);
-    if (document) await recoverDocument(run, document, storePaths);
+    // The copy takes the id of the version, so that a retry finds it.
+    if (document) await recoverDocument(run, document, version.versionId, storePaths);
     await run.store.deleteFile(file.path);
   }
 }

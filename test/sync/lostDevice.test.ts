@@ -76,3 +76,18 @@ test('receives the whole document when the other device completes its upload lat
 
   expect(await expectConvergence(phone, tablet)).toContainEqual(document);
 });
+
+test('recovers a document once when a failed recovery is retried', async () => {
+  const { tablet } = await interruptUpload(selectFirstPhoto);
+  await runSync(tablet);
+  const { incompleteVersionPaths } = getOutcome(tablet);
+  jest.spyOn(tablet.syncStore, 'deleteFile').mockRejectedValueOnce(new Error('Injected fault'));
+  await expect(tablet.sync.recoverIncompleteVersions(incompleteVersionPaths)).rejects.toThrow();
+
+  await tablet.sync.recoverIncompleteVersions(incompleteVersionPaths);
+
+  expect(await expectConvergence(tablet)).toMatchObject([
+    { status: 'issued' },
+    { status: 'draft' },
+  ]);
+});
