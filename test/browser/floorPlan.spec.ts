@@ -41,6 +41,7 @@ test('drags walls, a door and a room, draws corner by corner, and prints the res
   page,
 }) => {
   test.slow();
+  const { getControl } = createControlSteps(page);
 
   await test.step('shape the living room and mark its damp', async () => {
     const { tapAt, dragBetween } = await openRectangularPlan(page);
