@@ -11,8 +11,8 @@ import { Touchable } from './Touchable';
 import type { Option, OptionValue } from './types';
 import { useSubmitError } from './useSubmitError';
 
-const TRACK_PADDING = 3;
-const SEGMENT_HIT_SLOP = (SIZES.touchTarget - SIZES.pill) / 2;
+const TRACK_PADDING_PT = 3;
+const SEGMENT_HIT_SLOP_PT = (SIZES.touchTarget - SIZES.pill) / 2;
 
 interface SegmentedControlProps<Value extends OptionValue> {
   label: string;
@@ -80,7 +80,7 @@ export function SegmentedControl<Value extends OptionValue>({
               role="radio"
               aria-label={option.label}
               aria-checked={isSelected}
-              hitSlop={{ top: SEGMENT_HIT_SLOP, bottom: SEGMENT_HIT_SLOP }}
+              hitSlop={{ top: SEGMENT_HIT_SLOP_PT, bottom: SEGMENT_HIT_SLOP_PT }}
               onPress={() => (isSelected ? onClear?.() : onChange(option.value))}
               style={[styles.segment, isTall && styles.tallSegment, isSelected && selectedStyle]}
             >
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    padding: TRACK_PADDING,
+    padding: TRACK_PADDING_PT,
     borderRadius: RADII.pill,
   },
   segment: {

@@ -11,7 +11,7 @@ import { describeRooms } from '@/domain/plan/labels';
 
 const GROUND_STOREY = 0;
 /** One room drawn at full width would push the room list off the screen. */
-const SINGLE_ROOM_PLAN_HEIGHT = 170;
+const SINGLE_ROOM_PLAN_HEIGHT_PT = 170;
 
 /** Shows the plan of one of `storeys` at a time, which keeps the room list in view. */
 export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
@@ -53,7 +53,7 @@ export function StoreyCard({ storeys }: { storeys: number[] }): ReactElement {
       )}
       <StoreyPlanView
         storey={storey}
-        maxHeight={plannedRoomCount === 1 ? SINGLE_ROOM_PLAN_HEIGHT : undefined}
+        maxHeight={plannedRoomCount === 1 ? SINGLE_ROOM_PLAN_HEIGHT_PT : undefined}
       />
     </Card>
   );
