@@ -1,14 +1,13 @@
-import { pick } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { formatLongDate } from '@/domain/format/dates';
 import { useFindLaterRevisionQuery } from '@/services/redux/queries';
 import { EditorBanner } from './EditorBanner';
-import { useDocument } from './useDocument';
+import { useDocumentFields } from './useDocument';
 
 export function IssuedBanner({ issuedAt }: { issuedAt: string }): ReactElement {
   const navigation = useAppNavigation();
-  const revisionKey = useDocument((document) => pick(document, ['originalId', 'revision']));
+  const revisionKey = useDocumentFields('originalId', 'revision');
   const { data: laterRevision } = useFindLaterRevisionQuery(revisionKey);
   const issueText = `Issued on ${formatLongDate(issuedAt)}`;
 

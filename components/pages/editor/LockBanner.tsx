@@ -1,17 +1,18 @@
-import { pick } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { formatLongDate } from '@/domain/format/dates';
 import { EditorBanner } from './EditorBanner';
 import { IssuedBanner } from './IssuedBanner';
-import { useDocument, useIsReadOnly } from './useDocument';
+import { useDocumentFields, useIsReadOnly } from './useDocument';
 import { useDocumentActions } from './useDocumentActions';
 
 /** Says why the open document is read-only, and lets the user unlock a signed draft. */
 export function LockBanner(): ReactElement | null {
   const isReadOnly = useIsReadOnly();
-  const { issuedAt, voidedAt, voidReason } = useDocument((document) =>
-    pick(document, ['issuedAt', 'voidedAt', 'voidReason']),
+  const { issuedAt, voidedAt, voidReason } = useDocumentFields(
+    'issuedAt',
+    'voidedAt',
+    'voidReason',
   );
   const { removeSignature } = useDocumentActions();
   const [isConfirming, setIsConfirming] = useState(false);
