@@ -3,6 +3,7 @@ import type { Company, Engineer, Profile } from '@/domain/company/schema';
 import { findSignature } from '@/domain/document/issueRequirements';
 import type { Branding, Document } from '@/domain/document/schema';
 import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
+import { listRecordFilePaths } from '@/domain/records/filePaths';
 import type { StoredRecord } from '@/domain/records/schema';
 import type { Orm } from '@/services/database/database';
 import { listCatalogValues, writeRecord } from '@/services/database/recordRepository';
@@ -45,8 +46,22 @@ export function createProfileService(
 ): ProfileService {
   const getProfile = (): Promise<Profile> => database.runQuery(loadProfile);
 
+  /** Sync can delete an image while a form that names it is open. */
+  async function assertFilesExist(record: StoredRecord): Promise<void> {
+    for (const path of listRecordFilePaths(record)) {
+      if ((await device.fileStore.getSizeBytes(files.getUri(path))) !== null) continue;
+      throw new AppError(
+        `The ${record.kind} record names the missing file ${path}.`,
+        'A logo, badge or signature here was deleted on another device. Remove it or add it again.',
+      );
+    }
+  }
+
   async function saveRecord(record: StoredRecord): Promise<void> {
-    await database.runTransaction((transaction) => writeRecord(transaction, record));
+    await database.runTransaction(async (transaction) => {
+      await assertFilesExist(record);
+      await writeRecord(transaction, record);
+    });
     await files.deleteReleasedFiles();
   }
 
