@@ -1,5 +1,5 @@
 import { type ReactElement, useContext } from 'react';
-import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useColors } from '@/components/theme/useColors';
 import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
@@ -11,6 +11,9 @@ import { Touchable } from './Touchable';
 
 /** The touch area above and below a pill. A parent that clips needs this much vertical padding. */
 export const PILL_HIT_SLOP_PT = (SIZES.touchTarget - SIZES.pill) / 2;
+
+/** At the default text size. A scrolling row sets no limit of its own on a long label. */
+const MAX_WIDTH_PT = 288;
 
 interface PillProps {
   label: string;
@@ -38,6 +41,7 @@ export function Pill({
   onLayout,
 }: PillProps): ReactElement {
   const colors = useColors();
+  const maxWidth = MAX_WIDTH_PT * useWindowDimensions().fontScale;
   const unselectedFill = useContext(IsOnSurfaceContext) ? colors.surfaceVariant : colors.surface;
   const foreground = isSelected ? 'onPrimary' : 'text';
   const isCheckable = role === 'radio' || role === 'checkbox';
@@ -52,7 +56,10 @@ export function Pill({
       hitSlop={{ top: PILL_HIT_SLOP_PT, bottom: PILL_HIT_SLOP_PT }}
       onPress={() => onPress()}
       onLayout={onLayout}
-      style={[styles.pill, { backgroundColor: isSelected ? colors.primary : unselectedFill }]}
+      style={[
+        styles.pill,
+        { maxWidth, backgroundColor: isSelected ? colors.primary : unselectedFill },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={isSelected ? foreground : iconColor} />}
       <AppText variant="label" color={foreground} numberOfLines={2} style={styles.label}>
@@ -67,8 +74,6 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: SIZES.pill,
     minWidth: SIZES.touchTarget,
-    // A scrolling row sets no limit, so a long label would run off the narrowest screen.
-    maxWidth: 288,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

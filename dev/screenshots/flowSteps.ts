@@ -43,6 +43,11 @@ export function createFlowSteps(page: Page, { captureScreen }: ScreenshotWriter)
     page,
     captureScreen,
     selectTab,
+    async fillFields(textsByLabel) {
+      // Focusing a field in a sheet that is still opening would scroll the whole sheet.
+      await page.evaluate(() => window.pageTools.waitUntilStable());
+      await steps.fillFields(textsByLabel);
+    },
     async captureSheet(buttonName, name, options) {
       await pressButton(buttonName);
       await getControl('button', 'Close').waitFor();

@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { EditableRow } from '@/components/common/EditableRow';
 import { Icon } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
+import { useColumnStyle } from '@/components/common/useColumnStyle';
 import { useDocument } from '@/components/pages/editor/useDocument';
 import { DefectThumbnails } from '@/components/pages/photos/DefectThumbnails';
 import { selectLocationsByDefectId } from '@/components/pages/photos/photoLabels';
@@ -16,6 +17,7 @@ import { SEVERITY_TONES } from '@/domain/findings/tones';
 import { isBlank, joinParts } from '@/domain/format/text';
 
 const PREVIEW_LINE_COUNT = 2;
+const MIN_TITLE_WIDTH_PT = 130;
 
 const selectPhotosByDefectId = createSelector(
   ({ photos }: Document) => photos,
@@ -38,6 +40,7 @@ export const DefectRow = memo(function DefectRow({
   isReadOnly,
   onOpen,
 }: DefectRowProps): ReactElement | null {
+  const titleColumnStyle = useColumnStyle(MIN_TITLE_WIDTH_PT);
   const defect = useDocument(({ defects }) => defects.find(({ id }) => id === defectId), {
     isPaused: isOpen,
   });
@@ -62,7 +65,7 @@ export const DefectRow = memo(function DefectRow({
         style={styles.row}
       >
         <View style={styles.header}>
-          <View style={styles.titles}>
+          <View style={titleColumnStyle}>
             <AppText variant="bodyStrong" numberOfLines={lineCount}>
               {causeLabel ?? locationName}
             </AppText>
@@ -98,7 +101,6 @@ export const DefectRow = memo(function DefectRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZES.touchTarget, gap: SPACING.xs, paddingVertical: SPACING.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   photos: { paddingBottom: SPACING.md },
 });

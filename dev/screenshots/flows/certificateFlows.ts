@@ -15,8 +15,9 @@ export const CERTIFICATE_FLOWS: Flows = {
     await steps.openDocument('VC-0017', 'Ventilation');
     await steps.captureScreen('ventilation-filled', { isMain: true, isScrolled: true });
     await steps.pressButton(/^Loft/);
-    await steps.captureScreen('fan-filled', { isMain: true });
     await steps.captureSheet('System', 'fan-system-open');
     await steps.captureSheet('From Equipment', 'equipment-picker-fans');
+    await steps.pressButton('Close');
+    await steps.captureSheet(/^Loft/, 'fan-filled', { isMain: true });
   },
 };

@@ -62,6 +62,10 @@ export const PLAN_FLOWS: Flows = {
     await steps.pressButton('Review plan');
     await steps.captureScreen('plan-editor-scanned');
     await steps.captureSheet('Save', 'replace-plan-open');
+    // An unfinished scan would reopen with the document in the next flow.
+    await steps.pressButton('Back');
+    await steps.pressButton('Discard');
+    await steps.selectTab('Rooms');
   },
   'scan-failures': async (steps) => {
     for (const failure of SCAN_FAILURES) {

@@ -25,7 +25,12 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   );
   applyScale(scale);
   if (!readNativeProp(element, 'adjustsFontSizeToFit')) return;
-  while (scale > 1 && element.scrollWidth > element.clientWidth) {
+  const textRange = document.createRange();
+  textRange.selectNodeContents(element);
+  while (
+    scale > 1 &&
+    textRange.getBoundingClientRect().width > element.getBoundingClientRect().width
+  ) {
     scale -= SHRINK_STEP;
     applyScale(scale);
   }
