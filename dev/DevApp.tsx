@@ -1,8 +1,8 @@
+import { App } from '@/app/App';
+import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { App } from '@/app/App';
-import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import type { DevHost } from './devHost';
 import { ScenarioMenu } from './scenarios/ScenarioMenu';
 import { findScenario } from './scenarios/scenarios';
@@ -33,10 +33,12 @@ export function DevApp({ host }: { host: DevHost }): ReactElement {
     await host.restartApp(scenarioName);
   }
 
-  if (errorMessage !== null)
+  if (errorMessage !== null) {
     return <ScenarioMenu message={errorMessage} onSelect={selectScenario} />;
-  if (!device)
+  }
+  if (!device) {
     return <ActivityIndicator aria-label="Preparing scenario" style={StyleSheet.absoluteFill} />;
+  }
   return (
     <>
       <App device={device} views={host.views} />

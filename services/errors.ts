@@ -33,8 +33,9 @@ function getRootCause(error: unknown): unknown {
 
 /** Returns the cause of `error` in the user's words. */
 export function describeError(error: unknown): string {
-  if (isDiskFullError(error))
+  if (isDiskFullError(error)) {
     return 'Your phone’s storage is full. Free up some space and try again.';
+  }
   if (error instanceof AppError) return error.userMessage;
   const detail = String(getRootCause(error))
     .replace(/^\w*Error: /, '')

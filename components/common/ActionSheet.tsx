@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ListRow } from './ListRow';
 import { RowList } from './RowList';
 import { Sheet, type SheetProps } from './Sheet';

@@ -1,10 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentType, type ReactElement, type Ref, useContext } from 'react';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { MAX_FONT_SCALE, SIZES, TYPOGRAPHY } from '@/constants/theme';
-
 import { IsInSheetContext } from './contexts';
 
 interface AppTextInputProps extends TextInputProps {

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';

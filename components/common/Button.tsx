@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-
 import { useColors } from '@/components/theme/useColors';
 import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { useValidateForm } from './Form';
 import { Icon, type IconName } from './Icon';

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SHADOWS, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { IsOnSurfaceContext } from './contexts';
 import { useColumnStyle } from './useColumnStyle';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Checkbox } from 'react-native-paper';
-
 import { SIZES, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

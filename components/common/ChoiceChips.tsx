@@ -1,8 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View, type LayoutRectangle } from 'react-native';
-
 import { SIZES } from '@/constants/theme';
-
 import { FieldFrame } from './FieldFrame';
 import { Pill } from './Pill';
 import { PillRow, type PillScrollView } from './PillRow';
@@ -29,8 +27,9 @@ export function ChoiceChips<Value extends OptionValue>({
   const rowWidth = Math.min(useWindowDimensions().width, SIZES.maxContentWidth);
 
   function scrollIntoView({ x, width }: LayoutRectangle): void {
-    if (x + width > rowWidth)
+    if (x + width > rowWidth) {
       scrollViewRef.current?.scrollTo({ x: x + (width - rowWidth) / 2, animated: false });
+    }
   }
 
   return (

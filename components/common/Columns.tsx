@@ -1,8 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { SPACING } from '@/constants/theme';
-
 import { useColumnStyle } from './useColumnStyle';
 
 interface ColumnsProps {

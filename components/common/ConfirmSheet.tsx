@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { SheetOverlay } from './SheetOverlay';

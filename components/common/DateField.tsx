@@ -1,10 +1,8 @@
 import { type ReactElement, useState } from 'react';
-
 import { useNativeViews } from '@/components/hooks/useNativeViews';
-import { formatShortDate } from '@/domain/format/dates';
-
-import { PickerField, type PickerFieldBaseProps } from './PickerField';
 import { useToday } from '@/components/hooks/useToday';
+import { formatShortDate } from '@/domain/format/dates';
+import { PickerField, type PickerFieldBaseProps } from './PickerField';
 
 /** Dates are `YYYY-MM-DD`. */
 interface DateFieldProps extends PickerFieldBaseProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface DiscardChangesSheetProps {

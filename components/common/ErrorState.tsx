@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {

@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 
 interface FieldFrameProps {

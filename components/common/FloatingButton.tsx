@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { SHADOWS, SPACING } from '@/constants/theme';
-
 import { Button, type ButtonProps } from './Button';
 
 const BUTTON_HEIGHT_PT = 56;

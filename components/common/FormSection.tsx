@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { SPACING } from '@/constants/theme';
-
 import { Card } from './Card';
 import { IsInSheetContext } from './contexts';
 

@@ -3,7 +3,6 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
 import type { ReactElement } from 'react';
-
 import { useColors } from '@/components/theme/useColors';
 import type { ColorName } from '@/constants/theme';
 

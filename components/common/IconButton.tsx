@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { type ColorName, RADII, SIZES } from '@/constants/theme';
-
 import { BUTTON_COLORS, type ButtonVariant } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';

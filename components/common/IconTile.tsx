@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES, type Tone, TONE_COLORS } from '@/constants/theme';
-
 import { Icon, type IconName } from './Icon';
 
 const ICON_SIZE_RATIO = 0.55;

@@ -14,9 +14,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-
 import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';

@@ -1,9 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { SPACING, type ColorName, type Tone } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';

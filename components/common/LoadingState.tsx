@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-
 import { SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 
 export function LoadingState({ message }: { message?: string }): ReactElement {

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-
 import { convertPoundsToPence, POUNDS_FORMAT } from '@/domain/input/parsePence';
 import type { NumberRules } from '@/domain/input/validateNumberText';
-
 import { NumberField, type NumberFieldProps } from './NumberField';
 
 interface MoneyFieldProps extends Omit<NumberFieldProps, keyof NumberRules> {

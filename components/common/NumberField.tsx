@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
-
 import { type NumberRules, validateNumberText } from '@/domain/input/validateNumberText';
-
 import { IconButton } from './IconButton';
 import { InputField, type InputFieldProps } from './InputField';
 import { useReportInvalidText } from './invalidText';
@@ -47,8 +45,9 @@ export function NumberField({
   const [previousValue, setPreviousValue] = useState(value);
   if (!Object.is(value, previousValue)) {
     setPreviousValue(value);
-    if (value?.toFixed(decimalPlaces) !== validation.value?.toFixed(decimalPlaces))
+    if (value?.toFixed(decimalPlaces) !== validation.value?.toFixed(decimalPlaces)) {
       setText(formatValue());
+    }
   }
 
   useReportInvalidText(validation.errorMessage !== null);

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { SIZES, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';

@@ -1,9 +1,7 @@
 import { type ReactElement, useContext } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { IsOnSurfaceContext } from './contexts';
 import { Icon, type IconName } from './Icon';

@@ -1,9 +1,7 @@
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-
 import { SPACING } from '@/constants/theme';
-
 import { PILL_HIT_SLOP_PT } from './Pill';
 
 export type PillScrollView = ComponentRef<typeof ScrollView>;

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
-
 import { SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 
 const BAR_HEIGHT_PT = 8;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
 

@@ -1,6 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
 

@@ -1,9 +1,7 @@
 import { type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SPACING } from '@/constants/theme';
-
 import { AppTextInput } from './AppTextInput';
 import { IsOnSurfaceContext } from './contexts';
 import { Icon } from './Icon';

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-
 import { useAppearance } from '@/components/theme/useAppearance';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
 import { Touchable } from './Touchable';

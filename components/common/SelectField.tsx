@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { PickerField, type PickerFieldBaseProps } from './PickerField';
 import { SelectSheet } from './SelectSheet';
 import type { Option, OptionValue } from './types';

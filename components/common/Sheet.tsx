@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { InvalidTextCountContext } from './invalidText';
 import type { SheetContentProps } from './SheetBody';

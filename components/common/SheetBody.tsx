@@ -2,10 +2,8 @@ import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorho
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, TextInput, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useColors } from '@/components/theme/useColors';
 import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 

@@ -3,10 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 
 import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { useColors } from '@/components/theme/useColors';
 import { FIXED_COLORS, RADII, SIZES, SPACING } from '@/constants/theme';
-
 import { IsInSheetContext, IsOnSurfaceContext } from './contexts';
 import { Form } from './Form';
 import { SheetBody, type SheetContentProps } from './SheetBody';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
-
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 

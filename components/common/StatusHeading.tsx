@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
+import { SPACING, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { SPACING, type Tone } from '@/constants/theme';
 
 export interface StatusHeadingProps {
   icon: IconName;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';

@@ -1,7 +1,5 @@
 import { type ReactElement, useState } from 'react';
-
 import { LIMITS } from '@/constants/limits';
-
 import { InputField, type InputFieldProps } from './InputField';
 import { useReportInvalidText } from './invalidText';
 

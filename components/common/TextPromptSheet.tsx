@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { isBlank } from '@/domain/format/text';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
-import { isBlank } from '@/domain/format/text';
 
 interface TextPromptSheetProps {
   title: string;

@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-
 import { SHADOWS, SIZES, SPACING } from '@/constants/theme';
-
 import { Banner } from './Banner';
 import type { ToastContent } from './showToast';
 

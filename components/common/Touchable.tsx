@@ -6,7 +6,6 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
-
 import { OPACITY } from '@/constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {

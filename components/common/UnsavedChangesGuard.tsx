@@ -1,6 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-
 import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 /** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */

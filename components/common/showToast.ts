@@ -1,8 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-
 import type { Tone } from '@/constants/theme';
-
 import type { LabelledAction } from './types';
 
 const SHORT_DURATION_MS = 3000;

@@ -1,5 +1,4 @@
 import type { ViewStyle } from 'react-native';
-
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SIZES } from '@/constants/theme';
 

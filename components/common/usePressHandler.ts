@@ -1,7 +1,5 @@
 import { useRef, useState } from 'react';
-
 import { describeError } from '@/services/errors';
-
 import { showToast } from './showToast';
 
 interface PressHandler {

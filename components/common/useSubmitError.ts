@@ -1,5 +1,4 @@
 import { useState } from 'react';
-
 import { useFormField } from './Form';
 import { showToast } from './showToast';
 

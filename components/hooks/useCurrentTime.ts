@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useReducer } from 'react';
 import { AppState } from 'react-native';
-
 import { useServices } from './useServices';
 
 /** Returns the clock's time, and renders again when the screen or the app returns to the front. */

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { IsOnSurfaceContext } from '@/components/common/contexts';
 import { useColors } from '@/components/theme/useColors';
 import { SPACING } from '@/constants/theme';
-
 import { layoutStyles } from './layoutStyles';
 
 interface ActionBarProps {

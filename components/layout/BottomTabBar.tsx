@@ -1,13 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useColors } from '@/components/theme/useColors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
-
 import { layoutStyles } from './layoutStyles';
 import { selectTab } from './selectTab';
 

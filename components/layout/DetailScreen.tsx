@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-
 import { Header } from './Header';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';

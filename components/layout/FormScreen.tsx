@@ -1,11 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Button, type ButtonProps } from '@/components/common/Button';
 import { InvalidTextCountContext } from '@/components/common/invalidText';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-
 import { ActionBar } from './ActionBar';
 import { DetailScreen, type DetailScreenProps } from './DetailScreen';
 

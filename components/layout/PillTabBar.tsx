@@ -1,10 +1,8 @@
 import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, useWindowDimensions } from 'react-native';
-
 import { Pill, PILL_HIT_SLOP_PT } from '@/components/common/Pill';
 import { SPACING } from '@/constants/theme';
-
 import { selectTab } from './selectTab';
 
 interface PillTabBarProps extends MaterialTopTabBarProps {

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
-
 import { QueryFallback, type QueryState } from '@/components/common/QueryFallback';
-
 import { DetailScreen } from './DetailScreen';
 
 interface QueryScreenProps<Data> {

@@ -2,7 +2,6 @@ import { createContext, type ReactElement, type ReactNode, useState } from 'reac
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { Form } from '@/components/common/Form';
 import { useColors } from '@/components/theme/useColors';
 

@@ -4,9 +4,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
-
 import { SIZES, SPACING } from '@/constants/theme';
-
 import { layoutStyles } from './layoutStyles';
 import { FooterHeightContext } from './Screen';
 

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-
 import { SIZES, SPACING } from '@/constants/theme';
 
 export const layoutStyles = StyleSheet.create({

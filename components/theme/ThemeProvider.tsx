@@ -4,7 +4,6 @@ import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 
 import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { z } from 'zod';
-
 import { APPEARANCES, type AppearanceSetting } from '@/domain/settings/appearance';
 import { createPaperTheme } from './createPaperTheme';
 import { ThemeContext, type ThemeState } from './ThemeContext';

@@ -1,5 +1,4 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-
 import { DARK_COLORS, FONTS, LIGHT_COLORS } from '@/constants/theme';
 
 export function createPaperTheme(isDark: boolean): MD3Theme {

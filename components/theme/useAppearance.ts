@@ -1,5 +1,4 @@
 import { useContext } from 'react';
-
 import { ThemeContext, type ThemeState } from './ThemeContext';
 
 export function useAppearance(): ThemeState {

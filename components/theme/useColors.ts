@@ -1,5 +1,4 @@
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
-
 import { useAppearance } from './useAppearance';
 
 export function useColors(): Colors {

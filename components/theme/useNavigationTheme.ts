@@ -1,6 +1,5 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
-
 import { useAppearance } from './useAppearance';
 import { useColors } from './useColors';
 

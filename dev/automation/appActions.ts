@@ -1,8 +1,6 @@
 import { readFile } from 'node:fs/promises';
-
-import type { FileChooser, Locator, Page } from '@playwright/test';
-
 import type { Point } from '@/domain/primitives';
+import type { FileChooser, Locator, Page } from '@playwright/test';
 import { createControlSteps } from './controlSteps';
 import { startTouchDrag } from './startTouchDrag';
 

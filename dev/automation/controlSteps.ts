@@ -23,8 +23,9 @@ export function createControlSteps(page: Page): ControlSteps {
     selectTab: (name) => getControl('tab', name).click(),
     toggleCheckbox: (name) => getControl('checkbox', name).click(),
     async fillFields(textsByLabel) {
-      for (const [label, text] of Object.entries(textsByLabel))
+      for (const [label, text] of Object.entries(textsByLabel)) {
         await getControl('textbox', label).fill(text);
+      }
     },
   };
 }

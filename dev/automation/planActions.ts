@@ -1,5 +1,5 @@
-import { expect, type Page } from '@playwright/test';
 import type { Point } from '@/domain/primitives';
+import { expect, type Page } from '@playwright/test';
 import { startTouchDrag } from './startTouchDrag';
 
 const STABLE_FRAME_COUNT = 20;

@@ -1,7 +1,7 @@
-import type { Page } from '@playwright/test';
-import { range } from 'es-toolkit';
 import { getVector, translatePoint } from '@/domain/plan/geometry/vectors';
 import type { Point } from '@/domain/primitives';
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 
 const MOVES_PER_SEGMENT = 10;
 

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
 import { DateSheet } from '@/components/native/DateSheet';
 import { useAppearance } from '@/components/theme/useAppearance';
 import { useColors } from '@/components/theme/useColors';
 import { FONTS, RADII, SPACING } from '@/constants/theme';
 import type { DatePickerProps } from '@/services/device/nativeViews';
+import type { ReactElement } from 'react';
 
 export function BrowserDatePicker(props: DatePickerProps): ReactElement {
   const colors = useColors();

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
 import { getPdfViewerAsset, getPdfViewerUri } from '@/components/native/pdfViewerAsset';
 import type { PdfViewerProps } from '@/services/device/nativeViews';
+import type { ReactElement } from 'react';
 
 /** Shows the same pdf.js page as Android's WebView. */
 export function BrowserPdfViewer({ uri }: PdfViewerProps): ReactElement {

@@ -1,7 +1,7 @@
-import { useImperativeHandle, useState, type PointerEvent, type ReactElement } from 'react';
 import type { Point } from '@/domain/primitives';
 import { measureStrokes } from '@/domain/signatures/strokes';
 import type { SignaturePadProps } from '@/services/device/nativeViews';
+import { useImperativeHandle, useState, type PointerEvent, type ReactElement } from 'react';
 
 const PEN_WIDTH_PX = 3;
 const PIXEL_RATIO = 2;

@@ -1,5 +1,5 @@
-import { getFileName } from '@/dev/fakes/fileUris';
 import type { ByteReader, ByteWriter, FileStore } from '@/services/device/fileStore';
+import { getFileName } from '@/dev/fakes/fileUris';
 
 // Files are entries in Cache Storage. public/fileServiceWorker.js serves them at their URIs.
 

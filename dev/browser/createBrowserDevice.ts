@@ -1,9 +1,9 @@
+import type { DeviceAdapters } from '@/services/device/deviceAdapters';
+import type { MailMessage } from '@/services/device/mailComposer';
 import { createExpoGoDevice } from '@/dev/devHost';
 import { createFakeHaptics } from '@/dev/fakes/fakeHaptics';
 import { createFakeLocationProvider } from '@/dev/fakes/fakeLocationProvider';
 import { createFileSecureStore } from '@/dev/fakes/fileSecureStore';
-import type { DeviceAdapters } from '@/services/device/deviceAdapters';
-import type { MailMessage } from '@/services/device/mailComposer';
 import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserPrinter } from './browserPrinter';
 import { chooseFiles, chooseImages, downloadFile } from './fileDialogs';

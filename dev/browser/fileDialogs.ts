@@ -1,5 +1,5 @@
-import { getFileName } from '@/dev/fakes/fileUris';
 import type { ImagePickResult } from '@/services/device/imagePicker';
+import { getFileName } from '@/dev/fakes/fileUris';
 import { readBlob } from './browserFileStore';
 
 /** Opens the file chooser. Returns an empty list on cancel. */

@@ -1,6 +1,5 @@
-import { add, type Duration } from 'date-fns';
-
 import type { Clock } from '@/services/device/clock';
+import { add, type Duration } from 'date-fns';
 
 /** A clock that moves only when told to. */
 export interface FakeClock extends Clock {

@@ -1,6 +1,5 @@
 import type { EntitlementStatus } from '@/domain/subscription/subscriptionStatus';
 import type { Entitlements, PurchaseOutcome } from '@/services/device/entitlements';
-
 import { createPendingPromise } from './pendingPromise';
 
 export interface FakeStoreState {

@@ -1,6 +1,5 @@
 import type { FilePicker } from '@/services/device/filePicker';
 import type { FileStore } from '@/services/device/fileStore';
-
 import { getFileName } from './fileUris';
 
 export interface FakeFilePicker extends FilePicker {

@@ -1,5 +1,4 @@
 import type { ImagePicker, ImagePickResult, PickedImage } from '@/services/device/imagePicker';
-
 import { createPendingPromise } from './pendingPromise';
 
 interface ImagePickerState {

@@ -3,7 +3,6 @@ import type {
   LocationProvider,
   Position,
 } from '@/services/device/locationProvider';
-
 import { createPendingPromise } from './pendingPromise';
 
 interface LocationState {

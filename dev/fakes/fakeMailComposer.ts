@@ -1,6 +1,5 @@
 import type { FileStore } from '@/services/device/fileStore';
 import type { MailComposer, MailMessage } from '@/services/device/mailComposer';
-
 import { assertFileExists } from './fileUris';
 
 export interface FakeMailComposer extends MailComposer {

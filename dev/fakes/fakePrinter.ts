@@ -1,6 +1,5 @@
 import type { FileStore } from '@/services/device/fileStore';
 import type { Printer, PrintJob } from '@/services/device/printer';
-
 import { createPendingPromise } from './pendingPromise';
 
 /** Android's WebView drops a longer page without reporting an error. */

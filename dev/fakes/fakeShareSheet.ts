@@ -1,6 +1,5 @@
 import type { FileStore } from '@/services/device/fileStore';
 import type { ShareSheet } from '@/services/device/shareSheet';
-
 import { assertFileExists, getFileName } from './fileUris';
 
 export interface FakeShareSheet extends ShareSheet {

@@ -71,8 +71,9 @@ export function createFakeSyncStore(snapshot: SyncSnapshot = {}): FakeSyncStore 
       return store.accountToken;
     },
     async openAccount(accountToken) {
-      if (accountToken !== (await store.getAccountToken()))
+      if (accountToken !== (await store.getAccountToken())) {
         throw new SyncStoreError('accountChanged');
+      }
     },
     async listFiles() {
       for (const [path, content] of [...pendingWrites]) sendWrite(path, content);
@@ -89,8 +90,9 @@ export function createFakeSyncStore(snapshot: SyncSnapshot = {}): FakeSyncStore 
     async readText(path) {
       const isDownloadable =
         localFiles.get(path) === null && requestedPaths.has(path) && path in snapshot;
-      if (isDownloadable && attemptTransfer('download', path) === 'delivered')
+      if (isDownloadable && attemptTransfer('download', path) === 'delivered') {
         localFiles.set(path, snapshot[path]);
+      }
       return localFiles.get(path) ?? null;
     },
     async readBytes(path) {

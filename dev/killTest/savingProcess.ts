@@ -1,12 +1,12 @@
 // The child process of the kill test. It launches the app and runs random steps until it is killed.
 import { appendFileSync, writeSync } from 'node:fs';
 import path from 'node:path';
+import { createServices, type Services } from '@/services/createServices';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { createNodeDevice } from '@/dev/node/createNodeDevice';
 import { createNodeFileStore } from '@/dev/node/nodeFileStore';
 import { createRandom } from '@/dev/samples/createRandom';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
-import { createServices, type Services } from '@/services/createServices';
 import {
   CONTAINER_DIRECTORY_NAME,
   JOURNAL_FILE_NAME,

@@ -1,9 +1,9 @@
-import { compact, omit } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
-import { SIGNATURE_CAPTURES } from '@/dev/samples/sampleImages';
 import type { DocumentEdit } from '@/domain/document/edits';
 import { formatReference } from '@/domain/document/reference';
 import type { Services } from '@/services/createServices';
+import { compact, omit } from 'es-toolkit';
+import { SIGNATURE_CAPTURES } from '@/dev/samples/sampleImages';
 import { DOCUMENT_TYPE, type ArchiveModel, type DocumentModel } from './archiveModel';
 
 const MAX_DOCUMENT_COUNT = 6;
@@ -37,8 +37,9 @@ function addDraft(
   counterName: 'sequenceNumber' | 'revision',
 ): ArchiveModel {
   const reference = getReference(draft);
-  if (model.usedReferences.includes(reference))
+  if (model.usedReferences.includes(reference)) {
     return addDraft(model, { ...draft, [counterName]: draft[counterName] + 1 }, counterName);
+  }
   return {
     documents: { ...model.documents, [reference]: draft },
     usedReferences: [...model.usedReferences, reference],

@@ -1,8 +1,5 @@
 import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
-import { isEqual, pick, uniq } from 'es-toolkit';
-import { createNodeDevice } from '@/dev/node/createNodeDevice';
-import { createNodeFileStore } from '@/dev/node/nodeFileStore';
 import { formatReference } from '@/domain/document/reference';
 import { FILE_DIRECTORIES } from '@/domain/primitives';
 import { listRecordFilePaths } from '@/domain/records/filePaths';
@@ -11,13 +8,17 @@ import { listRecordKeys } from '@/services/backup/backupRepository';
 import { createServices, type Services } from '@/services/createServices';
 import type { Orm } from '@/services/database/database';
 import { readRecord } from '@/services/database/recordRepository';
+import { isEqual, pick, uniq } from 'es-toolkit';
+import { createNodeDevice } from '@/dev/node/createNodeDevice';
+import { createNodeFileStore } from '@/dev/node/nodeFileStore';
 import { DOCUMENT_TYPE, type ArchiveModel, type JournalEntry } from './archiveModel';
 
 async function readValidRecords(orm: Orm): Promise<StoredRecord[]> {
   assert.deepEqual(await orm.connection.queryRows('PRAGMA integrity_check', []), [['ok']]);
   const records = [];
-  for (const key of await listRecordKeys(orm))
+  for (const key of await listRecordKeys(orm)) {
     records.push(storedRecordSchema.parse(await readRecord(orm, key)));
+  }
   return records;
 }
 
@@ -40,12 +41,14 @@ function describeDocuments(records: StoredRecord[]): ArchiveModel['documents'] {
 async function verifyFiles({ device, files }: Services, records: StoredRecord[]): Promise<void> {
   const storedPaths = [];
   for (const directory of FILE_DIRECTORIES) {
-    for (const name of await device.fileStore.listFileNames(files.getUri(directory)))
+    for (const name of await device.fileStore.listFileNames(files.getUri(directory))) {
       storedPaths.push(`${directory}/${name}`);
+    }
   }
   assert.deepEqual(storedPaths.sort(), uniq(records.flatMap(listRecordFilePaths)).sort());
-  for (const path of storedPaths)
+  for (const path of storedPaths) {
     assert.ok(await device.fileStore.getSizeBytes(files.getUri(path)), `File ${path} is empty.`);
+  }
 }
 
 async function verifyServices(services: Services, entry: JournalEntry): Promise<ArchiveModel> {

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-
-import { chromium, type Browser } from '@playwright/test';
-
 import type { FileStore } from '@/services/device/fileStore';
 import { insertPageRule } from '@/services/device/pageRule';
 import type { Printer, PrintJob } from '@/services/device/printer';
-
+import { chromium, type Browser } from '@playwright/test';
 import { findChromium } from './findChromium';
 
 export function launchChromium(): Promise<Browser> {

@@ -1,7 +1,8 @@
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-
+import type { DeviceAdapters } from '@/services/device/deviceAdapters';
+import type { FileStore } from '@/services/device/fileStore';
 import { createFakeClock, type FakeClock } from '@/dev/fakes/fakeClock';
 import { createFakeEntitlements } from '@/dev/fakes/fakeEntitlements';
 import { createFakeFilePicker, type FakeFilePicker } from '@/dev/fakes/fakeFilePicker';
@@ -16,9 +17,6 @@ import { createFakePrinter, type FakePrinter } from '@/dev/fakes/fakePrinter';
 import { createFakeSecureStore, type FakeSecureStore } from '@/dev/fakes/fakeSecureStore';
 import { createFakeShareSheet, type FakeShareSheet } from '@/dev/fakes/fakeShareSheet';
 import { createFakeSystemLinks, type FakeSystemLinks } from '@/dev/fakes/fakeSystemLinks';
-import type { DeviceAdapters } from '@/services/device/deviceAdapters';
-import type { FileStore } from '@/services/device/fileStore';
-
 import { createNodeCryptoProvider } from './nodeCryptoProvider';
 import { openNodeSqlConnection, type NodeSqlConnection } from './nodeSqlConnection';
 import { createSharpImageProcessor } from './sharpImageProcessor';

@@ -1,5 +1,4 @@
 import { createCipheriv, createDecipheriv, createHash, randomFillSync } from 'node:crypto';
-
 import type { Cipher, CryptoProvider } from '@/services/device/cryptoProvider';
 
 const ALGORITHM = 'aes-256-gcm';

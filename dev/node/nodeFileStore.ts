@@ -2,7 +2,6 @@ import { existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-
 import type { ByteReader, ByteWriter, FileStore } from '@/services/device/fileStore';
 
 /** Keeps files in the `documents` and `cache` subdirectories of `containerDirectory`. */

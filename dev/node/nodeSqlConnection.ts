@@ -1,6 +1,5 @@
-import Database from 'libsql';
-
 import type { SqlConnection, SqlValue } from '@/services/device/sqlConnection';
+import Database from 'libsql';
 
 export interface NodeSqlConnection extends SqlConnection {
   /** Discards an open transaction, as the end of the process would. */

@@ -7,11 +7,8 @@ import {
 } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
-
 import { z } from 'zod';
-
 import { MAX_HTML_LENGTH } from '@/dev/fakes/fakePrinter';
-
 import { launchChromium, renderPdf } from './chromiumPrinter';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';

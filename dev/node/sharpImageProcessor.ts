@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-
-import sharp from 'sharp';
-
 import type { FileStore } from '@/services/device/fileStore';
 import type { ImageProcessor } from '@/services/device/imageProcessor';
+import sharp from 'sharp';
 
 export function createSharpImageProcessor(fileStore: FileStore): ImageProcessor {
   return {

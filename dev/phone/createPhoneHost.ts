@@ -1,8 +1,8 @@
+import { NATIVE_VIEWS } from '@/components/native/nativeViews';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { DevSettings, LogBox } from 'react-native';
-import { NATIVE_VIEWS } from '@/components/native/nativeViews';
 import { createExpoGoDevice, type DevHost } from '@/dev/devHost';
 
 const SCENARIO_NAME_KEY = 'dev.scenarioName';

@@ -1,8 +1,8 @@
-import { subMonths } from 'date-fns';
 import type { PriceItem } from '@/domain/costs/schema';
 import { createEquipment } from '@/domain/equipment/equipmentForm';
 import type { Equipment } from '@/domain/equipment/schema';
 import { getCalendarDate } from '@/domain/format/dates';
+import { subMonths } from 'date-fns';
 
 export function buildSampleEquipment(currentTime: Date): Equipment[] {
   const getEarlierDate = (monthCount: number): string =>

@@ -1,6 +1,6 @@
-import { cloneDeepWith, range } from 'es-toolkit';
 import { LIMITS } from '@/constants/limits';
 import type { Services } from '@/services/createServices';
+import { cloneDeepWith, range } from 'es-toolkit';
 import { HOUSE_CONDITION_REPORT } from './jobs/conditionReports';
 import { buildDampCertificate } from './jobs/dampCertificate';
 import { TERRACE_SURVEY } from './jobs/terraceSurvey';
@@ -40,8 +40,9 @@ function listJobs({ device }: Services): SampleJob[] {
 }
 
 async function storeDrafts(services: Services, jobs: SampleJob[]): Promise<void> {
-  for (const job of jobs)
+  for (const job of jobs) {
     await storeSampleDraft(services, job, (name) => storeSamplePhoto(services, name));
+  }
 }
 
 /** Seeds the sample company with the drafts CR-0001, VC-0001, DC-0001 and DS-0001. */
@@ -66,9 +67,11 @@ export async function seedLongTextDrafts(services: Services): Promise<void> {
   const { company, engineer } = lengthenText(await profile.getProfile());
   await profile.saveCompany(company);
   await profile.saveEngineer(engineer);
-  for (const value of lengthenText(await catalog.listItems('equipment')))
+  for (const value of lengthenText(await catalog.listItems('equipment'))) {
     await catalog.saveItem({ kind: 'equipment', value });
-  for (const value of lengthenText(await catalog.listItems('priceItem')))
+  }
+  for (const value of lengthenText(await catalog.listItems('priceItem'))) {
     await catalog.saveItem({ kind: 'priceItem', value });
+  }
   await storeDrafts(services, lengthenText(listJobs(services)));
 }

@@ -1,7 +1,7 @@
-import { uniq } from 'es-toolkit';
 import { documentSchema } from '@/domain/document/schema';
 import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { createTestServices } from '@/test/support/createTestServices';
+import { uniq } from 'es-toolkit';
 import { seedSampleData } from './seedSampleData';
 
 let documents;

@@ -1,9 +1,9 @@
-import { subHours } from 'date-fns';
-import { memoize } from 'es-toolkit';
-import { createFakeClock } from '@/dev/fakes/fakeClock';
 import type { Document } from '@/domain/document/schema';
 import { listKeys } from '@/domain/primitives';
 import { createServices, type Services } from '@/services/createServices';
+import { subHours } from 'date-fns';
+import { memoize } from 'es-toolkit';
+import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { HOUSE_CONDITION_REPORT, WORKSHOP_CONDITION_REPORT } from './jobs/conditionReports';
 import { buildDampCertificate } from './jobs/dampCertificate';
 import { FLAT_SURVEY } from './jobs/flatSurvey';
@@ -33,8 +33,9 @@ export async function seedSampleData({ device }: Services): Promise<void> {
 
   setAgeHours(120);
   await setUpSampleCompany(services);
-  for (const type of listKeys(FIRST_SEQUENCE_NUMBERS))
+  for (const type of listKeys(FIRST_SEQUENCE_NUMBERS)) {
     await settings.raiseNextSequenceNumber(type, FIRST_SEQUENCE_NUMBERS[type]);
+  }
   const workshopReport = await issueJob(WORKSHOP_CONDITION_REPORT);
   await issue.voidDocument(workshopReport.id, 'Issued for the wrong unit.');
 

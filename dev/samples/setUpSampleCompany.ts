@@ -27,8 +27,10 @@ export async function setUpSampleCompany(services: Services): Promise<void> {
     engineer: { id: ENGINEER_ID, name: 'Sam Sample', qualification: 'CSTDB', savedSignature: null },
   });
   await signatures.saveEngineerSignature(SIGNATURE_CAPTURES.engineer);
-  for (const value of buildSampleEquipment(device.clock.getCurrentTime()))
+  for (const value of buildSampleEquipment(device.clock.getCurrentTime())) {
     await catalog.saveItem({ kind: 'equipment', value });
-  for (const value of Object.values(PRICE_ITEMS))
+  }
+  for (const value of Object.values(PRICE_ITEMS)) {
     await catalog.saveItem({ kind: 'priceItem', value });
+  }
 }

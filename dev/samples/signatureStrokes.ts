@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
 import type { Point } from '@/domain/primitives';
 import type { SignatureRole } from '@/domain/signatures/schema';
+import { range } from 'es-toolkit';
 
 const POINTS_PER_LOOP = 20;
 

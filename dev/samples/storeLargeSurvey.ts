@@ -1,7 +1,7 @@
 import type { Document } from '@/domain/document/schema';
 import type { Services } from '@/services/createServices';
-import { buildLargeSurvey, LARGEST_SURVEY, type SurveyParameters } from './jobs/largeSurvey';
 import { generateCameraImage } from './images/generateCameraImage';
+import { buildLargeSurvey, LARGEST_SURVEY, type SurveyParameters } from './jobs/largeSurvey';
 import { storeSampleDraft } from './storeSampleJob';
 
 /** Stores a generated draft survey with distinct 2000 px photos. Node only. */

@@ -14,8 +14,9 @@ export async function storeSampleDraft<ImageName extends string>(
 ): Promise<Document> {
   const takenAt = device.clock.getCurrentTime().toISOString();
   const photos: Photo[] = [];
-  for (const { imageName, ...details } of job.photos)
+  for (const { imageName, ...details } of job.photos) {
     photos.push({ ...(await storePhoto(imageName)), ...details, id: imageName, takenAt });
+  }
 
   const { meterId = null, instrumentId } = job.content;
   const equipment = (await catalog.listItems('equipment')).filter(

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
-import { Button, Modal, ScrollView, StyleSheet, Text } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { LIGHT_COLORS, RADII, SPACING } from '@/constants/theme';
+import type { ReactElement } from 'react';
+import { Button, Modal, ScrollView, StyleSheet, Text } from 'react-native';
 import { SCENARIOS } from './scenarios';
 
 interface ScenarioMenuProps {

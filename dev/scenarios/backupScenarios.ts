@@ -1,3 +1,10 @@
+import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
+import { DEFAULT_SETTINGS } from '@/domain/settings/schema';
+import { listRecordKeys } from '@/services/backup/backupRepository';
+import { createServices, type Services } from '@/services/createServices';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
+import { deleteRecord } from '@/services/database/recordRepository';
+import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import { subDays } from 'date-fns';
 import { delay } from 'es-toolkit';
 import {
@@ -11,13 +18,6 @@ import { createFakeSecureStore } from '@/dev/fakes/fakeSecureStore';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
-import { splitRecoveryCode } from '@/domain/backup/recoveryCode';
-import { DEFAULT_SETTINGS } from '@/domain/settings/schema';
-import { listRecordKeys } from '@/services/backup/backupRepository';
-import { createServices, type Services } from '@/services/createServices';
-import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
-import { deleteRecord } from '@/services/database/recordRepository';
-import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import type { Scenario } from './scenario';
 
 type Seeder = (services: Services) => Promise<void>;

@@ -1,10 +1,10 @@
+import type { ImagePickResult } from '@/services/device/imagePicker';
 import { delay } from 'es-toolkit';
 import { createFakeLocationProvider } from '@/dev/fakes/fakeLocationProvider';
 import { rejectDiskWrite } from '@/dev/fakes/fullDisk';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { createPendingPromise } from '@/dev/fakes/pendingPromise';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
-import type { ImagePickResult } from '@/services/device/imagePicker';
 import type { Scenario } from './scenario';
 
 async function denyPick(): Promise<ImagePickResult> {

@@ -1,6 +1,6 @@
+import type { RoomScan } from '@/services/device/roomScan';
 import { createFailingScan, createFakeRoomScan } from '@/dev/fakes/fakeRoomScan';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
-import type { RoomScan } from '@/services/device/roomScan';
 import type { Scenario } from './scenario';
 
 function createScanScenario(

@@ -1,11 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { once } from 'es-toolkit';
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-import { createFileSecureStore } from '@/dev/fakes/fileSecureStore';
 import { createServices } from '@/services/createServices';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
 import { openExpoSqlConnection } from '@/services/device/expo/expoSqlConnection';
 import type { FileStore } from '@/services/device/fileStore';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { once } from 'es-toolkit';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { createFileSecureStore } from '@/dev/fakes/fileSecureStore';
 import { SEEDED_NAME_KEY, type Scenario } from './scenario';
 
 // Scenarios take turns on one database, because SQLite in a browser has room for only six files.

@@ -1,3 +1,9 @@
+import {
+  BLANK_COMPANY,
+  BLANK_ENGINEER,
+  convertToCompany,
+  getVatDefaults,
+} from '@/domain/company/profileForm';
 import { interceptOperations } from '@/dev/fakes/interceptOperations';
 import { createPendingPromise } from '@/dev/fakes/pendingPromise';
 import {
@@ -5,12 +11,6 @@ import {
   seedLongTextDrafts,
   seedSampleDrafts,
 } from '@/dev/samples/seedDrafts';
-import {
-  BLANK_COMPANY,
-  BLANK_ENGINEER,
-  convertToCompany,
-  getVatDefaults,
-} from '@/domain/company/profileForm';
 import type { Scenario } from './scenario';
 
 const DOCUMENT_LIST_PATTERN = /^select .* from "documents" .*order by/;

@@ -1,8 +1,8 @@
+import type { EntitlementStatus } from '@/domain/subscription/subscriptionStatus';
 import { subDays } from 'date-fns';
 import { createFakeEntitlements, type FakeStoreState } from '@/dev/fakes/fakeEntitlements';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
-import type { EntitlementStatus } from '@/domain/subscription/subscriptionStatus';
 import type { Scenario } from './scenario';
 
 interface SubscriptionState extends Pick<Scenario, 'name' | 'description'> {

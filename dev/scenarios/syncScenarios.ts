@@ -1,12 +1,12 @@
+import type { Services } from '@/services/createServices';
+import type { SyncStore } from '@/services/device/syncStore';
+import { writeSyncState } from '@/services/sync/stateRepository';
 import { delay } from 'es-toolkit';
 import {
   createFakeSyncStore,
   type FakeSyncStore,
   type SyncSnapshot,
 } from '@/dev/fakes/fakeSyncStore';
-import type { Services } from '@/services/createServices';
-import type { SyncStore } from '@/services/device/syncStore';
-import { writeSyncState } from '@/services/sync/stateRepository';
 import type { Scenario } from './scenario';
 import { addIncompleteDocument, seedDrafts, seedSyncConflicts } from './syncSeedData';
 

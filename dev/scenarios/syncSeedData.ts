@@ -1,5 +1,11 @@
+import { createDraft } from '@/domain/document/createDraft';
+import type { Document } from '@/domain/document/schema';
+import type { StoredRecord } from '@/domain/records/schema';
+import { createServices, type Services } from '@/services/createServices';
+import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { subHours } from 'date-fns';
 import { addConcurrentVersion } from '@/dev/fakes/concurrentVersion';
+import { buildFakePhoto } from '@/dev/fakes/fakePhoto';
 import { createFakeSyncStore, type FakeSyncStore } from '@/dev/fakes/fakeSyncStore';
 import { createPendingPromise } from '@/dev/fakes/pendingPromise';
 import {
@@ -8,16 +14,10 @@ import {
 } from '@/dev/samples/jobs/conditionReports';
 import { TERRACE_SURVEY } from '@/dev/samples/jobs/terraceSurvey';
 import { HEAT_RECOVERY_CERTIFICATE } from '@/dev/samples/jobs/ventilationCertificates';
-import { buildFakePhoto } from '@/dev/fakes/fakePhoto';
 import { storeSamplePhoto } from '@/dev/samples/sampleImages';
 import type { SampleJob } from '@/dev/samples/sampleJob';
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
-import { createDraft } from '@/domain/document/createDraft';
-import type { Document } from '@/domain/document/schema';
-import type { StoredRecord } from '@/domain/records/schema';
-import { createServices, type Services } from '@/services/createServices';
-import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 
 function storeDraft(services: Services, job: SampleJob): Promise<Document> {
   const jobWithoutPhotos: SampleJob = {
@@ -31,8 +31,9 @@ function storeDraft(services: Services, job: SampleJob): Promise<Document> {
 /** Seeds the drafts CR-0001, VC-0001 and DS-0001. */
 export async function seedDrafts(services: Services): Promise<void> {
   await setUpSampleCompany(services);
-  for (const job of [HOUSE_CONDITION_REPORT, HEAT_RECOVERY_CERTIFICATE, TERRACE_SURVEY])
+  for (const job of [HOUSE_CONDITION_REPORT, HEAT_RECOVERY_CERTIFICATE, TERRACE_SURVEY]) {
     await storeDraft(services, job);
+  }
 }
 
 async function addDocumentConflicts(

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
-import { SEEDED_NAME_KEY } from '@/dev/scenarios/scenario';
 import { openApp } from '@/dev/automation/appActions';
 import {
   createControlSteps,
   type ControlName,
   type ControlSteps,
 } from '@/dev/automation/controlSteps';
+import { SEEDED_NAME_KEY } from '@/dev/scenarios/scenario';
 import type { CaptureOptions, ScreenshotWriter } from './screenshotWriter';
 
 export interface FlowSteps extends ControlSteps {

@@ -1,6 +1,6 @@
 import path from 'node:path';
-import { defineConfig } from '@playwright/test';
 import browserTestConfig from '@/playwright.config';
+import { defineConfig } from '@playwright/test';
 
 const { use, webServer = [] } = browserTestConfig;
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
+import { MAX_FONT_SCALE } from '@/constants/theme';
 import type { Page } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { MAX_FONT_SCALE } from '@/constants/theme';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
@@ -36,8 +36,9 @@ export async function createScreenshotWriter(
 
   function addConsoleError(text: string): void {
     // The `render-error` scenario throws this error on purpose.
-    if (!text.includes('Simulated render error'))
+    if (!text.includes('Simulated render error')) {
       addProblem(`Console error: ${text.slice(0, 300)}`);
+    }
   }
 
   async function writeFiles(name: string): Promise<void> {
@@ -57,8 +58,9 @@ export async function createScreenshotWriter(
       let pageNumber = 2;
       await page.evaluate(() => window.pageTools.scrollDown());
       pageNumber += 1
-    )
+    ) {
       await writeFiles(`${name}-${pageNumber}`);
+    }
     await page.evaluate(() => window.pageTools.scrollToTop());
   }
 

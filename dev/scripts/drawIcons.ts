@@ -1,7 +1,6 @@
 // Redraws the images in assets/. Run it with `npx tsx dev/scripts/drawIcons.ts`.
-import sharp from 'sharp';
-
 import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
+import sharp from 'sharp';
 
 const SIZE_PX = 1024;
 const HOUSE_PATH = 'M512 214 776 436V792H248V436Z';

@@ -1,6 +1,5 @@
 // Usage: serveStaticPreview.ts DIRECTORY PORT. Serves a web export of the dev entry, with printing.
 import sirv from 'sirv';
-
 import { handlePrintRequest, listenOnLoopback } from '@/dev/node/printServer';
 
 const [exportDirectory, port] = process.argv.slice(2);

@@ -1,7 +1,6 @@
 // Starts the print server and Metro for the dev entry. Arguments pass through to `expo start`.
 import { spawn } from 'node:child_process';
 import { parseArgs } from 'node:util';
-
 import { handlePrintRequest, listenOnLoopback } from '@/dev/node/printServer';
 
 async function startDevServers(): Promise<void> {

@@ -2,6 +2,10 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import type { Document } from '@/domain/document/schema';
+import { formatFileSize } from '@/domain/format/numbers';
+import { DEFAULT_TEMPLATES } from '@/domain/templates/defaultTemplates';
+import { createServices, type Services } from '@/services/createServices';
 import { range } from 'es-toolkit';
 import { createChromiumPrinter, launchChromium } from '@/dev/node/chromiumPrinter';
 import { createNodeDevice } from '@/dev/node/createNodeDevice';
@@ -18,10 +22,6 @@ import { storeBrandGraphic, storeSamplePhoto } from '@/dev/samples/sampleImages'
 import { setUpSampleCompany } from '@/dev/samples/setUpSampleCompany';
 import { storeLargeSurvey } from '@/dev/samples/storeLargeSurvey';
 import { signAndIssue, storeSampleDraft } from '@/dev/samples/storeSampleJob';
-import type { Document } from '@/domain/document/schema';
-import { formatFileSize } from '@/domain/format/numbers';
-import { DEFAULT_TEMPLATES } from '@/domain/templates/defaultTemplates';
-import { createServices, type Services } from '@/services/createServices';
 
 /** This many copies of the default terms fill five pages. */
 const LONG_TERMS_PART_COUNT = 21;

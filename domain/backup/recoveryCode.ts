@@ -45,7 +45,8 @@ export function parseRecoveryCode(text: string): ParsedRecoveryCode {
       error: `A recovery code has ${CODE_LENGTH} letters and numbers. This has ${code.length}`,
     };
   }
-  if (appendChecksum(code.slice(0, SECRET_LENGTH)) !== code)
+  if (appendChecksum(code.slice(0, SECRET_LENGTH)) !== code) {
     return { code: null, error: 'This code is mistyped. Check each group against your copy' };
+  }
   return { code, error: null };
 }

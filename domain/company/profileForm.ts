@@ -1,7 +1,6 @@
 import { BRAND_COLORS } from '@/constants/theme';
 import { isBlank } from '@/domain/format/text';
 import { normalizeHexColor } from '@/domain/input/normalizeHexColor';
-
 import {
   type Company,
   COMPANY_ID,

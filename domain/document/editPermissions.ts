@@ -31,8 +31,9 @@ export function isFieldEditable(document: Document, fieldName: string): boolean 
 }
 
 function isAllowedAfterCustomerSignature(document: Document, edit: DocumentEdit): boolean {
-  if (edit.kind === 'updateFields')
+  if (edit.kind === 'updateFields') {
     return Object.keys(edit.changes).every((name) => isFieldEditable(document, name));
+  }
   return edit.kind === 'addSignature' || edit.kind === 'removeSignature';
 }
 

@@ -1,5 +1,4 @@
 import { buildEquipment } from '@/test/builders/catalogBuilders';
-
 import {
   convertToEquipment,
   convertToFormValues,

@@ -1,9 +1,7 @@
 import { isEqual } from 'es-toolkit';
-
 import { isBlank } from '@/domain/format/text';
 import { DEFAULT_WME_THRESHOLDS } from '@/domain/moisture/bands';
 import type { Thresholds } from '@/domain/moisture/schema';
-
 import type { Equipment, EquipmentKind } from './schema';
 
 /** Thresholds as they are being typed, when either may be blank. */

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { isBlank } from '@/domain/format/text';
 import { normalizePostcode } from './normalizePostcode';
 

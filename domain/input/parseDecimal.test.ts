@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { parseDecimal } from './parseDecimal';
 
 const METRES = { decimalPlaces: 2, unit: 'm' };

@@ -47,8 +47,9 @@ export function parseDecimal(text: string, format: DecimalFormat): DecimalResult
   const magnitude = Number(`0${integerDigits}.${fractionDigits}`);
   if (isNegative && !isSigned) return { value: null, error: 'negative' };
   if (magnitude >= 10 ** MAX_INTEGER_DIGITS) return { value: null, error: 'tooLarge' };
-  if (/[1-9]/.test(fractionDigits.slice(decimalPlaces)))
+  if (/[1-9]/.test(fractionDigits.slice(decimalPlaces))) {
     return { value: null, error: 'tooPrecise' };
+  }
 
   return { value: isNegative && magnitude > 0 ? -magnitude : magnitude, error: null };
 }

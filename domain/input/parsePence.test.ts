@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
-
 import { formatPence } from '@/domain/format/numbers';
-
 import { parsePence } from './parsePence';
 
 test.each([

@@ -78,8 +78,9 @@ function findCheapestContact(
   for (const translation of sortByCost(listCornerAlignments(footprint, obstacles), getCost)) {
     if (!isTranslationFree(footprint, translation, obstacles)) continue;
     const candidate = translateFootprint(footprint, translation);
-    if (obstacles.some((obstacle) => calculateSharedWallLength(candidate, obstacle) > 0))
+    if (obstacles.some((obstacle) => calculateSharedWallLength(candidate, obstacle) > 0)) {
       return translation;
+    }
     firstFreeTranslation ??= translation;
   }
   return firstFreeTranslation ?? ORIGIN;

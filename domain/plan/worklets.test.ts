@@ -14,8 +14,9 @@ const uiRuntime = createContext({});
 const loadWorklet = memoize((worklet) => {
   if (worklet.__workletHash === undefined) throw new Error(`${worklet.name} is not a worklet.`);
   const closure = (worklet.__closure ?? []).map((value) => {
-    if (value === undefined)
+    if (value === undefined) {
       throw new Error(`${worklet.name} captures a value that is declared after it.`);
+    }
     return typeof value === 'function' ? loadWorklet(value) : value;
   });
   return runInContext(worklet.__initData.code, uiRuntime).bind({ __closure: closure });

@@ -53,7 +53,12 @@ export function isSingletonRecord(record: ConflictSubject): record is SingletonR
 
 /** Returns `record` under `copyId`. The copy of an unissued original starts its own revisions. */
 export function copyRecord(record: CopyableRecord, copyId: string): CopyableRecord {
-  if (record.kind === 'document' && record.value.status === 'draft' && record.value.revision === 0)
+  if (
+    record.kind === 'document' &&
+    record.value.status === 'draft' &&
+    record.value.revision === 0
+  ) {
     return { kind: 'document', value: { ...record.value, id: copyId, originalId: copyId } };
+  }
   return { ...record, value: { ...record.value, id: copyId } } as CopyableRecord;
 }

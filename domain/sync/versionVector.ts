@@ -10,8 +10,9 @@ export function incrementVector(vector: VersionVector, replicaId: string): Versi
 /** Returns the smallest vector that includes both `first` and `second`. */
 export function joinVectors(first: VersionVector, second: VersionVector): VersionVector {
   const vector = { ...first };
-  for (const [replicaId, changeCount] of Object.entries(second))
+  for (const [replicaId, changeCount] of Object.entries(second)) {
     vector[replicaId] = Math.max(vector[replicaId] ?? 0, changeCount);
+  }
   return vector;
 }
 

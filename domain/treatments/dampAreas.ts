@@ -55,8 +55,9 @@ export function listUntreatedAreas(room: Room, treatments: Treatment[]): DampAre
       dampAreas.find(({ area }) => area === treatment.area) ??
       untreatedAreas.find(({ lengthM }) => lengthM === treatment.lengthM);
     if (treatedArea === allWalls) return [];
-    if (treatedArea)
+    if (treatedArea) {
       untreatedAreas = untreatedAreas.filter((area) => area !== treatedArea && area !== allWalls);
+    }
   }
   return untreatedAreas;
 }

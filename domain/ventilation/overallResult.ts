@@ -17,8 +17,9 @@ function describeSingleFan(result: AirflowResult): string {
 function describeFans(result: AirflowResult, matchCount: number, fanCount: number): string {
   if (fanCount === 0) return 'No fans have been recorded.';
   if (fanCount === 1) return describeSingleFan(result);
-  if (result === 'pass')
+  if (result === 'pass') {
     return `${fanCount === 2 ? 'Both' : `All ${fanCount}`} fans meet their required rates.`;
+  }
   const subject = `${matchCount} of ${fanCount} fans ${matchCount === 1 ? 'is' : 'are'}`;
   if (result === 'incomplete') return `${subject} missing a measured or required rate.`;
   return `${subject} below ${matchCount === 1 ? 'its required rate' : 'their required rates'}.`;

@@ -62,8 +62,9 @@ export function changeDwellingSize(
 ): Ventilation {
   const changedVentilation = { ...ventilation, ...changes };
   const rateLps = ventilation.wholeDwellingRateLps;
-  if (rateLps !== null && rateLps !== getPresetWholeDwellingRate(ventilation))
+  if (rateLps !== null && rateLps !== getPresetWholeDwellingRate(ventilation)) {
     return changedVentilation;
+  }
   return {
     ...changedVentilation,
     wholeDwellingRateLps: getPresetWholeDwellingRate(changedVentilation),

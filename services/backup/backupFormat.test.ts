@@ -1,7 +1,7 @@
 import { createDecipheriv, createHash, randomBytes } from 'node:crypto';
 import { SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
-import { createInstall, createBackupSource } from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
+import { createInstall, createBackupSource } from '@/test/support/backupInstalls';
 
 // This decoder follows docs/backup.md and shares no code with the app. A change that fails these
 // tests makes every existing backup unreadable, and so needs a new format version.

@@ -51,18 +51,22 @@ export function parseHeader(header: Uint8Array): { keyFingerprint: string } {
   const decodeText = (start: number, end: number): string =>
     String.fromCharCode(...header.subarray(start, end));
 
-  if (decodeText(0, VERSION_OFFSET_BYTES) !== MAGIC)
+  if (decodeText(0, VERSION_OFFSET_BYTES) !== MAGIC) {
     throw new BackupRefusedError('wrongFormat', `The file does not start with ${MAGIC}.`);
-  if (header.length < HEADER_SIZE_BYTES)
+  }
+  if (header.length < HEADER_SIZE_BYTES) {
     throw new BackupRefusedError('truncated', `The header has only ${header.length} bytes.`);
+  }
 
   const version = decodeUint32(header.subarray(VERSION_OFFSET_BYTES));
-  if (version > FORMAT_VERSION)
+  if (version > FORMAT_VERSION) {
     throw new BackupRefusedError('newerVersion', `Format version ${version} is not supported.`);
+  }
 
   const keyFingerprint = decodeText(FINGERPRINT_OFFSET_BYTES, BACKUP_ID_OFFSET_BYTES);
-  if (!/^[0-9a-f]+$/.test(keyFingerprint))
+  if (!/^[0-9a-f]+$/.test(keyFingerprint)) {
     throw new BackupRefusedError('corrupt', 'The key fingerprint is not hexadecimal.');
+  }
   return { keyFingerprint };
 }
 

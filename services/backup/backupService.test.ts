@@ -1,6 +1,6 @@
 import { createSampleBackup, SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
-import { buildPhotoDocumentRecord, createInstall } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
+import { buildPhotoDocumentRecord, createInstall } from '@/test/support/backupInstalls';
 
 const OPTIONS = { appearance: 'system' };
 

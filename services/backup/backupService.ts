@@ -74,8 +74,9 @@ export function createBackupService(
 
   async function createBackup(options: BackupOptions): Promise<CreatedBackup> {
     const key = await keyring.findConfirmedKey();
-    if (key === null)
+    if (key === null) {
       throw new AppError('No backup key is confirmed.', 'Save your recovery code first.');
+    }
     await editorSession.saveOpenDocument();
     await deleteDirectory(fileStore.getCacheUri(EXPORT_DIRECTORY));
 

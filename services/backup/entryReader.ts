@@ -32,15 +32,17 @@ export function createEntryReader(
 
   async function readExactBytes(byteCount: number): Promise<Uint8Array> {
     const bytes = await input.readBytes(byteCount);
-    if (bytes.length < byteCount)
+    if (bytes.length < byteCount) {
       throw new BackupRefusedError('truncated', `The file ends at chunk ${chunkIndex}.`);
+    }
     return bytes;
   }
 
   async function readEntrySize(): Promise<number> {
     const sizeBytes = decodeUint32(await readExactBytes(UINT32_SIZE_BYTES));
-    if (sizeBytes > LIMITS.backupEntrySizeBytes)
+    if (sizeBytes > LIMITS.backupEntrySizeBytes) {
       throw new BackupRefusedError('oversized', `An entry declares ${sizeBytes} bytes.`);
+    }
     return sizeBytes;
   }
 
@@ -74,8 +76,9 @@ export function createEntryReader(
       }
     },
     async assertEndOfFile() {
-      if ((await input.readBytes(1)).length > 0)
+      if ((await input.readBytes(1)).length > 0) {
         throw new BackupRefusedError('corrupt', 'Bytes follow the last entry.');
+      }
     },
   };
 }

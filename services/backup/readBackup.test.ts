@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import * as fc from 'fast-check';
 import { buildManifest, SAMPLE_RECOVERY_CODE, writeCraftedBackup } from '@/dev/fakes/backupFiles';
 import { describeError } from '@/services/errors';
+import { buildCompany } from '@/test/builders/catalogBuilders';
 import {
   buildPhotoDocumentRecord,
   createInstall,
@@ -11,7 +12,6 @@ import {
   readUserData,
   restoreBackup,
 } from '@/test/support/backupInstalls';
-import { buildCompany } from '@/test/builders/catalogBuilders';
 import { BackupRefusedError } from './backupErrors';
 
 const SEALED_CHUNK_SIZE_BYTES = 1_048_576 + 28;

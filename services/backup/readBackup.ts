@@ -43,10 +43,12 @@ async function readManifest(entries: EntryReader): Promise<Manifest> {
     throw new BackupRefusedError('newerVersion', message);
   }
   const { data: manifest, error } = manifestSchema.safeParse(value);
-  if (!manifest)
+  if (!manifest) {
     throw new BackupRefusedError('corrupt', 'The manifest is not valid.', { cause: error });
-  if (manifest.recordCount > LIMITS.backupItemCount)
+  }
+  if (manifest.recordCount > LIMITS.backupItemCount) {
     throw new BackupRefusedError('oversized', `recordCount is ${manifest.recordCount}.`);
+  }
   return manifest;
 }
 
@@ -55,18 +57,23 @@ async function readFileIndex(
   backupSizeBytes: number,
 ): Promise<IndexedFile[]> {
   const fileIndex = await entries.readJson(fileIndexSchema);
-  if (fileIndex.length > LIMITS.backupItemCount)
+  if (fileIndex.length > LIMITS.backupItemCount) {
     throw new BackupRefusedError('oversized', `The file index has ${fileIndex.length} items.`);
-  for (const { path, sizeBytes } of fileIndex) {
-    if (!filePathSchema.safeParse(path).success)
-      throw new BackupRefusedError('unsafePath', `The path ${path} is not allowed.`);
-    if (sizeBytes !== null && sizeBytes > LIMITS.backupEntrySizeBytes)
-      throw new BackupRefusedError('oversized', `${path} declares ${sizeBytes} bytes.`);
   }
-  if (uniqBy(fileIndex, ({ path }) => path).length < fileIndex.length)
+  for (const { path, sizeBytes } of fileIndex) {
+    if (!filePathSchema.safeParse(path).success) {
+      throw new BackupRefusedError('unsafePath', `The path ${path} is not allowed.`);
+    }
+    if (sizeBytes !== null && sizeBytes > LIMITS.backupEntrySizeBytes) {
+      throw new BackupRefusedError('oversized', `${path} declares ${sizeBytes} bytes.`);
+    }
+  }
+  if (uniqBy(fileIndex, ({ path }) => path).length < fileIndex.length) {
     throw new BackupRefusedError('corrupt', 'The file index repeats a path.');
-  if (sumFileSizes(fileIndex) > backupSizeBytes)
+  }
+  if (sumFileSizes(fileIndex) > backupSizeBytes) {
     throw new BackupRefusedError('truncated', `The files exceed ${backupSizeBytes} bytes.`);
+  }
   return fileIndex;
 }
 

@@ -1,9 +1,9 @@
 import { createSampleBackup } from '@/dev/fakes/backupFiles';
 import { EMPTY_DOCUMENT_FILTER } from '@/services/database/documentListRepository';
 import { writeRecord } from '@/services/database/recordRepository';
-import { createInstall, createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { buildCompany } from '@/test/builders/catalogBuilders';
 import { buildDocument } from '@/test/builders/documentBuilders';
+import { createInstall, createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { createTestServices } from '@/test/support/createTestServices';
 
 const INVALID_RECORD = { kind: 'document', value: buildDocument({ vatRatePercent: 101 }) };

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { createSampleBackup, SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
 import { seedSampleData } from '@/dev/samples/seedSampleData';
 import { RECORD_KINDS } from '@/domain/records/schema';
+import { buildDocument } from '@/test/builders/documentBuilders';
 import {
   buildPhotoDocumentRecord,
   createInstall,
@@ -10,7 +11,6 @@ import {
   readUserData,
   restoreBackup,
 } from '@/test/support/backupInstalls';
-import { buildDocument } from '@/test/builders/documentBuilders';
 import { createTestServices } from '@/test/support/createTestServices';
 
 const MEBIBYTE = 1_048_576;
@@ -235,8 +235,9 @@ describe('over present data', () => {
     const expectedData = await readUserData(target);
     const controller = new AbortController();
     const onProgress = (progress) => {
-      if (progress.operation === operation && progress.completedItemCount === completedItemCount)
+      if (progress.operation === operation && progress.completedItemCount === completedItemCount) {
         controller.abort();
+      }
     };
 
     await expect(runRestore({ signal: controller.signal, onProgress })).rejects.toThrow('aborted');

@@ -74,8 +74,9 @@ export async function repairFiles(
   { device: { fileStore }, files }: ServiceContext,
   plannedFiles: PlannedFile[],
 ): Promise<void> {
-  for (const path of listPaths(plannedFiles, 'repair'))
+  for (const path of listPaths(plannedFiles, 'repair')) {
     await fileStore.moveFile(getStagingUri(fileStore, path), files.getUri(path));
+  }
 }
 
 /** Reverts `extractFiles`. It writes nothing to the database, so it works on a full disk. */

@@ -23,8 +23,9 @@ export async function replaceRecords(
   reportItem: () => void,
 ): Promise<void> {
   const presentKeys = await listRecordKeys(transaction.orm);
-  for (const key of differenceBy(presentKeys, retainedKeys, ({ kind, id }) => `${kind} ${id}`))
+  for (const key of differenceBy(presentKeys, retainedKeys, ({ kind, id }) => `${kind} ${id}`)) {
     await deleteRecord(transaction, key);
+  }
 
   const indexedPaths = new Set(fileIndex.map(({ path }) => path));
   const restoredKinds = new Set<RecordKind>();
@@ -33,15 +34,17 @@ export async function replaceRecords(
     reportItem();
     if (record === null) continue;
     const unknownPath = listRecordFilePaths(record).find((path) => !indexedPaths.has(path));
-    if (unknownPath !== undefined)
+    if (unknownPath !== undefined) {
       throw new BackupRefusedError('corrupt', `The file index lacks ${unknownPath}.`);
+    }
     await writeRecord(transaction, record);
     restoredKinds.add(record.kind);
   }
 
   await entries.assertEndOfFile();
-  if (!restoredKinds.has('company') || !restoredKinds.has('engineer'))
+  if (!restoredKinds.has('company') || !restoredKinds.has('engineer')) {
     throw new BackupRefusedError('corrupt', 'The company or the engineer record is missing.');
+  }
 }
 
 /** No counter is lowered, and the trial never starts later than it did. */

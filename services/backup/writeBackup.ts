@@ -62,11 +62,12 @@ async function buildManifest(
 
 async function buildFileIndex(orm: Orm, fileStore: FileStore): Promise<IndexedFile[]> {
   const fileIndex: IndexedFile[] = [];
-  for (const path of await listReferencedPaths(orm))
+  for (const path of await listReferencedPaths(orm)) {
     fileIndex.push({
       path,
       sizeBytes: await fileStore.getSizeBytes(fileStore.getDocumentUri(path)),
     });
+  }
   return fileIndex;
 }
 

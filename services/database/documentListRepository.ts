@@ -67,10 +67,11 @@ export function listDocumentSummaries(
   const conditions = parseSearchTerms(query).map(buildTermCondition);
   if (type) conditions.push(eq(documents.type, type));
   if (status) conditions.push(eq(documents.status, status));
-  if (cursor)
+  if (cursor) {
     conditions.push(
       sql`(${documents.updatedAt}, ${documents.id}) < (${cursor.updatedAt}, ${cursor.id})`,
     );
+  }
 
   return orm
     .select({

@@ -30,14 +30,16 @@ type ChildLists = {
 
 async function readChildLists(orm: Orm, documentId: string): Promise<ChildLists> {
   const entries = [];
-  for (const [name, table] of Object.entries(CHILD_TABLES))
+  for (const [name, table] of Object.entries(CHILD_TABLES)) {
     entries.push([name, await readChildRows(orm, table, documentId)]);
+  }
   return Object.fromEntries(entries);
 }
 
 async function replaceChildLists(orm: Orm, documentId: string, lists: ChildLists): Promise<void> {
-  for (const name of listKeys(CHILD_TABLES))
+  for (const name of listKeys(CHILD_TABLES)) {
     await replaceChildRows(orm, CHILD_TABLES[name], documentId, lists[name]);
+  }
 }
 
 export async function readDocument(orm: Orm, id: string): Promise<Document | null> {

@@ -69,8 +69,9 @@ export async function writeRecord(transaction: Transaction, record: StoredRecord
   const { kind, value } = record;
   if (kind === 'document') {
     await upsertDocumentRows(transaction.orm, value);
-    if (value.revision > 0)
+    if (value.revision > 0) {
       await raiseCounter(transaction, getRevisionCounterName(value.originalId), value.revision);
+    }
   } else {
     const table = CATALOG_TABLES[kind];
     await transaction.orm

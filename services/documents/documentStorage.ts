@@ -6,15 +6,20 @@ import { AppError } from '@/services/errors';
 
 export async function loadDocument(orm: Orm, documentId: string): Promise<Document> {
   const document = await readDocument(orm, documentId);
-  if (document === null)
+  if (document === null) {
     throw new AppError(`Document ${documentId} does not exist.`, 'This document has been deleted.');
+  }
   return document;
 }
 
 /** Upserts `draft`. A repeated save token is a no-op, and an issued document is never overwritten. */
 export async function saveDraft(transaction: Transaction, draft: Document): Promise<void> {
   const storedState = await readDocumentState(transaction.orm, draft.id);
-  if (storedState && (storedState.saveToken === draft.saveToken || storedState.status !== 'draft'))
+  if (
+    storedState &&
+    (storedState.saveToken === draft.saveToken || storedState.status !== 'draft')
+  ) {
     return;
+  }
   await writeRecord(transaction, { kind: 'document', value: draft });
 }

@@ -17,8 +17,9 @@ beforeEach(async () => {
 
 test('numbers each document type separately', async () => {
   const references = [];
-  for (const type of ['dampSurvey', 'ventCert', 'dampSurvey'])
+  for (const type of ['dampSurvey', 'ventCert', 'dampSurvey']) {
     references.push((await services.drafts.createDraft(type)).reference);
+  }
 
   expect(references).toEqual(['DS-0001', 'VC-0001', 'DS-0002']);
 });

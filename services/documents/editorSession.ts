@@ -46,18 +46,20 @@ export interface EditorSession {
 
 /** Returns true for the edits that a keystroke makes. Every other edit is autosaved at once. */
 function isTypingEdit(edit: DocumentEdit): boolean {
-  if (edit.kind === 'updateItem')
+  if (edit.kind === 'updateItem') {
     return (
       ['defects', 'fans', 'treatments', 'costLines'].includes(edit.list) ||
       ['caption', 'name', 'air'].some((name) => name in edit.changes)
     );
+  }
   return edit.kind === 'updateFields' || edit.kind === 'updateGroup';
 }
 
 function assertEditAllowed(document: Document, edit: DocumentEdit): void {
   const refusal = getEditRefusal(document, edit);
-  if (refusal !== null)
+  if (refusal !== null) {
     throw new AppError(`Document ${document.id} refused the ${edit.kind} edit.`, refusal);
+  }
 }
 
 export function createEditorSession(
@@ -131,8 +133,9 @@ export function createEditorSession(
 
   function dispatchEdit(documentId: string, edit: DocumentEdit): void {
     const document = getOpenDocument();
-    if (document?.id !== documentId)
+    if (document?.id !== documentId) {
       throw new AppError(`Document ${documentId} is not open.`, 'Open the document to change it.');
+    }
     assertEditAllowed(document, edit);
     if (edit.kind === 'removeItem') restorableSaveTokens.add(document.saveToken);
     if (edit.kind === 'restoreItem' && !restorableSaveTokens.has(edit.source.saveToken)) {

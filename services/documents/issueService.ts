@@ -42,8 +42,9 @@ export function createIssueService(
 ): IssueService {
   /** Sync renumbers a colliding draft only after it closes, which is too late for an Issue. */
   async function renumberIfReferenceIssued(draft: Document): Promise<Document> {
-    if ((await database.runQuery((orm) => findIssuedDuplicateId(orm, draft))) === null)
+    if ((await database.runQuery((orm) => findIssuedDuplicateId(orm, draft))) === null) {
       return draft;
+    }
     const numbers = await database.runTransaction((transaction) =>
       allocateNumbers(transaction, draft),
     );
@@ -94,8 +95,9 @@ export function createIssueService(
 
   function voidDocument(documentId: string, reason: string): Promise<Document> {
     return editorSession.updateDocument(documentId, (document) => {
-      if (isBlank(reason))
+      if (isBlank(reason)) {
         throw new AppError('The void reason is blank.', 'Give a reason for voiding this document.');
+      }
       if (document.status !== 'issued') {
         throw new AppError(
           `Document ${documentId} has status ${document.status}, not issued.`,

@@ -35,8 +35,9 @@ async function readProfile(orm: Orm): Promise<Profile | null> {
 
 async function loadProfile(orm: Orm): Promise<Profile> {
   const profile = await readProfile(orm);
-  if (profile === null)
+  if (profile === null) {
     throw new AppError('No company record exists.', 'Set up your company first.');
+  }
   return profile;
 }
 
@@ -72,8 +73,9 @@ export function createProfileService(
       database.runTransaction(async (transaction) => {
         await writeRecord(transaction, { kind: 'company', value: company });
         await writeRecord(transaction, { kind: 'engineer', value: engineer });
-        for (const value of DEFAULT_PHRASES)
+        for (const value of DEFAULT_PHRASES) {
           await writeRecord(transaction, { kind: 'phrase', value });
+        }
         const { trialStartedAt } = await readSettings(transaction.orm);
         await writeSettings(transaction, {
           trialStartedAt: trialStartedAt ?? device.clock.getCurrentTime().toISOString(),

@@ -20,8 +20,9 @@ export function createSettingsService({ database }: ServiceContext): SettingsSer
     getNextSequenceNumbers: () =>
       database.runQuery(async (orm) => {
         const entries = [];
-        for (const type of documentTypeSchema.options)
+        for (const type of documentTypeSchema.options) {
           entries.push([type, await readNextSequenceNumber(orm, type)]);
+        }
         return Object.fromEntries(entries);
       }),
     raiseNextSequenceNumber: (type, sequenceNumber) =>

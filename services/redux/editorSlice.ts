@@ -51,8 +51,9 @@ export const { actions: editorActions, reducer: editorReducer } = createSlice({
       const { edit, ...version } = payload;
       // `applyEdit` is pure, so it takes the plain document and avoids the cost of Immer's proxies.
       const document = original(state)?.document;
-      if (document && getEditRefusal(document, edit) === null)
+      if (document && getEditRefusal(document, edit) === null) {
         state.document = { ...applyEdit(document, edit), ...version };
+      }
     },
     saveSucceeded(state, { payload }: PayloadAction<DocumentVersion>) {
       state.writtenSaveToken = payload.saveToken;

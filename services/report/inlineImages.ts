@@ -45,8 +45,9 @@ async function readDataUri(
 ): Promise<string> {
   const format = path.endsWith('.png') ? 'png' : 'jpeg';
   const prefix = `data:image/${format};base64,`;
-  if (sizeBytes <= maxSizeBytes)
+  if (sizeBytes <= maxSizeBytes) {
     return prefix + (await device.fileStore.readBase64(files.getUri(path)));
+  }
 
   const { uri } = await encodeWithPreset(device, files.getUri(path), {
     maxSizeBytes,

@@ -74,8 +74,9 @@ export function createReportService(
     onProgress?: ProgressListener,
   ): Promise<string> {
     const { id, issuedPdf, voidedAt } = document;
-    if (issuedPdf === null)
+    if (issuedPdf === null) {
       return prepareDraftPdf(document, await profile.getBranding(document), onProgress);
+    }
     const issuedUri = await getIssuedUri(issuedPdf);
     if (voidedAt === null) return issuedUri;
     return cache.getOrCreateFile(id, { issuedUri, voidedAt }, () =>

@@ -16,8 +16,9 @@ export async function stampReport(
 ): Promise<{ bytes: Uint8Array; pageCount: number }> {
   const { pdf, drawFooterText, drawWatermark, savePdf } = await loadPdfStamper(bytes);
   const pages = pdf.getPages();
-  if (pages.length === 0)
+  if (pages.length === 0) {
     throw new AppError('The printed PDF has no pages.', 'The PDF came out empty. Try again.');
+  }
 
   for (const [index, page] of pages.entries()) {
     drawFooterText(

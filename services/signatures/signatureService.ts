@@ -64,8 +64,9 @@ export function createSignatureService(
     },
     async applySavedSignature(documentId) {
       const { engineer } = await profile.getProfile();
-      if (engineer.savedSignature === null)
+      if (engineer.savedSignature === null) {
         throw new AppError('engineer.savedSignature is null.', 'You have no saved signature yet.');
+      }
       await addSignature(documentId, {
         ...engineer.savedSignature,
         role: 'engineer',

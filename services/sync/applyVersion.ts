@@ -57,10 +57,11 @@ async function preserveContent(
 
   const document = getDocument(record);
   const isSameIssue = getIssueId(record) !== '' && getIssueId(record) === getIssueId(winningRecord);
-  if (isSameIssue)
+  if (isSameIssue) {
     return document?.status === 'void'
       ? { type: 'voidedTwice', otherReason: document.voidReason }
       : null;
+  }
 
   return { type: 'copied', copyId: await storeCopy(run, transaction, record, edit) };
 }

@@ -22,8 +22,9 @@ export async function skipSequenceNumber(
   sequenceNumber: number,
 ): Promise<void> {
   const counter = await readCounter(transaction.orm, type);
-  if (sequenceNumber > counter && getBlockIndex(sequenceNumber) === getBlockIndex(counter + 1))
+  if (sequenceNumber > counter && getBlockIndex(sequenceNumber) === getBlockIndex(counter + 1)) {
     await raiseCounter(transaction, type, sequenceNumber);
+  }
 }
 
 async function claimBlock(
@@ -33,8 +34,9 @@ async function claimBlock(
   paths: string[],
 ): Promise<void> {
   const counter = await database.runTransaction(async (transaction) => {
-    for (const sequenceNumber of listReleasedNumbers(paths, type))
+    for (const sequenceNumber of listReleasedNumbers(paths, type)) {
       await skipSequenceNumber(transaction, type, sequenceNumber);
+    }
     return readCounter(transaction.orm, type);
   });
 
@@ -45,8 +47,9 @@ async function claimBlock(
   );
   if (blockIndex !== currentIndex) {
     const releasePath = getReleasePath(type, counter);
-    if (counter % BLOCK_SIZE > 0 && !paths.includes(releasePath))
+    if (counter % BLOCK_SIZE > 0 && !paths.includes(releasePath)) {
       await store.writeText(releasePath, EMPTY_CONTENT);
+    }
     await database.runTransaction((transaction) =>
       raiseCounter(transaction, type, blockIndex * BLOCK_SIZE),
     );

@@ -22,12 +22,13 @@ export async function insertConflict(
   detail: ConflictDetail,
 ): Promise<void> {
   const [conflict] = await orm.insert(syncConflicts).values({ kind, id, detail }).returning();
-  if (detail.type === 'replaced')
+  if (detail.type === 'replaced') {
     await replaceFileReferences(
       orm,
       getFileOwnerKey(conflict),
       listRecordFilePaths(detail.replacedRecord),
     );
+  }
   changedTopics.add('sync');
 }
 

@@ -31,13 +31,15 @@ export async function listConflictViews(orm: Orm): Promise<ConflictView[]> {
   for (const conflict of conflicts) {
     const { kind, detail } = conflict;
     const subjects = [];
-    for (const id of listSubjectIds(conflict))
+    for (const id of listSubjectIds(conflict)) {
       subjects.push(
         kind === 'document' ? documentSubjects.get(id) : await readRecord(orm, { kind, id }),
       );
+    }
     const isMatch = detail.type === 'replaced' && isEqual(detail.replacedRecord, subjects[0]);
-    if (subjects.every(Boolean) && !isMatch)
+    if (subjects.every(Boolean) && !isMatch) {
       views.push({ ...conflict, subjects: compact(subjects) });
+    }
   }
   return views;
 }
@@ -45,6 +47,7 @@ export async function listConflictViews(orm: Orm): Promise<ConflictView[]> {
 export async function deleteSettledConflicts(transaction: Transaction): Promise<void> {
   const conflicts = await listConflicts(transaction.orm);
   const openConflicts = await listConflictViews(transaction.orm);
-  for (const conflict of differenceBy(conflicts, openConflicts, ({ conflictId }) => conflictId))
+  for (const conflict of differenceBy(conflicts, openConflicts, ({ conflictId }) => conflictId)) {
     await deleteConflict(transaction, conflict);
+  }
 }

@@ -22,8 +22,9 @@ export async function deleteSupersededVersions(
     const localVersionPath = localVersionPaths.get(recordName) ?? path;
     const isReplaced =
       result === 'merged' && localVersionPath !== path && storePaths.has(localVersionPath);
-    if (isReplaced && (pendingPaths.has(path) || !pendingPaths.has(localVersionPath)))
+    if (isReplaced && (pendingPaths.has(path) || !pendingPaths.has(localVersionPath))) {
       await store.deleteFile(path);
+    }
   }
 }
 

@@ -7,8 +7,9 @@ const DEVICE_ID_KEY = 'syncDeviceId';
 export async function openAccount({ database, store }: SyncRun): Promise<void> {
   const state = await database.runQuery(readSyncState);
   const accountToken = state.accountToken ?? (await store.getAccountToken());
-  if (state.accountToken === null)
+  if (state.accountToken === null) {
     await database.runTransaction((transaction) => writeSyncState(transaction, { accountToken }));
+  }
   await store.openAccount(accountToken);
 }
 

@@ -61,8 +61,9 @@ export async function pushVersions(
       loadLocalVersion(run, transaction, key),
     );
     const recordFiles = filesByRecordName[getRecordName(key)] ?? [];
-    if (version && !recordFiles.some((file) => maySupersede(file, version)))
+    if (version && !recordFiles.some((file) => maySupersede(file, version))) {
       await pushVersion(run, version, storePaths);
+    }
   }
   return keys.length;
 }

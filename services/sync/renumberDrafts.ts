@@ -19,8 +19,9 @@ export async function allocateNumbers(
   transaction: Transaction,
   draft: Document,
 ): Promise<Pick<Document, 'sequenceNumber' | 'revision'>> {
-  if (draft.revision === 0)
+  if (draft.revision === 0) {
     return { sequenceNumber: await allocateSequenceNumber(transaction, draft.type), revision: 0 };
+  }
   const lastRevision = Math.max(
     await readCounter(transaction.orm, getRevisionCounterName(draft.originalId)),
     await readHighestRevision(transaction.orm, draft),
@@ -57,13 +58,14 @@ export async function renumberCollidingDrafts(run: SyncRun): Promise<void> {
   for (const id of await run.database.runQuery(listCollidingDraftIds)) {
     await runUnlessDocumentOpen(run, async (transaction) => {
       const version = await loadLocalVersion(run, transaction, { kind: 'document', id });
-      if (version)
+      if (version) {
         await storeVersion(
           run,
           transaction,
           await renumberIfDraft(run, transaction, version),
           version,
         );
+      }
     });
   }
 }

@@ -19,8 +19,9 @@ import type { SyncRun } from './syncRun';
 
 function getPause({ uploadFault }: SyncListing, pulledFiles: PulledFile[]): SyncPause | null {
   if (uploadFault) return { reason: uploadFault };
-  if (pulledFiles.some(({ result }) => result === 'newerSchema'))
+  if (pulledFiles.some(({ result }) => result === 'newerSchema')) {
     return { reason: 'updateRequired' };
+  }
   return pulledFiles.some(({ result }) => result === 'invalid') ? { reason: 'invalidFile' } : null;
 }
 

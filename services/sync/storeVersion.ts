@@ -40,8 +40,9 @@ export async function storeVersion(
   const previousRecord = previous?.record ?? null;
 
   if (!isEqual(record, previousRecord)) {
-    if (id === run.getOpenDocumentId())
+    if (id === run.getOpenDocumentId()) {
       throw new OpenDocumentError(`Document ${id} is open in the editor.`);
+    }
     await (record ? writeRecord(transaction, record) : deleteRecord(transaction, { kind, id }));
     if (kind === 'document' && record === null) await deleteCachedReports(run.device.fileStore, id);
   }
@@ -51,6 +52,7 @@ export async function storeVersion(
   if (document === null) return;
   await skipSequenceNumber(transaction, document.type, document.sequenceNumber);
   const previousReference = getDocument(previousRecord)?.reference ?? document.reference;
-  if (previousReference !== document.reference)
+  if (previousReference !== document.reference) {
     await insertConflict(transaction, version, { type: 'renumbered', previousReference });
+  }
 }

@@ -112,8 +112,9 @@ export function createSyncService(
       // A new id is always safe, so it need not roll back with `transaction`.
       replicaId = createId();
       await deleteAllVersions(transaction);
-      for (const conflict of await listConflicts(transaction.orm))
+      for (const conflict of await listConflicts(transaction.orm)) {
         await deleteConflict(transaction, conflict);
+      }
       await writeSyncState(transaction, { isRestored: true, lastSyncedAt: null });
     },
   };

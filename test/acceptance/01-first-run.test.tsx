@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';
 

@@ -1,6 +1,6 @@
 import { storeDraft } from '@/test/builders/storedDocuments';
-import { expectListedReferences } from '@/test/support/mainTabActions';
 import { typeText } from '@/test/support/editorActions';
+import { expectListedReferences } from '@/test/support/mainTabActions';
 import { renderApp } from '@/test/support/renderApp';
 
 test('a search for "SW1A" lists only the document with that postcode', async () => {

@@ -1,5 +1,4 @@
 import { expect, test, type Page } from '@playwright/test';
-
 import { downloadFile, openApp, restoreBackup } from '@/dev/automation/appActions';
 import { createControlSteps } from '@/dev/automation/controlSteps';
 

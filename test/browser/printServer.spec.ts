@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { readPdfText } from '@/test/support/browser/readPdfText';
 import { renderPdf } from '@/dev/node/chromiumPrinter';
 import { handlePrintRequest, listenOnLoopback } from '@/dev/node/printServer';
+import { readPdfText } from '@/test/support/browser/readPdfText';
 
 function createJob(body) {
   return { html: `<head></head>${body}`, marginsPt: { top: 40, right: 40, bottom: 40, left: 40 } };

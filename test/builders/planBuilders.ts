@@ -17,8 +17,9 @@ export function buildOpening(overrides = {}) {
 export function editPlan(plan, ...edits) {
   return edits.reduce((currentPlan, edit) => {
     const result = applyPlanEdit(currentPlan, edit);
-    if ('refusal' in result)
+    if ('refusal' in result) {
       throw new Error(`The ${edit.kind} edit was refused: ${result.refusal}`);
+    }
     return result;
   }, plan);
 }

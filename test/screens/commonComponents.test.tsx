@@ -2,7 +2,6 @@ import { fireEvent, render, renderHook, screen } from '@testing-library/react-na
 import { useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Form } from '@/components/common/Form';

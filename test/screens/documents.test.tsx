@@ -1,10 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { writeRecord } from '@/services/database/recordRepository';
 import { buildSignature } from '@/test/builders/documentBuilders';
 import { storeDraft, storeIssuedDocument } from '@/test/builders/storedDocuments';
 import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
-
 import { expectListedReferences, renderMainTab } from '@/test/support/mainTabActions';
 
 /** Lists the drafts VC-0001 and DS-0002, and the issued DS-0001, in that order. */

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
 import { buildEquipment } from '@/test/builders/catalogBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
 import {
@@ -9,7 +8,6 @@ import {
   selectTab,
   typeText,
 } from '@/test/support/editorActions';
-
 import { renderMainTab, reopenServices } from '@/test/support/mainTabActions';
 
 function storeEquipment(services, overrides) {

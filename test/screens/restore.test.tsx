@@ -1,11 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_RECOVERY_CODE } from '@/dev/fakes/backupFiles';
+import { storeDraft } from '@/test/builders/storedDocuments';
 import {
   createBackupSource,
   OTHER_RECOVERY_CODE,
   restoreBackup,
 } from '@/test/support/backupInstalls';
-import { storeDraft } from '@/test/builders/storedDocuments';
 import { createTestServices } from '@/test/support/createTestServices';
 import { pressButton, selectTab, typeText } from '@/test/support/editorActions';
 import { renderApp } from '@/test/support/renderApp';

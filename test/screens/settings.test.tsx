@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-
 import {
   pressButton,
   selectOption,
@@ -7,7 +6,6 @@ import {
   toggleSwitch,
   typeText,
 } from '@/test/support/editorActions';
-
 import { renderMainTab, reopenServices } from '@/test/support/mainTabActions';
 
 async function openSetting(name, seedData = undefined) {

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
-
 import { isFileStored } from '@/test/builders/storedDocuments';
 import { pressButton, selectOption, typeText } from '@/test/support/editorActions';
+import { reopenServices } from '@/test/support/mainTabActions';
 import { renderApp } from '@/test/support/renderApp';
 import { queuePhoto } from '@/test/support/testImages';
-
-import { reopenServices } from '@/test/support/mainTabActions';
 
 async function renderSetup({ vatAnswer = 'No' } = {}) {
   const app = await renderApp();

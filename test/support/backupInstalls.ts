@@ -4,9 +4,9 @@ import { FILE_DIRECTORIES } from '@/domain/primitives';
 import { listRecordFilePaths } from '@/domain/records/filePaths';
 import { listRecordKeys } from '@/services/backup/backupRepository';
 import { readRecord, writeRecord } from '@/services/database/recordRepository';
-import { createTestServices } from './createTestServices';
 import { buildCompany, buildEngineer } from '@/test/builders/catalogBuilders';
 import { buildDocument, buildPhoto } from '@/test/builders/documentBuilders';
+import { createTestServices } from './createTestServices';
 
 export const OTHER_RECOVERY_CODE = 'ZYXWVTSRQPNMKJHGFEDCBA98765432V3';
 
@@ -25,8 +25,9 @@ export async function createInstall(records = []) {
   const install = await createTestServices();
   const { database, files } = install.services;
   for (const record of [...PROFILE_RECORDS, ...records]) {
-    for (const path of listRecordFilePaths(record))
+    for (const path of listRecordFilePaths(record)) {
       await install.device.fileStore.writeBytes(files.getUri(path), randomBytes(2_000));
+    }
     await database.runTransaction((transaction) => writeRecord(transaction, record));
   }
   return install;

@@ -1,13 +1,11 @@
 import { mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
 import { rejectDiskWrite } from '@/dev/fakes/fullDisk';
 import type { OperationInterceptor } from '@/dev/fakes/interceptOperations';
 import { createNodeDevice, type NodeDevice } from '@/dev/node/createNodeDevice';
 import { createNodeFileStore } from '@/dev/node/nodeFileStore';
 import type { DeviceAdapters } from '@/services/device/deviceAdapters';
-
 import { startAppProcess } from './appProcess';
 
 export interface TestDevice extends NodeDevice {

@@ -1,5 +1,4 @@
 import { createServices } from '@/services/createServices';
-
 import { createTestDevice, type TestDevice } from './createTestDevice';
 
 /** Launches the app's services, without screens, on `device`. */

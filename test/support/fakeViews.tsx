@@ -1,13 +1,11 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
-
 import type {
   DatePickerProps,
   NativeViews,
   PdfViewerProps,
   SignaturePadProps,
 } from '@/services/device/nativeViews';
-
 import { SIGNATURE_CAPTURE } from './testImages';
 
 /** A press draws one stroke. */

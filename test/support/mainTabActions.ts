@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { createServices } from '@/services/createServices';
 import { buildProfile } from '@/test/builders/catalogBuilders';
 import { selectTab } from './editorActions';

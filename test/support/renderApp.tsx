@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-
 import { App } from '@/app/App';
 import { createServices, type Services } from '@/services/createServices';
-
 import { createTestDevice, type TestDevice } from './createTestDevice';
 import { FAKE_VIEWS } from './fakeViews';
 

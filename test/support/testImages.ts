@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-
 import sharp from 'sharp';
-
 import type { NodeDevice } from '@/dev/node/createNodeDevice';
 import type { PickedImage } from '@/services/device/imagePicker';
 import type { SignatureCapture } from '@/services/device/nativeViews';

@@ -1,5 +1,5 @@
-import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { createSyncApp, setUpFakeTimers, syncUntilStable } from '@/test/support/sync/syncDevices';
 import { createAppsWithDraft } from '@/test/support/sync/userActions';
 

@@ -72,8 +72,9 @@ async function copyApps(apps) {
     tablet: await cloneApp(apps.tablet, snapshot),
   };
   for (const [name, { testDevice }] of Object.entries(apps)) {
-    for (const [key, value] of testDevice.secureStore.entries)
+    for (const [key, value] of testDevice.secureStore.entries) {
       await copies[name].device.secureStore.setItem(key, value);
+    }
   }
 
   const { testDevice, syncStore } = copies.tablet;

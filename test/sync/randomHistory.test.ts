@@ -39,8 +39,9 @@ async function checkHistory(seed, steps) {
   await syncUntilStable(...apps);
   const lostTokens = difference([...expectedTokens], await listAllContentTokens(apps[0]));
   // A restore can discard the only copy of a photo whose record was already uploaded.
-  if (steps.some(({ name }) => name === 'restore'))
+  if (steps.some(({ name }) => name === 'restore')) {
     await apps[0].sync.recoverIncompleteVersions(getOutcome(apps[0]).incompleteVersionPaths);
+  }
   const documents = await expectConvergence(...apps);
   const newApp = await createSyncApp(apps[0].syncStore.snapshot);
 

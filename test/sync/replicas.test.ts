@@ -1,6 +1,6 @@
 import { DEFAULT_PHRASES } from '@/domain/phrases/defaultPhrases';
-import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { storeDraft } from '@/test/builders/storedDocuments';
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import {
   cloneApp,
   expectConvergence,

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { Card } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
@@ -8,7 +7,6 @@ import { useServices } from '@/components/hooks/useServices';
 import type { CreatedBackup } from '@/services/backup/backupService';
 import type { RecoveryCodeStatus } from '@/services/backup/keyring';
 import { describeError } from '@/services/errors';
-
 import { BackupProgressSheet } from './BackupProgressSheet';
 import { RecoveryCodeSheet } from './RecoveryCodeSheet';
 import { SaveBackupSheet } from './SaveBackupSheet';

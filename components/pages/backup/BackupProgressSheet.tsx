@@ -1,12 +1,10 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { ProgressView } from '@/components/common/ProgressView';
 import { Sheet } from '@/components/common/Sheet';
 import { formatThousands } from '@/domain/format/text';
-
 import type { RunningTask } from './useBackupTask';
 
 const OPERATION_LABELS = { backup: 'Backing up this phone', restore: 'Checking and restoring' };

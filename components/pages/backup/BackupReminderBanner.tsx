@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatBackupAge } from '@/domain/backup/backupAge';
 import { getCalendarDate } from '@/domain/format/dates';
 import { useIsBackupReminderDueQuery } from '@/services/redux/backupQueries';

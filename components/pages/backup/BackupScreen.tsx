@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
@@ -11,7 +10,6 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import type { BackupStatus } from '@/services/backup/backupStatus';
 import type { RecoveryCodeStatus } from '@/services/backup/keyring';
 import { useGetBackupStatusQuery } from '@/services/redux/backupQueries';
-
 import { AutomaticBackupsCard } from './AutomaticBackupsCard';
 import { BackupNowButton } from './BackupNowButton';
 import { BackupStatusHeading } from './BackupStatusHeading';

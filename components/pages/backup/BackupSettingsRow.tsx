@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-
 import { ListRow } from '@/components/common/ListRow';
-import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useCurrentTime } from '@/components/hooks/useCurrentTime';
+import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { formatBackupAge } from '@/domain/backup/backupAge';
 import { useGetSettingsQuery } from '@/services/redux/queries';
 

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-
+import { StatusHeading, type StatusHeadingProps } from '@/components/common/StatusHeading';
 import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { formatBackupAge } from '@/domain/backup/backupAge';
 import { formatDateTime } from '@/domain/format/dates';
 import { formatCount } from '@/domain/format/text';
 import type { BackupStatus } from '@/services/backup/backupStatus';
-
-import { StatusHeading, type StatusHeadingProps } from '@/components/common/StatusHeading';
 
 function getStatusDisplay({
   lastBackupAt,

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';
 import { RowList } from '@/components/common/RowList';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
-
-import { StatusHeading } from '@/components/common/StatusHeading';
 
 export function ChooseBackupStep({ onPickFile }: { onPickFile(): Promise<void> }): ReactElement {
   return (

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -7,7 +6,6 @@ import { CheckboxRow } from '@/components/common/CheckboxRow';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/components/hooks/useServices';
 import type { RecoveryCodeStatus } from '@/services/backup/keyring';
-
 import { RecoveryCodeView } from './RecoveryCodeView';
 
 interface RecoveryCodeSheetProps {

@@ -1,17 +1,15 @@
 import { type ReactElement, useState } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import { TextField } from '@/components/common/TextField';
 import { UnsavedChangesGuard } from '@/components/common/UnsavedChangesGuard';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { parseRecoveryCode } from '@/domain/backup/recoveryCode';
-
 import type { CodeRejection } from './restoreSteps';
-import { StatusHeading } from '@/components/common/StatusHeading';
 
 interface RecoveryCodeStepProps {
   rejection?: CodeRejection;

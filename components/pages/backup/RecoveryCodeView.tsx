@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { RADII, SPACING } from '@/constants/theme';

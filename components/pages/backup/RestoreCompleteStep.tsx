@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -14,8 +14,6 @@ import { formatLongDate } from '@/domain/format/dates';
 import { formatCount, joinParts } from '@/domain/format/text';
 import type { RestoreResult } from '@/services/backup/restoreBackup';
 import { useGetProfileQuery } from '@/services/redux/queries';
-
-import { StatusHeading } from '@/components/common/StatusHeading';
 
 const TITLE = 'Backup restored';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { StatusChip } from '@/components/common/StatusChip';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { StatusChip } from '@/components/common/StatusChip';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { formatLongDate, formatTime } from '@/domain/format/dates';
@@ -12,9 +12,7 @@ import { formatFileSize } from '@/domain/format/numbers';
 import { formatCount } from '@/domain/format/text';
 import type { RestorePreview } from '@/services/backup/backupService';
 import { useGetSettingsQuery } from '@/services/redux/queries';
-
 import { DataSummaryCard } from './DataSummaryCard';
-import { StatusHeading } from '@/components/common/StatusHeading';
 
 interface RestorePreviewStepProps {
   preview: RestorePreview;

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-
 import { LoadingState } from '@/components/common/LoadingState';
 import { showToast } from '@/components/common/showToast';
 import { useServices } from '@/components/hooks/useServices';
@@ -7,7 +6,6 @@ import { DetailScreen } from '@/components/layout/DetailScreen';
 import { useAppearance } from '@/components/theme/useAppearance';
 import type { BackupSource } from '@/services/backup/readBackup';
 import { runCleanup } from '@/services/backup/runCleanup';
-
 import { BackupProgressSheet } from './BackupProgressSheet';
 import { ChooseBackupStep } from './ChooseBackupStep';
 import { RecoveryCodeStep } from './RecoveryCodeStep';

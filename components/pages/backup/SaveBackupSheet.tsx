@@ -1,6 +1,5 @@
 import { uniq } from 'es-toolkit';
 import { type ReactElement, useState } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';

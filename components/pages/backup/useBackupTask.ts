@@ -1,6 +1,5 @@
 import { throttle } from 'es-toolkit';
 import { useState } from 'react';
-
 import { useAppearance } from '@/components/theme/useAppearance';
 import type { BackupProgress } from '@/services/backup/backupProgress';
 import type { BackupOptions } from '@/services/backup/writeBackup';

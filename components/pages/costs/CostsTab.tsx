@@ -52,8 +52,9 @@ export function CostsTab(): ReactElement {
     onPress: () => setIsPriceListOpen(true),
   };
 
-  if (isReadOnly && costLines.length === 0)
+  if (isReadOnly && costLines.length === 0) {
     return <EmptyState icon="currency-gbp" tone="neutral" title="No costs were recorded" />;
+  }
 
   return (
     <ScrollContent>

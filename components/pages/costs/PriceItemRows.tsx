@@ -14,7 +14,7 @@ interface PriceItemRowsProps {
 
 export function PriceItemRows({ items, searchText, onSelect }: PriceItemRowsProps): ReactElement {
   const matches = searchPriceItems(items, searchText);
-  if (matches.length === 0)
+  if (matches.length === 0) {
     return (
       <EmptyState
         isCompact
@@ -23,6 +23,7 @@ export function PriceItemRows({ items, searchText, onSelect }: PriceItemRowsProp
         message="Try another word from the description."
       />
     );
+  }
 
   return (
     <RowList>

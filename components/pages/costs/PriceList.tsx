@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { SearchField } from '@/components/common/SearchField';
 import type { PriceItem } from '@/domain/costs/schema';
 import { useListPriceItemsQuery } from '@/services/redux/queries';
-
 import { PriceItemRows } from './PriceItemRows';
 
 interface PriceListProps {
@@ -19,10 +17,11 @@ export function PriceList({ isCompact, onSelect }: PriceListProps): ReactElement
   const query = useListPriceItemsQuery();
   const [searchText, setSearchText] = useState('');
 
-  if (!query.data)
+  if (!query.data) {
     return (
       <QueryFallback query={query} errorTitle="Couldn’t load your prices" isCompact={isCompact} />
     );
+  }
   if (query.data.length === 0) {
     return (
       <EmptyState

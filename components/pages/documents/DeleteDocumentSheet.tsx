@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { showToast } from '@/components/common/showToast';

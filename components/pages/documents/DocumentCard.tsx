@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -12,7 +11,6 @@ import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { STATUS_LABELS } from '@/domain/document/schema';
 import { joinParts, preventLineBreaks } from '@/domain/format/text';
 import type { DocumentSummary } from '@/services/database/documentListRepository';
-
 import { DOCUMENT_ICONS, STATUS_TONES } from './documentDisplay';
 
 const MIN_TITLE_WIDTH_PT = 120;

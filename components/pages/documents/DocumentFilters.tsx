@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { SearchField } from '@/components/common/SearchField';
@@ -15,7 +14,6 @@ import {
 } from '@/domain/document/documentTypes';
 import type { DocumentStatus } from '@/domain/document/schema';
 import type { DocumentFilter } from '@/services/database/documentListRepository';
-
 import { DOCUMENT_ICONS } from './documentDisplay';
 
 const STATUS_OPTIONS: Option<DocumentStatus | null>[] = [

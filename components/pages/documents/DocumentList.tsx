@@ -1,14 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { FLOATING_BUTTON_INSET_PT } from '@/components/common/FloatingButton';
 import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { SPACING } from '@/constants/theme';
 import { formatRelativeDate } from '@/domain/format/dates';
 import type { DocumentSummary } from '@/services/database/documentListRepository';
-
 import { DocumentCard } from './DocumentCard';
 
 interface DocumentListProps {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
@@ -7,7 +6,6 @@ import { Sheet } from '@/components/common/Sheet';
 import { formatDocumentTitle } from '@/domain/document/reference';
 import { formatAddress } from '@/domain/format/address';
 import type { DocumentSummary } from '@/services/database/documentListRepository';
-
 import { DeleteDocumentSheet } from './DeleteDocumentSheet';
 import { DuplicateDocumentSheet } from './DuplicateDocumentSheet';
 

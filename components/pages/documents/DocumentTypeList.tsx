@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
 import {
@@ -7,7 +6,6 @@ import {
   type DocumentType,
   documentTypeSchema,
 } from '@/domain/document/documentTypes';
-
 import { DOCUMENT_ICONS } from './documentDisplay';
 
 interface DocumentTypeListProps {

@@ -3,7 +3,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-
 import { EmptyState } from '@/components/common/EmptyState';
 import { FLOATING_BUTTON_INSET_PT, FloatingButton } from '@/components/common/FloatingButton';
 import { QueryFallback } from '@/components/common/QueryFallback';
@@ -18,7 +17,6 @@ import {
   type DocumentSummary,
 } from '@/services/database/documentListRepository';
 import { useListDocumentsInfiniteQuery } from '@/services/redux/queries';
-
 import { DocumentFilters } from './DocumentFilters';
 import { DocumentList } from './DocumentList';
 import { DocumentMenu } from './DocumentMenu';
@@ -67,15 +65,17 @@ export function DocumentsScreen(): ReactElement {
   }
 
   function renderPlaceholder(): ReactElement {
-    if (query.error || !documents)
+    if (query.error || !documents) {
       return <QueryFallback query={query} errorTitle="Couldn’t load your documents" />;
-    if (!isArchiveEmpty)
+    }
+    if (!isArchiveEmpty) {
       return (
         <NoMatchCard
           hasQuery={filter.query !== ''}
           onShowAll={() => changeFilter(EMPTY_DOCUMENT_FILTER)}
         />
       );
+    }
 
     return (
       <>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { InfoRow } from '@/components/common/InfoRow';
 import { RowList } from '@/components/common/RowList';

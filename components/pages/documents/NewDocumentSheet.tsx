@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-
 import { Sheet } from '@/components/common/Sheet';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
 import { useServices } from '@/components/hooks/useServices';
 import { DOCUMENT_TYPES, type DocumentType } from '@/domain/document/documentTypes';
-
 import { DocumentTypeList } from './DocumentTypeList';
 
 interface NewDocumentSheetProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
-import { useToday } from '@/components/hooks/useToday';
 import { useServices } from '@/components/hooks/useServices';
+import { useToday } from '@/components/hooks/useToday';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { formatDateTime, formatTime, getCalendarDate } from '@/domain/format/dates';
 import { useListRecoveredDraftsQuery } from '@/services/redux/queries';

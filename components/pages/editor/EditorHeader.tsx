@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useSelector } from 'react-redux';
 import { IconButton } from '@/components/common/IconButton';
+import { useServices } from '@/components/hooks/useServices';
 import { Header } from '@/components/layout/Header';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { DOCUMENT_TYPES } from '@/domain/document/documentTypes';
 import { STATUS_LABELS } from '@/domain/document/schema';
 import { formatRelativeDate } from '@/domain/format/dates';
-import { useServices } from '@/components/hooks/useServices';
 import type { RootState } from '@/services/redux/store';
 import { EditorMenu } from './EditorMenu';
 import { useDocumentFields } from './useDocument';

@@ -23,7 +23,7 @@ export function LockBanner(): ReactElement | null {
   }
 
   if (!isReadOnly) return null;
-  if (voidedAt !== null)
+  if (voidedAt !== null) {
     return (
       <EditorBanner
         tone="neutral"
@@ -32,6 +32,7 @@ export function LockBanner(): ReactElement | null {
         detail={voidReason}
       />
     );
+  }
   if (issuedAt !== null) return <IssuedBanner issuedAt={issuedAt} />;
 
   return (

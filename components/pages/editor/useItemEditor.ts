@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import type { CollectionItem, Document } from '@/domain/document/schema';
 import { useDocument } from './useDocument';
 import { useDocumentActions } from './useDocumentActions';
-import type { CollectionItem, Document } from '@/domain/document/schema';
 
 const ITEM_NAMES = { costLines: 'Line', fans: 'Fan', treatments: 'Treatment' } as const;
 type EditableList = keyof typeof ITEM_NAMES;

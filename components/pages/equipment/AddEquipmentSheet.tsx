@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { Sheet } from '@/components/common/Sheet';
 import { useFormValues } from '@/components/common/useFormValues';
@@ -10,7 +9,6 @@ import {
   createEquipment,
 } from '@/domain/equipment/equipmentForm';
 import type { Equipment, EquipmentKind } from '@/domain/equipment/schema';
-
 import { EquipmentFields } from './EquipmentFields';
 
 interface AddEquipmentSheetProps {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
@@ -10,7 +9,6 @@ import type { EquipmentSlot } from '@/domain/document/edits';
 import { hasSameDetails } from '@/domain/equipment/equipmentForm';
 import type { EquipmentKind } from '@/domain/equipment/schema';
 import { useListEquipmentQuery } from '@/services/redux/queries';
-
 import { EQUIPMENT_ICONS } from './equipmentDisplay';
 import { EquipmentPickerSheet } from './EquipmentPickerSheet';
 import { EquipmentRow } from './EquipmentRow';

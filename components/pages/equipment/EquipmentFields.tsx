@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import { type ReactElement, useRef } from 'react';
-
 import { ChoiceChips } from '@/components/common/ChoiceChips';
 import { DateField } from '@/components/common/DateField';
 import { FormSection } from '@/components/common/FormSection';
@@ -19,7 +18,6 @@ import {
   RELATIVE_THRESHOLD_PRESETS,
 } from '@/domain/equipment/equipmentForm';
 import { EQUIPMENT_KIND_LABELS, type EquipmentKind } from '@/domain/equipment/schema';
-
 import { ThresholdFields } from './ThresholdFields';
 
 interface EquipmentFieldsProps {

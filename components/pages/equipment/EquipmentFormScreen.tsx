@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { showToast } from '@/components/common/showToast';
 import { useFormValues } from '@/components/common/useFormValues';
@@ -15,7 +14,6 @@ import {
 import { type Equipment, EQUIPMENT_KIND_LABELS } from '@/domain/equipment/schema';
 import { listKeys } from '@/domain/primitives';
 import { useListEquipmentQuery } from '@/services/redux/queries';
-
 import { EquipmentFields } from './EquipmentFields';
 
 interface EquipmentFormProps {

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { QueryFallback } from '@/components/common/QueryFallback';
@@ -12,7 +11,6 @@ import {
   type EquipmentKind,
 } from '@/domain/equipment/schema';
 import { useListEquipmentQuery } from '@/services/redux/queries';
-
 import { AddEquipmentSheet } from './AddEquipmentSheet';
 import { EQUIPMENT_ICONS, sortEquipment } from './equipmentDisplay';
 import { EquipmentRow } from './EquipmentRow';

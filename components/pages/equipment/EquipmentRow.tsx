@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { ListRow } from '@/components/common/ListRow';
 import { StatusChip } from '@/components/common/StatusChip';
 import { SPACING } from '@/constants/theme';
 import { isCalibrationOverdue } from '@/domain/equipment/calibration';
 import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';
 import type { Equipment } from '@/domain/equipment/schema';
-
 import { describeEquipment, EQUIPMENT_ICONS } from './equipmentDisplay';
 
 interface EquipmentRowProps {

@@ -1,7 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { FLOATING_BUTTON_INSET_PT, FloatingButton } from '@/components/common/FloatingButton';
@@ -16,7 +15,6 @@ import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import type { EquipmentKind } from '@/domain/equipment/schema';
 import { listKeys } from '@/domain/primitives';
 import { useListEquipmentQuery } from '@/services/redux/queries';
-
 import { sortEquipment } from './equipmentDisplay';
 import { EquipmentRow } from './EquipmentRow';
 

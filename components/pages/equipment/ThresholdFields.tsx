@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Columns } from '@/components/common/Columns';
 import { NumberField } from '@/components/common/NumberField';
 import { getThresholdsError, type ThresholdValues } from '@/domain/equipment/equipmentForm';

@@ -1,5 +1,4 @@
 import { sortBy, upperFirst } from 'es-toolkit';
-
 import type { IconName } from '@/components/common/Icon';
 import { needsCalibration } from '@/domain/equipment/equipmentForm';
 import { formatEquipmentName } from '@/domain/equipment/formatEquipmentName';

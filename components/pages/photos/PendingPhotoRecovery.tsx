@@ -8,11 +8,12 @@ import type { MediaService } from '@/services/media/mediaService';
 async function recoverPhotos(media: MediaService): Promise<void> {
   try {
     const photoCount = await media.recoverPendingPhotos();
-    if (photoCount > 0)
+    if (photoCount > 0) {
       showToast({
         message: `${formatCount(photoCount, 'photo')} added to your draft`,
         tone: 'success',
       });
+    }
   } catch (error) {
     showToast({
       message: `Your last photo wasn’t added. ${describeError(error)}`,

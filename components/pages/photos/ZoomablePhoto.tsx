@@ -94,8 +94,9 @@ export function ZoomablePhoto({
     },
     onDeactivate: ({ translationX }) => {
       if (!isSwiping.get()) return;
-      if (Math.abs(translationX) > MIN_SWIPE_DISTANCE_PT)
+      if (Math.abs(translationX) > MIN_SWIPE_DISTANCE_PT) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
+      }
       transform.set(withTiming(FITTED_TRANSFORM));
     },
   });

@@ -54,14 +54,15 @@ export function usePhotoImport(roomId: string | null, defectId: string | null): 
     const message = [...new Set(failures.map(({ error }) => describeError(error)))].join('\n');
     const retryImport = (): void => void importImages(failures.map(({ image }) => image));
     // The user can leave the screen while the system is still handing over a large selection.
-    if (isMountedRef.current)
+    if (isMountedRef.current) {
       setState({ status: 'failed', title, message, retryImport, resetState });
-    else
+    } else {
       showToast({
         message: `${title}. ${message}`,
         tone: 'error',
         action: { label: 'Retry', onPress: retryImport },
       });
+    }
   }
 
   return {

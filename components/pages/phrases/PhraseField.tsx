@@ -37,8 +37,9 @@ export function PhraseField({
     const text = appendPhrase(value, phrase.text);
     setIsPicking(false);
     if (text.length <= LIMITS.longTextLength) onChangeText(text);
-    else
+    else {
       showToast({ message: 'This field is full. Shorten it to insert the phrase.', tone: 'error' });
+    }
   }
 
   return (

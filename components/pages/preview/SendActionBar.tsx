@@ -21,8 +21,9 @@ export function SendActionBar({ documentId, isRow, isDisabled }: SendActionBarPr
   const emailAction = useAsyncAction(async () => {
     const outcome = await report.emailPdf(documentId);
     setLacksMailAccount(outcome === 'noMailAccount');
-    if (outcome === 'noMailAccount')
+    if (outcome === 'noMailAccount') {
       AccessibilityInfo.announceForAccessibility(NO_MAIL_ACCOUNT_MESSAGE);
+    }
   });
 
   return (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useColors } from '@/components/theme/useColors';
 import { MAX_BAR_FONT_SCALE, SPACING } from '@/constants/theme';
-import type { ReadingLocation } from '@/domain/moisture/locations';
 import { getBandColor } from '@/domain/moisture/bandTones';
+import type { ReadingLocation } from '@/domain/moisture/locations';
 
 const BADGE_SIZE_PT = 24;
 

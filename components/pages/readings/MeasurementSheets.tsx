@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { useDocumentActions } from '@/components/pages/editor/useDocumentActions';
 import type { Room } from '@/domain/document/schema';
@@ -7,7 +8,6 @@ import type { Reading } from '@/domain/moisture/schema';
 import { LocationMenu } from './LocationMenu';
 import { ReadingSheet } from './ReadingSheet';
 import { RoomAirSheet } from './RoomAirSheet';
-import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 
 export type MeasurementSheet =
   | { kind: 'addReading'; initialLocation?: string }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { useColors } from '@/components/theme/useColors';
-import type { ProfileChart } from '@/domain/readings/profileChart';
 import { getBandBackground, getBandColor } from '@/domain/moisture/bandTones';
+import type { ProfileChart } from '@/domain/readings/profileChart';
 
 /** A chart of this size has percentages for coordinates, so it fills its parent unmeasured. */
 export const PERCENT_PLOT_SIZE = { width: 100, height: 100 };

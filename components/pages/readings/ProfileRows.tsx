@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { EditableRow } from '@/components/common/EditableRow';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { getBandColor } from '@/domain/moisture/bandTones';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import { BAND_LABELS, type Reading } from '@/domain/moisture/schema';
 import { describeReading, formatHeight } from '@/domain/readings/formatReading';
 import type { ProfileChart } from '@/domain/readings/profileChart';
-import { getBandColor } from '@/domain/moisture/bandTones';
 import { ProfilePlot } from './ProfilePlot';
 import { ReadingValue } from './ReadingValue';
 

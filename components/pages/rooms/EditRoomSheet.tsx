@@ -19,8 +19,11 @@ export function EditRoomSheet({ room, onClose }: EditRoomSheetProps): ReactEleme
   function saveRoom(): void {
     // A placement from one storey could overlap the rooms of another.
     const placement = values.storey === room.storey ? room.placement : null;
-    if (saveItem('rooms', { ...room, name: values.name.trim(), storey: values.storey, placement }))
+    if (
+      saveItem('rooms', { ...room, name: values.name.trim(), storey: values.storey, placement })
+    ) {
       onClose();
+    }
   }
 
   return (

@@ -16,8 +16,9 @@ export function RoomsTab(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const addRoom = (): void => setIsAdding(true);
 
-  if (isReadOnly && !hasRooms)
+  if (isReadOnly && !hasRooms) {
     return <EmptyState icon="floor-plan" tone="neutral" title="No rooms were recorded" />;
+  }
 
   return (
     <ScrollContent>

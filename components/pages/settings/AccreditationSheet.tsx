@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { IconButton } from '@/components/common/IconButton';
 import { Sheet } from '@/components/common/Sheet';
 import { SheetButtonRow } from '@/components/common/SheetButtonRow';

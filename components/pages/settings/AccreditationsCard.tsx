@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -14,7 +13,6 @@ import { LIMITS } from '@/constants/limits';
 import { FIXED_COLORS, RADII, SIZES } from '@/constants/theme';
 import type { CompanyValues } from '@/domain/company/profileForm';
 import type { Accreditation, Engineer } from '@/domain/company/schema';
-
 import { AccreditationSheet } from './AccreditationSheet';
 
 interface AccreditationsCardProps {

@@ -1,6 +1,5 @@
 import { capitalize } from 'es-toolkit';
 import type { ReactElement } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';

@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { FieldFrame } from '@/components/common/FieldFrame';
 import { TextField } from '@/components/common/TextField';
 import { Touchable } from '@/components/common/Touchable';

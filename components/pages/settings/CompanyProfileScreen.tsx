@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { showToast } from '@/components/common/showToast';
@@ -11,7 +10,6 @@ import { BrandImageField } from '@/components/pages/photos/BrandImageField';
 import { type CompanyValues, convertToCompany } from '@/domain/company/profileForm';
 import type { Company } from '@/domain/company/schema';
 import { useGetProfileQuery } from '@/services/redux/queries';
-
 import { AccreditationsCard } from './AccreditationsCard';
 import { BrandColorField } from './BrandColorField';
 import { CompanyDetailsCard } from './CompanyDetailsCard';

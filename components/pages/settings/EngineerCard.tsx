@@ -1,5 +1,4 @@
 import { type ReactElement, useRef } from 'react';
-
 import { Card } from '@/components/common/Card';
 import type { FieldHandle } from '@/components/common/InputField';
 import { TextField } from '@/components/common/TextField';

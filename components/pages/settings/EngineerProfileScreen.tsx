@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { showToast } from '@/components/common/showToast';
 import { useFormValues } from '@/components/common/useFormValues';
 import { useServices } from '@/components/hooks/useServices';
@@ -9,7 +8,6 @@ import { SavedSignatureCard } from '@/components/pages/signature/SavedSignatureC
 import { normalizeEngineer } from '@/domain/company/profileForm';
 import type { Engineer } from '@/domain/company/schema';
 import { useGetProfileQuery } from '@/services/redux/queries';
-
 import { EngineerCard } from './EngineerCard';
 
 const TITLE = 'Engineer';

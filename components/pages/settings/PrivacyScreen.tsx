@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { NumberField } from '@/components/common/NumberField';

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { DocumentTypeList } from '@/components/pages/documents/DocumentTypeList';
 import type { DocumentType } from '@/domain/document/documentTypes';
 import { formatReference } from '@/domain/document/reference';
 import { useGetNextSequenceNumbersQuery } from '@/services/redux/queries';
-
 import { RaiseReferenceSheet } from './RaiseReferenceSheet';
 
 /** Shows the next reference of each document type, which the user can raise but not lower. */

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { DetailScreen } from '@/components/layout/DetailScreen';
-
 import { ReferenceNumbersCard } from './ReferenceNumbersCard';
 
 export function ReferenceNumbersScreen(): ReactElement {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
@@ -11,7 +10,6 @@ import { BackupSettingsRow } from '@/components/pages/backup/BackupSettingsRow';
 import { SubscriptionSettingsRow } from '@/components/pages/subscription/SubscriptionSettingsRow';
 import { SyncSettingsRow } from '@/components/pages/sync/SyncSettingsRow';
 import { useGetProfileQuery } from '@/services/redux/queries';
-
 import { AppearanceCard } from './AppearanceCard';
 
 export function SettingsScreen(): ReactElement {

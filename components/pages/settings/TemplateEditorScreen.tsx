@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { showToast } from '@/components/common/showToast';

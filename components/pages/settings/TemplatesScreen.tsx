@@ -1,6 +1,5 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { Card } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';

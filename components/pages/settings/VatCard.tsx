@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { NumberField } from '@/components/common/NumberField';
 import { RowList } from '@/components/common/RowList';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-
 import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
@@ -23,7 +22,6 @@ import {
   normalizeEngineer,
 } from '@/domain/company/profileForm';
 import { TRIAL_LENGTH_DAYS } from '@/domain/subscription/subscriptionStatus';
-
 import { SetupIntro } from './SetupIntro';
 
 /** The navigator replaces this screen with Home once a profile exists. */

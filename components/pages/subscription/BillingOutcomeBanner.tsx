@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-
 import { Banner } from '@/components/common/Banner';
 import type { IconName } from '@/components/common/Icon';
 import { useServices } from '@/components/hooks/useServices';

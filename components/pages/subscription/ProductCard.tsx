@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { StatusChip } from '@/components/common/StatusChip';
 import { SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { formatBillingPeriod } from '@/domain/subscription/formatBillingPeriod';
-
 import type { ProductState } from './useSubscriptionProduct';
 
 const FEATURES = [

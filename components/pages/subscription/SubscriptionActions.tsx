@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
-
 import { Button } from '@/components/common/Button';
 import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import type { BillingOutcome } from '@/services/subscription/subscriptionService';
-
 import { BillingOutcomeBanner } from './BillingOutcomeBanner';
 import type { ProductState } from './useSubscriptionProduct';
 

@@ -1,15 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
-
 import { Card } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';
 import { ListRow } from '@/components/common/ListRow';
 import { RowList } from '@/components/common/RowList';
+import { StatusHeading } from '@/components/common/StatusHeading';
 import { useServices } from '@/components/hooks/useServices';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { StatusHeading } from '@/components/common/StatusHeading';
 import type { SubscriptionStatus } from '@/domain/subscription/subscriptionStatus';
-
 import { ProductCard } from './ProductCard';
 import { SubscriptionActions } from './SubscriptionActions';
 import { getSubscriptionDisplay } from './subscriptionDisplay';

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-
 import { ListRow } from '@/components/common/ListRow';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-
 import { getSubscriptionDisplay } from './subscriptionDisplay';
 import { useSubscriptionStatus } from './useSubscriptionStatus';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useServices } from '@/components/hooks/useServices';

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-
 import { Banner } from '@/components/common/Banner';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
 import { isEntitled, isTrialEnding } from '@/domain/subscription/subscriptionStatus';
-
 import { getSubscriptionDisplay } from './subscriptionDisplay';
 import { useSubscriptionStatus } from './useSubscriptionStatus';
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-
 import { useServices } from '@/components/hooks/useServices';
 import type { SubscriptionProduct } from '@/services/device/entitlements';
 
@@ -11,8 +10,9 @@ export function useSubscriptionProduct(): { product: ProductState; reloadProduct
   const [product, setProduct] = useState<ProductState>('loading');
 
   useEffect(() => {
-    if (product === 'loading')
+    if (product === 'loading') {
       subscription.getProduct().then(setProduct, () => setProduct('unavailable'));
+    }
   }, [product, subscription]);
 
   return { product, reloadProduct: () => setProduct('loading') };

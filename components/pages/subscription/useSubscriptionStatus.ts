@@ -1,11 +1,10 @@
 import type { QueryState } from '@/components/common/QueryFallback';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import {
   getSubscriptionStatus,
   type SubscriptionStatus,
 } from '@/domain/subscription/subscriptionStatus';
 import { useGetSettingsQuery } from '@/services/redux/queries';
-
-import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 
 export function useSubscriptionStatus(): QueryState<SubscriptionStatus> {
   const { data: settings, error, refetch } = useGetSettingsQuery();

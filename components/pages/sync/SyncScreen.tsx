@@ -5,11 +5,11 @@ import { RowList } from '@/components/common/RowList';
 import { showToast } from '@/components/common/showToast';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { useAsyncAction } from '@/components/hooks/useAsyncAction';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { useServices } from '@/components/hooks/useServices';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { DetailScreen } from '@/components/layout/DetailScreen';
 import { QueryScreen } from '@/components/layout/QueryScreen';
-import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import type { StoredSyncStatus } from '@/domain/sync/status';
 import { useGetStoredSyncStatusQuery } from '@/services/redux/syncQueries';
 import { ConflictsCard } from './ConflictsCard';
@@ -36,8 +36,9 @@ function SyncDetails({ storedStatus }: { storedStatus: StoredSyncStatus }): Reac
 
   const setEnabledAction = useAsyncAction(async (isEnabled: boolean) => {
     await sync.setSyncEnabled(isEnabled);
-    if (!isEnabled)
+    if (!isEnabled) {
       showToast({ message: 'Sync is off. Your records stay on this device and in iCloud.' });
+    }
   });
 
   const mainButton =

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/common/ListRow';
 import { StatusChip } from '@/components/common/StatusChip';
+import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import { useServices } from '@/components/hooks/useServices';
 import { useAppNavigation } from '@/components/navigation/useAppNavigation';
-import { useCurrentTime } from '@/components/hooks/useCurrentTime';
 import {
   useGetStoredSyncStatusQuery,
   useListSyncConflictsQuery,

@@ -84,8 +84,9 @@ export function formatLastSync(lastSyncedAt: string | null, currentTime: Date): 
 }
 
 function describeWait({ deferredRecordCount }: SyncOutcome): string {
-  if (deferredRecordCount === 0)
+  if (deferredRecordCount === 0) {
     return 'iCloud is uploading your changes. It carries on after you leave the app.';
+  }
   const changes = formatCount(deferredRecordCount, 'change is', 'changes are');
   return `${changes} on the way. If it takes a while, open Tidemark on your other device.`;
 }

@@ -16,7 +16,7 @@ export function WorkCard(): ReactElement {
   const isReadOnly = useIsReadOnly();
   const { updateFields, updateGroup } = useDocumentActions();
 
-  if (isReadOnly)
+  if (isReadOnly) {
     return (
       <Card title="The work">
         <Columns>
@@ -29,6 +29,7 @@ export function WorkCard(): ReactElement {
         <DetailRow label="Description of the work" value={description} />
       </Card>
     );
+  }
 
   return (
     <Card title="The work">

@@ -16,13 +16,14 @@ export function CertificateDetailsCard(): ReactElement {
   const isReadOnly = useIsReadOnly();
   const { updateGroup } = useDocumentActions();
 
-  if (isReadOnly)
+  if (isReadOnly) {
     return (
       <Card title="Certificate">
         <DetailRow label="Purpose" value={VENTILATION_PURPOSE_LABELS[purpose]} />
         <DetailRow label="Rates from" value={standard} />
       </Card>
     );
+  }
 
   return (
     <Card title="Certificate">

@@ -49,7 +49,7 @@ export function ChecklistCard(): ReactElement | null {
   const resultCount = Object.keys(checklist).length;
 
   if (isReadOnly && resultCount === 0) return null;
-  if (isReadOnly)
+  if (isReadOnly) {
     return (
       <Card title={TITLE}>
         <RowList>
@@ -59,6 +59,7 @@ export function ChecklistCard(): ReactElement | null {
         </RowList>
       </Card>
     );
+  }
 
   return (
     <Card title={TITLE} subtitle={`${resultCount} of ${CHECKS.length} checked`}>

@@ -29,8 +29,9 @@ export function FanList({ children }: { children?: ReactNode }): ReactElement {
   function renderAddAction(): ReactElement {
     const button = <Button {...addAction} variant="tonal" isCompact />;
     if (fans.length > 0) return button;
-    if (!isCertificate)
+    if (!isCertificate) {
       return <Card title="Fan tests" subtitle="Measured airflow" action={button} />;
+    }
     return (
       <Card>
         <EmptyState

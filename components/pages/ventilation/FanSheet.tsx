@@ -6,8 +6,8 @@ import { listOptions } from '@/domain/primitives';
 import { changeFanSystem } from '@/domain/ventilation/editFan';
 import { getFanResult } from '@/domain/ventilation/results';
 import { FAN_SYSTEM_LABELS, type Fan } from '@/domain/ventilation/schema';
-import { FanDetailFields } from './FanDetailFields';
 import { AirflowResultChip } from './AirflowResultChip';
+import { FanDetailFields } from './FanDetailFields';
 import { TerminalSections } from './TerminalSections';
 
 interface FanSheetProps {

@@ -46,7 +46,7 @@ export function TerminalRoomField({
     onChange(changeTerminalRoom(terminal, { roomKind }, system));
   }
 
-  if (terminal.direction === 'supply')
+  if (terminal.direction === 'supply') {
     return (
       <ChoiceChips
         label="Room"
@@ -56,6 +56,7 @@ export function TerminalRoomField({
         onChange={(location) => onChange({ ...terminal, location })}
       />
     );
+  }
 
   return (
     <ChoiceChips

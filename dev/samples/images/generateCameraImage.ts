@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { LIMITS } from '@/constants/limits';
+import sharp from 'sharp';
 import { createRandom } from '@/dev/samples/createRandom';
 import images from './images.json';
 

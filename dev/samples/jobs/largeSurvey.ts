@@ -1,7 +1,7 @@
-import { range, round } from 'es-toolkit';
 import { createRoom } from '@/domain/document/createDraft';
 import type { Room } from '@/domain/document/schema';
 import type { Reading } from '@/domain/moisture/schema';
+import { range, round } from 'es-toolkit';
 import { createRandom } from '../createRandom';
 import { PRICE_ITEMS } from '../sampleCatalog';
 import type { SampleJob } from '../sampleJob';

@@ -1,5 +1,5 @@
-import type { Insets } from 'react-native';
 import { SIZES } from '@/constants/theme';
+import type { Insets } from 'react-native';
 import { listExposedElements, readNativeProp } from './elements';
 
 const CONTROL_SELECTOR = 'button, input, textarea, [tabindex="0"]';
@@ -29,8 +29,9 @@ function listControlProblems(control: HTMLElement): string[] {
   const problems = [];
   if (!control.matches('[role], button, input, textarea')) problems.push(`"${name}" has no role`);
   if (name === '') problems.push(`A control has no name: ${control.outerHTML.slice(0, 120)}`);
-  if (Math.min(width, height) < SIZES.touchTarget)
+  if (Math.min(width, height) < SIZES.touchTarget) {
     problems.push(`"${name}" has a target of ${width} × ${height}`);
+  }
   return problems;
 }
 

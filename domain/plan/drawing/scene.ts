@@ -1,5 +1,6 @@
 'worklet';
 
+import { getInwardSwing } from '@/domain/plan/doorSwing';
 import { doBoundsOverlap, getSegmentBounds } from '@/domain/plan/geometry/bounds';
 import { findOutlines, listInwardNormals } from '@/domain/plan/geometry/outlines';
 import type { Polygon } from '@/domain/plan/geometry/polygons';
@@ -15,7 +16,6 @@ import { placePoint, placeSegment } from '@/domain/plan/geometry/transforms';
 import { getDistance, rotatePoint, roundPoint } from '@/domain/plan/geometry/vectors';
 import type { DoorSwing, Marker, Opening, Placement, Plan, Wall } from '@/domain/plan/schema';
 import type { Point } from '@/domain/primitives';
-import { getInwardSwing } from '@/domain/plan/doorSwing';
 import { formatPoint } from './pathData';
 
 /** An opening also cuts a parallel wall within this distance, which is the other face of its own. */

@@ -27,8 +27,9 @@ function findSelectTarget(
       handles.map((handle) => getDistance(handle, point)),
       TOUCH_RADIUS_PX / scale,
     );
-    if (handleIndex >= 0)
+    if (handleIndex >= 0) {
       return { kind: handleIndex === 0 ? 'dampStart' : 'dampEnd', index: selection.index };
+    }
   }
   return findElementAt(scene, point, scale);
 }
@@ -39,8 +40,9 @@ function findNewWallTarget(
   point: Point,
   scale: number,
 ): DragTarget | null {
-  if (wallStart && getDistance(wallStart, point) * scale <= TOUCH_RADIUS_PX)
+  if (wallStart && getDistance(wallStart, point) * scale <= TOUCH_RADIUS_PX) {
     return { kind: 'newWall', start: wallStart };
+  }
   const isFirstWall = walls.length === 0 && wallStart === null;
   if (!isFirstWall && findWallAt(walls, point, TOUCH_RADIUS_PX / scale) < 0) return null;
   return { kind: 'newWall', start: snapNewWallPoint(point, null, walls, scale).point };
@@ -55,8 +57,9 @@ export function findDragTarget(
 ): DragTarget | null {
   if (mode.tool === 'select') return findSelectTarget(scene, mode.selection, point, scale);
   if (mode.tool === 'wall') return findNewWallTarget(scene, mode.wallStart, point, scale);
-  if (mode.tool === 'damp' && findWallAt(scene.walls, point, TOUCH_RADIUS_PX / scale) >= 0)
+  if (mode.tool === 'damp' && findWallAt(scene.walls, point, TOUCH_RADIUS_PX / scale) >= 0) {
     return { kind: 'newDampSegment' };
+  }
   const element = findElementAt(scene, point, scale);
   return element?.kind === 'marker' ? element : null;
 }

@@ -39,8 +39,9 @@ export function addOpening(
     siblings,
     wallLength,
   );
-  if (offset === null || width < MIN_NEW_WIDTH_M)
+  if (offset === null || width < MIN_NEW_WIDTH_M) {
     return { refusal: `${formatWallName(wallIndex)} has no space left` };
+  }
   return { ...plan, openings: [...plan.openings, { wallIndex, type, offset, width }] };
 }
 

@@ -88,8 +88,9 @@ function dragWall(walls: Wall[], index: number, { from, to, scale }: Drag): Drag
     Math.abs(getSignedDistance(wall, corner) - dragDistance),
   );
   const cornerIndex = findNearestIndex(misalignments, SNAP_DISTANCE_PX / scale);
-  if (cornerIndex < 0)
+  if (cornerIndex < 0) {
     return { edit: { kind: 'moveWall', index, distanceM: snapToGrid(dragDistance) } };
+  }
   const distanceM = getSignedDistance(wall, corners[cornerIndex]);
   const midpoint = translatePoint(getMidpoint(wall), getRightNormal(wall), distanceM);
   return {

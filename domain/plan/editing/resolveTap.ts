@@ -33,8 +33,9 @@ export function createWallItemEdit(
   point = getMidpoint(walls[wallIndex]),
 ): PlanEdit {
   const wall = walls[wallIndex];
-  if (tool === 'damp')
+  if (tool === 'damp') {
     return { kind: 'addDampSegment', wallIndex, span: { offset: 0, length: getLength(wall) } };
+  }
   return {
     kind: 'addOpening',
     wallIndex,
@@ -85,12 +86,14 @@ export function resolveTap(plan: Plan, mode: EditorMode, point: Point, scale: nu
       ? selectElement
       : { kind: 'placeReading', position: snapPointToGrid(point) };
   }
-  if (tool === 'damp' && (markerKind === 'damp' || element?.kind === 'dampSegment'))
+  if (tool === 'damp' && (markerKind === 'damp' || element?.kind === 'dampSegment')) {
     return selectElement;
+  }
 
   const wallIndex = findWallAt(plan.walls, point, TOUCH_RADIUS_PX / scale);
-  if (wallIndex >= 0)
+  if (wallIndex >= 0) {
     return { kind: 'edit', edit: createWallItemEdit(plan, tool, wallIndex, point) };
+  }
   return tool === 'damp'
     ? { kind: 'edit', edit: createDampMarkerEdit(point) }
     : { kind: 'setMode', mode };

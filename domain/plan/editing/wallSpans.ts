@@ -65,8 +65,9 @@ export function changeSpan(
   }
   if (changes.offset === undefined) {
     const gap = getEnclosingGap(span, siblings, wallLength);
-    if (length > gap.length + SPAN_TOLERANCE_M)
+    if (length > gap.length + SPAN_TOLERANCE_M) {
       return { refusal: `Only ${formatLength(gap.length)} is free here` };
+    }
     return {
       length: Math.min(length, gap.length),
       offset: clampOffset({ offset: span.offset, length }, gap),

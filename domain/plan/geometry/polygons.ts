@@ -23,8 +23,9 @@ function listCrossings(polygon: Polygon, y: number): number[] {
   for (let index = 0; index < polygon.length; index += 1) {
     const start = polygon[index];
     const end = polygon[(index + 1) % polygon.length];
-    if (start.y > y !== end.y > y)
+    if (start.y > y !== end.y > y) {
       crossings.push(start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y));
+    }
   }
   return crossings;
 }

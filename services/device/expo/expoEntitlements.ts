@@ -2,7 +2,6 @@ import { requireOptionalNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-
 import type { Entitlements } from '@/services/device/entitlements';
 import {
   createStoreEntitlements,

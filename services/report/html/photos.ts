@@ -54,9 +54,9 @@ function groupPhotosIntoRows(photos: Photo[]): Photo[][] {
   const rows: Photo[][] = [];
   for (const photo of photos) {
     const lastRow = rows[rows.length - 1];
-    if (lastRow && sumBy([...lastRow, photo], getAspectRatio) <= MAX_ROW_ASPECT_RATIO)
+    if (lastRow && sumBy([...lastRow, photo], getAspectRatio) <= MAX_ROW_ASPECT_RATIO) {
       lastRow.push(photo);
-    else rows.push([photo]);
+    } else rows.push([photo]);
   }
   return rows;
 }

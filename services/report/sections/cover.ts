@@ -5,13 +5,13 @@ import type { Photo } from '@/domain/photos/schema';
 import { describeGuarantee } from '@/domain/treatments/guarantee';
 import { getOverallResult } from '@/domain/ventilation/overallResult';
 import { AIRFLOW_RESULT_LABELS, AIRFLOW_RESULT_TONES } from '@/domain/ventilation/results';
+import { listCoverFacts } from './coverFacts';
 import { renderFacts } from '../html/facts';
 import { html, type Html } from '../html/html';
 import { getAspectRatio, renderPhotoImage } from '../html/photos';
 import { preventPageBreaks, type Blocks } from '../html/section';
 import { renderBanner } from '../html/status';
 import { renderNote } from '../html/text';
-import { listCoverFacts } from './coverFacts';
 
 // Percentages of the page's width. The height leaves room for the summary on the first page.
 const PHOTO_HEIGHT_PERCENT = 35;

@@ -2,9 +2,9 @@ import type { Document } from '@/domain/document/schema';
 import { EXTERIOR_ELEMENT_LABELS, EXTERIOR_RESULT_LABELS } from '@/domain/findings/schema';
 import { EXTERIOR_RESULT_TONES } from '@/domain/findings/tones';
 import { listKeys } from '@/domain/primitives';
+import { listSectionDefects, renderDefect } from './defects';
 import { renderSection, type Blocks } from '../html/section';
 import { renderChecklist, renderChip } from '../html/status';
-import { listSectionDefects, renderDefect } from './defects';
 
 export function renderExterior(document: Document): Blocks {
   const items = listKeys(EXTERIOR_ELEMENT_LABELS).flatMap((element) => {

@@ -7,11 +7,11 @@ import { getBandColor } from '@/domain/moisture/bandTones';
 import type { ReadingLocation } from '@/domain/moisture/locations';
 import type { Reading } from '@/domain/moisture/schema';
 import { formatHeight, formatLocationName, formatReading } from '@/domain/readings/formatReading';
+import { layOutProfile, renderProfileChart } from './profileChart';
 import { html, type Html } from '../html/html';
 import { preventPageBreaks, renderSubheading } from '../html/section';
 import { renderBandChip } from '../html/status';
 import { renderTable, type Column } from '../html/table';
-import { layOutProfile, renderProfileChart } from './profileChart';
 
 interface ReadingRow {
   location: ReadingLocation;

@@ -6,13 +6,13 @@ import { joinParts } from '@/domain/format/text';
 import { listReadingLocations, type ReadingLocation } from '@/domain/moisture/locations';
 import type { Photo } from '@/domain/photos/schema';
 import { describePlan } from '@/domain/plan/labels';
-import { html, type Html } from '../html/html';
-import { renderPhotoGrid } from '../html/photos';
-import { preventPageBreaks, renderSection, renderSubheading, type Blocks } from '../html/section';
 import { listSectionDefects, renderDefect, type NumberedDefect } from './defects';
 import { renderProfile, renderReadingTable } from './readings';
 import { renderRoomAir } from './roomAir';
 import { renderRoomPlan } from './roomPlan';
+import { html, type Html } from '../html/html';
+import { renderPhotoGrid } from '../html/photos';
+import { preventPageBreaks, renderSection, renderSubheading, type Blocks } from '../html/section';
 
 const CARDS_PER_ROW = 3;
 const CARD_PLAN_SIZE_PX = { width: 212, height: 180 };

@@ -12,12 +12,12 @@ import { formatCount } from '@/domain/format/text';
 import { formatFanName } from '@/domain/ventilation/formatAirflow';
 import { summarizeFanResults } from '@/domain/ventilation/overallResult';
 import { getFanResult } from '@/domain/ventilation/results';
+import { listNumberedDefects, renderSeverityChip } from './defects';
 import { html, type Html } from '../html/html';
 import { preventPageBreaks, renderSection, type Blocks } from '../html/section';
 import { renderAirflowChip } from '../html/status';
 import { renderTable } from '../html/table';
 import { isShortText, renderText } from '../html/text';
-import { listNumberedDefects, renderSeverityChip } from './defects';
 
 const MAX_EXCERPT_LENGTH = 120;
 

@@ -11,10 +11,10 @@ import {
   type Ventilation,
 } from '@/domain/ventilation/schema';
 import { listWholeDwellingTests } from '@/domain/ventilation/wholeDwelling';
+import { renderFanTables } from './fanTables';
 import { renderSection, type Blocks } from '../html/section';
 import { renderAirflowChip, renderChecklist, renderChip } from '../html/status';
 import { renderTable } from '../html/table';
-import { renderFanTables } from './fanTables';
 
 function describeStandard({ standard }: Ventilation): string {
   return isBlank(standard) ? '' : `Required rates from ${standard}`;

@@ -11,8 +11,9 @@ export function createPlanSteps(page: Page) {
   /** Adds a rectangular room from the Rooms tab, which opens it in the plan editor. */
   async function startRoom(name: string, [widthM, lengthM]: number[], storeyName?: string) {
     await tapButton('Draw/edit plan');
-    if (roomCount > 0)
+    if (roomCount > 0) {
       await page.getByRole('dialog').getByRole('button', { name: 'Add room' }).tap();
+    }
     if (storeyName) {
       await tapButton(/^Floor/);
       await getControl('radio', storeyName).tap();

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { createNodeCryptoProvider } from '@/dev/node/nodeCryptoProvider';
 import { createRandom } from '@/dev/samples/createRandom';
-import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import { buildCompany, buildEquipment } from '@/test/builders/catalogBuilders';
 import { storeDraft } from '@/test/builders/storedDocuments';
+import { createBackupSource, restoreBackup } from '@/test/support/backupInstalls';
 import {
   clearStore,
   createSyncApp,
@@ -120,8 +120,9 @@ const STEPS = {
     if (history.backup === null) return;
     await closeEditor(app);
     const discardedTokens = new Set(await listAllContentTokens(app));
-    for (const otherApp of history.apps.filter((candidate) => candidate !== app))
+    for (const otherApp of history.apps.filter((candidate) => candidate !== app)) {
       (await listAllContentTokens(otherApp)).forEach((token) => discardedTokens.delete(token));
+    }
     discardedTokens.forEach((token) => history.expectedTokens.delete(token));
 
     await restoreBackup(app, history.backup.source);
@@ -170,7 +171,8 @@ export async function runHistory(seed, steps) {
   }
   await STEPS.create(history, history.apps[0]);
 
-  for (const { name, appIndex, selector } of steps)
+  for (const { name, appIndex, selector } of steps) {
     await STEPS[name](history, history.apps[appIndex], selector);
+  }
   return history;
 }

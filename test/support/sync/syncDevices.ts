@@ -84,8 +84,9 @@ export function listRecords(app, kinds = RECORD_KINDS) {
   return app.database.runQuery(async (orm) => {
     const records = [];
     for (const kind of kinds) {
-      for (const id of (await listRecordIds(orm, kind)).sort())
+      for (const id of (await listRecordIds(orm, kind)).sort()) {
         records.push(await readRecord(orm, { kind, id }));
+      }
     }
     return records;
   });

@@ -25,8 +25,9 @@ export function useArrangement(storey: number): Arrangement {
 
   function writePlacements(placements: (Placement | null)[]): void {
     rooms.forEach(({ room }, index) => {
-      if (!isEqual(room.placement, placements[index]))
+      if (!isEqual(room.placement, placements[index])) {
         updateItem('rooms', room.id, { placement: placements[index] });
+      }
     });
   }
 

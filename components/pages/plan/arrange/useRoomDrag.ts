@@ -81,8 +81,9 @@ export function useRoomDrag(
   function startDrag(point: Point, scale: number): boolean {
     'worklet';
     const roomIndex = isReadOnly ? -1 : findRoomAt(roomScenes.get(), point, scale);
-    if (roomIndex >= 0)
+    if (roomIndex >= 0) {
       liveArrangement.set({ ...liveArrangement.get(), move: { roomIndex, translation: ORIGIN } });
+    }
     return roomIndex >= 0;
   }
 

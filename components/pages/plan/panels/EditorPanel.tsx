@@ -50,8 +50,9 @@ export function EditorPanel({
   }
   if (tool === 'reading') return <ReadingToolPanel plan={editor.plan} placement={placement} />;
   if (tool !== 'select') return <WallItemToolPanel editor={editor} tool={tool} />;
-  if (selection === null)
+  if (selection === null) {
     return <OverviewPanel editor={editor} roomName={roomName} onRename={onRename} />;
+  }
   return (
     <SelectionPanel
       key={`${selection.kind}-${selection.index}`}

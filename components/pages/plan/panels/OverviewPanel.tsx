@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { ActionSheet } from '@/components/common/ActionSheet';
 import { IconButton } from '@/components/common/IconButton';
+import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 import { ElementListSheet } from '@/components/pages/plan/editor/ElementListSheet';
 import type { PlanEditor } from '@/components/pages/plan/editor/usePlanEditor';
-import { TextPromptSheet } from '@/components/common/TextPromptSheet';
 import { createMode } from '@/domain/plan/editing/editorMode';
 import { calculateArea } from '@/domain/plan/measurements';
 import { EMPTY_PLAN } from '@/domain/plan/shapes';

@@ -19,10 +19,12 @@ export function ReadingToolPanel({
   const { requestedLocation, unplacedLocations, startPlacement } = placement;
 
   function getDetail(): string {
-    if (requestedLocation)
+    if (requestedLocation) {
       return `Placing pin ${requestedLocation.number}: ${formatLocationName(requestedLocation)}`;
-    if (unplacedLocations.length > 0)
+    }
+    if (unplacedLocations.length > 0) {
       return `${formatCount(unplacedLocations.length, 'location')} still to place.`;
+    }
     return 'Drag a pin to move it, or tap it to open it.';
   }
 

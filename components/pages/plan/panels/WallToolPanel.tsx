@@ -31,8 +31,9 @@ export function WallToolPanel({
     setIsLengthMissing(lengthM === null);
     if (lengthM === null) return;
     const start = mode.wallStart ?? listEndpoints(plan.walls).at(-1) ?? ORIGIN;
-    if (!submitEdit({ kind: 'addWall', start, end: translatePoint(start, direction, lengthM) }))
+    if (!submitEdit({ kind: 'addWall', start, end: translatePoint(start, direction, lengthM) })) {
       return;
+    }
     AccessibilityInfo.announceForAccessibility(`${formatWallName(plan.walls.length)} added`);
     setLengthM(null);
   }
