@@ -2,7 +2,7 @@ import { LIMITS } from '@/constants/limits';
 import type { DocumentEdit } from '@/domain/document/edits';
 import { formatReference } from '@/domain/document/reference';
 import type { Services } from '@/services/createServices';
-import { compact, omit } from 'es-toolkit';
+import { compact, maxBy, omit } from 'es-toolkit';
 import { SIGNATURE_CAPTURES } from '@/dev/samples/sampleImages';
 import { DOCUMENT_TYPE, type ArchiveModel, type DocumentModel } from './archiveModel';
 
@@ -91,9 +91,10 @@ export function listSteps(model: ArchiveModel, document: DocumentModel, findings
   const reference = getReference(document);
   const documents = Object.values(model.documents);
   const isDraft = document.status === 'draft';
-  const hasDraftRevision = documents.some(
-    (other) => other.sequenceNumber === document.sequenceNumber && other.status === 'draft',
-  );
+  const revisions = documents.filter((other) => other.sequenceNumber === document.sequenceNumber);
+  const hasDraftRevision = revisions.some(({ status }) => status === 'draft');
+  // Revise copies the latest issued revision, whichever revision it is called on.
+  const latestRevision = maxBy(revisions, ({ revision }) => revision) ?? document;
   const updateModel = (changes: Partial<DocumentModel>): ArchiveModel => ({
     ...model,
     documents: { ...model.documents, [reference]: { ...document, ...changes } },
@@ -138,7 +139,7 @@ export function listSteps(model: ArchiveModel, document: DocumentModel, findings
       name: 'revise',
       expected: addDraft(
         model,
-        { ...document, status: 'draft', signatureCount: 0, hasPdf: false },
+        { ...latestRevision, status: 'draft', signatureCount: 0, hasPdf: false },
         'revision',
       ),
       run: ({ drafts }, id) => drafts.reviseDocument(id),
